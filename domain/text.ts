@@ -1,0 +1,43 @@
+export const BLANK = '___';
+export const NBSP = '\u00a0';
+
+export const quote = (text: string): string => `«${NBSP}${text}${NBSP}»`;
+
+export const stripAccents = (text: string): string => text.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
+
+export const curlApostrophes = (text: string): string => text.replace(/['‘ʼʹ′`´＇]/g, '’');
+
+/** Removes the differences that come from a keyboard rather than from spelling. Case and accents stay. */
+export function foldTyping(text: string): string {
+  return curlApostrophes(text.normalize('NFC'))
+    .replace(/[‐‑–]/g, '-')
+    .replace(/œ/g, 'oe')
+    .replace(/Œ/g, 'Oe')
+    .replace(/\s+/g, ' ')
+    .replace(/ ?([’-]) ?/g, '$1')
+    .trim();
+}
+
+export interface Token {
+  before: string;
+  word: string;
+  after: string;
+}
+
+/** Cuts a sentence into words, each with the punctuation around it. An elided « l’ » stays with its word. */
+export function tokenize(sentence: string): Token[] {
+  const pattern = /([«(—\u00a0]*)([\p{L}\p{N}](?:[\p{L}\p{N}’-]*[\p{L}\p{N}’])?)([^\p{L}\p{N} ]*)/gu;
+  return Array.from(sentence.matchAll(pattern), ([, before, word, after]) => ({ before, word, after }));
+}
+
+export const wordsOf = (sentence: string): string[] => tokenize(sentence).map((token) => token.word);
+
+/** Lengths of the start and of the end that two strings share, without overlap. */
+export function sharedEnds(a: string, b: string): { start: number; end: number } {
+  const shortest = Math.min(a.length, b.length);
+  let start = 0;
+  while (start < shortest && a[start] === b[start]) start++;
+  let end = 0;
+  while (end < shortest - start && a[a.length - 1 - end] === b[b.length - 1 - end]) end++;
+  return { start, end };
+}
