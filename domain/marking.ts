@@ -1,6 +1,6 @@
 import type { Given, Grade, Question, QuestionOf } from '@/types/content';
 import { describeSlip } from './slips';
-import { foldTyping, quote, sharedEnds } from './text';
+import { foldTyping, quote, sharedEnds, wordAround } from './text';
 
 export interface Verdict {
   correct: boolean;
@@ -43,7 +43,9 @@ function missingPlural(question: QuestionOf<'type'>, typed: string, expected: st
 function markTyped(question: QuestionOf<'type'>, given: string): Verdict {
   const fold = (text: string): string => (question.exactCase ? foldTyping(text) : foldTyping(text).toLowerCase());
   const typed = fold(given);
-  const match = question.answer.find((spelling) => fold(spelling) === typed);
+  const whole = (filling: string): string => fold(wordAround(question.text, filling));
+  // Where only some letters are missing, a child who writes out the whole word is right too.
+  const match = question.answer.find((spelling) => fold(spelling) === typed || whole(spelling) === typed);
   if (match) return right(question, match);
 
   const likeness = (spelling: string): number => {
@@ -52,7 +54,7 @@ function markTyped(question: QuestionOf<'type'>, given: string): Verdict {
   };
   const nearest = question.answer.reduce((best, spelling) => (likeness(spelling) > likeness(best) + 1 ? spelling : best));
   const foreseen = Object.keys(question.remarks).find((mistake) => fold(mistake) === typed);
-  const slip = describeSlip(typed, fold(nearest));
+  const slip = describeSlip(whole(typed), whole(nearest));
   // A child who has every letter right is told so, whatever else the writer foresaw.
   const onlyMarks = slip?.startsWith('Il manque seulement') ? slip : null;
   const remark = onlyMarks ?? (foreseen && question.remarks[foreseen]) ?? missingPlural(question, typed, fold(nearest)) ?? slip;

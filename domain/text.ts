@@ -18,6 +18,15 @@ export function foldTyping(text: string): string {
     .trim();
 }
 
+/** The blank with the letters that touch it. */
+export const BLANK_WORD = /\p{L}*___\p{L}*/u;
+
+/** Sets a blank's filling in its whole word, so that « d » reads « dallon ». Punctuation stays alone. */
+export function wordAround(text: string, filling: string): string {
+  const word = /\p{L}/u.test(filling) ? text.match(BLANK_WORD)?.[0] : undefined;
+  return word ? word.replace(BLANK, () => filling) : filling;
+}
+
 export interface Token {
   before: string;
   word: string;

@@ -1,6 +1,6 @@
 import { isTypable, TYPED_LIMIT } from '@/domain/keys';
 import { explanationLimit, keyOf, mark } from '@/domain/marking';
-import { BLANK } from '@/domain/text';
+import { wordAround } from '@/domain/text';
 import type { Question } from '@/types/content';
 import { acceptedSpellings } from '../pipeline/spellings';
 import { mistakesOf } from './mistakes';
@@ -8,7 +8,7 @@ import { mistakesOf } from './mistakes';
 function* checkDoublets(question: Question): Generator<string> {
   if (question.type === 'findError' && acceptedSpellings(question.repair).includes(question.answer)) yield `"${question.answer}" is a correct spelling`;
   if (question.type !== 'mcq' && question.type !== 'type') return;
-  const filled = (choice: string): string => (question.text.match(/\p{L}*___\p{L}*/u)?.[0] ?? BLANK).replace(BLANK, choice);
+  const filled = (choice: string): string => wordAround(question.text, choice);
   const right = question.type === 'mcq' ? question.answer : question.answer[0];
   const others = acceptedSpellings(filled(right)).slice(1);
   if (question.type === 'type') {

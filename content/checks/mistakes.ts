@@ -1,4 +1,4 @@
-import { stripAccents } from '@/domain/text';
+import { stripAccents, wordAround } from '@/domain/text';
 import { WORD_CLASSES, type Given, type Question } from '@/types/content';
 
 function nearMisses(word: string): string[] {
@@ -13,7 +13,7 @@ export function mistakesOf(question: Question): Given[] {
     case 'findError':
       return question.choices.filter((choice) => choice !== question.answer);
     case 'type':
-      return [...Object.keys(question.remarks), ...nearMisses(question.answer[0]).filter((miss) => miss && !question.answer.includes(miss))];
+      return [...Object.keys(question.remarks), ...nearMisses(question.answer[0]).filter((miss) => miss && !question.answer.some((spelling) => [spelling, wordAround(question.text, spelling)].includes(miss)))];
     case 'sort':
       return question.answer.flatMap((bin, at) => WORD_CLASSES.filter((other) => other !== bin).map((other) => question.answer.map((kept, i) => (i === at ? other : kept))));
     case 'order': {

@@ -5,7 +5,7 @@ import type { Grade, Notion, Question } from '@/types/content';
 const LONGEST_SENTENCE: Record<Grade, number> = { CP: 6, CE1: 8, CE2: 10, CM1: 12, CM2: 15 };
 
 /** Everyday words that the nickname filter refuses. */
-const HARMLESS = new Set(['pedale', 'pedales', 'baiser', 'baisers']);
+const HARMLESS = new Set(['pedale', 'pedales', 'baiser', 'baisers', 'chatte', 'chattes']);
 
 const TYPOGRAPHY: [RegExp, string][] = [
   [/["“”]/, 'use « » for quotation marks'],
@@ -31,7 +31,7 @@ export const lessonTexts = (notion: Notion): string[] => [notion.title, notion.r
 export function* checkText(text: string): Generator<string> {
   for (const [pattern, message] of TYPOGRAPHY) if (pattern.test(text)) yield `${message}: ${text}`;
   if (text.split('«').length !== text.split('»').length) yield `a guillemet is not closed: ${text}`;
-  const rude = (stripAccents(text).toLowerCase().match(/\p{L}+/gu) ?? []).find((word) => isRudeWord(word) && !HARMLESS.has(word));
+  const rude = (stripAccents(text).toLowerCase().match(/[\p{L}-]+/gu) ?? []).find((word) => isRudeWord(word) && !HARMLESS.has(word));
   if (rude) yield `rude word "${rude}"`;
 }
 

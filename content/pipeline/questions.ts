@@ -1,6 +1,6 @@
 import { seededRandom, shuffled } from '@/domain/random';
 import { describeSlip } from '@/domain/slips';
-import { BLANK, wordsOf } from '@/domain/text';
+import { BLANK, wordAround, wordsOf } from '@/domain/text';
 import type { Notion, QuestionBody } from '@/types/content';
 import { refuse } from './fault';
 import { fillBlank, fragmentOf, readQuestionLine, targetOf, unmark, type Line, type Option } from './line';
@@ -29,7 +29,7 @@ function present(line: Line, answer: string, { id, wording }: Context, more: Val
       hint: line.hint,
       sentence: swap(answer) || undefined,
       target: target && text.slice(...target),
-      word: hasBlank ? wordAtBlank(line, answer) : answer,
+      word: wordAround(text, answer),
       ...more,
     },
     swap: hasBlank ? swap : undefined,
@@ -40,12 +40,6 @@ function present(line: Line, answer: string, { id, wording }: Context, more: Val
   const solution = hasBlank ? fillBlank(line.marked, answer) : answer;
   const { picture, hint } = line;
   return { values, shown: { id, prompt: render(prompt, values), text, picture, hint, target, explanation: render(why.template, values), solution } };
-}
-
-/** The whole word that the blank is part of, once filled. */
-function wordAtBlank(line: Line, filling: string): string {
-  const around = unmark(line.marked).match(/\p{L}*___\p{L}*/u)![0];
-  return around.replace(BLANK, () => filling);
 }
 
 /** A choice's own note goes into an "if" template that has {note}, and otherwise stands alone. */
@@ -75,7 +69,7 @@ export function readChoice(body: string, context: Context): QuestionBody {
   const [{ text: answer }, ...wrong] = optionsOf(line, 2, context.notion.grade === 'CP' ? 3 : 4);
   const { values, shown } = present(line, answer, context);
   const comparesSpellings = wrong.length > 1 && ['spelling', 'conjugation', 'agreement'].includes(context.notion.subject);
-  const remarks = remarksOn(wrong, (option) => remarkOn(option, values, context) ?? (comparesSpellings ? describeSlip(option.text, answer) : null));
+  const remarks = remarksOn(wrong, (option) => remarkOn(option, values, context) ?? (comparesSpellings ? describeSlip(wordAround(shown.text, option.text), wordAround(shown.text, answer)) : null));
   const texts = line.options.map((option) => option.text);
   const choices = texts.every((text) => /^\d$/.test(text)) ? texts.sort() : shuffled(texts, seededRandom(context.id));
   return { ...shown, type: 'mcq', choices, answer, remarks };

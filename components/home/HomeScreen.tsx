@@ -1,0 +1,53 @@
+import { router, type Href } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button, Card, IconTile, Pill, Row, Screen, Section, Txt } from '@/components/ui';
+import { MODE_BADGES } from '@/constants/modes';
+import { FREE_ROUNDS_A_DAY, roundsLeft } from '@/domain/access';
+import { currentStage, STAGES } from '@/domain/road';
+import { useChild, useDevice } from '@/hooks/useChild';
+import { useClock } from '@/hooks/useClock';
+import { useWording } from '@/hooks/useWording';
+import { useTheme } from '@/lib/theme';
+import type { Mode } from '@/types/play';
+import { ChallengeCard } from './ChallengeCard';
+import { ChildBanner } from './ChildBanner';
+
+const GAMES: Exclude<Mode, 'daily'>[] = ['road', 'timed', 'puzzle', 'sort', 'hunt', 'quiz', 'duel'];
+
+const doorOf = (mode: Mode): Href => (mode === 'road' ? '/road' : mode === 'duel' ? '/classmates' : `/play/${mode}`);
+
+export function HomeScreen(): ReactElement {
+  const { tw } = useTheme();
+  const t = useWording();
+  const child = useChild();
+  const device = useDevice();
+  const left = useClock((moment) => roundsLeft(child, device, moment));
+  return (
+    <Screen aboveTabs testID="home">
+      <ChildBanner />
+      <ChallengeCard />
+      <Section title={t('home.games')}>
+        {left > 0 && left < Infinity && <View style={tw`flex-row`}><Pill tone="info" label={t('home.roundsLeft', { count: left })} /></View>}
+        {left === 0 && (
+          <Card tone="warm">
+            <Txt kind="heading" color="warm">{t('home.limitTitle')}</Txt>
+            <Txt>{t('home.limitBody', { count: FREE_ROUNDS_A_DAY })}</Txt>
+            {child.classCode ? <Button look="outlined" icon="people" label={t('home.duelsStayOpen')} onPress={() => router.navigate(doorOf('duel'))} /> : null}
+          </Card>
+        )}
+        {GAMES.map((mode) => (
+          <Row
+            key={mode}
+            testID={`mode-${mode}`}
+            title={t(`home.modes.${mode}.name`)}
+            detail={mode === 'road' ? t('home.stage', { stage: currentStage(child.roadStars), total: STAGES }) : t(`home.modes.${mode}.about`)}
+            picture={<IconTile icon={MODE_BADGES[mode].icon} color={left === 0 ? 'muted' : MODE_BADGES[mode].color} size={52} />}
+            disabled={left === 0}
+            onPress={() => router.navigate(doorOf(mode))}
+          />
+        ))}
+      </Section>
+    </Screen>
+  );
+}

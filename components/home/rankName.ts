@@ -1,0 +1,4 @@
+import type { WordingKey } from '@/constants/wording';
+import type { Child } from '@/domain/save';
+
+export const rankNameKey = (crown: Child['crown'], rank: number): WordingKey => `home.ranks.${crown}.${rank}` as WordingKey;

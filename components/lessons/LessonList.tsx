@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { TopBar } from '@/components/shell/TopBar';
+import { Waiting } from '@/components/shell/Waiting';
+import { IconTile, Pill, Row, Screen, Txt } from '@/components/ui';
+import { SUBJECT_BADGES } from '@/constants/modes';
+import { isWeak } from '@/domain/learner';
+import { useChild } from '@/hooks/useChild';
+import { useBank } from '@/hooks/useLoaded';
+import { useWording } from '@/hooks/useWording';
+import { openLesson } from '@/lib/navigation';
+import { useTheme } from '@/lib/theme';
+import { SUBJECTS } from '@/types/content';
+
+export function LessonList(): ReactElement {
+  const { tw } = useTheme();
+  const t = useWording();
+  const { grade, learner } = useChild();
+  const bank = useBank(grade);
+  if (!bank) return <Waiting />;
+  const subjects = SUBJECTS.filter((subject) => bank.notions.some((notion) => notion.subject === subject));
+  return (
+    <Screen aboveTabs header={<TopBar title={t('explore.lessonsOf', { grade })} />}>
+      {subjects.map((subject) => (
+        <View key={subject} style={tw`gap-2 pb-3`}>
+          <View style={tw`flex-row items-center gap-3`}>
+            <IconTile {...SUBJECT_BADGES[subject]} size={36} />
+            <Txt kind="heading" role="heading" style={tw`flex-1`}>{t(`common.subjects.${subject}`)}</Txt>
+          </View>
+          {bank.notions.filter((notion) => notion.subject === subject).map(({ id, title }) => (
+            <Row
+              key={id}
+              testID={`notion-${id}`}
+              title={title}
+              detail={id in learner.mastery ? undefined : t('explore.unpractised')}
+              trailing={isWeak(learner.mastery[id]) ? <Pill tone="warm" icon="flag" label={t('explore.weak')} /> : undefined}
+              onPress={() => openLesson(id)}
+            />
+          ))}
+        </View>
+      ))}
+    </Screen>
+  );
+}

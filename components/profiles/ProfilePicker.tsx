@@ -1,0 +1,45 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Avatar } from '@/components/avatar/Avatar';
+import { Crest } from '@/components/shell/Crest';
+import { LeftAside } from '@/components/shell/Mishaps';
+import { Button, Icon, Notice, Screen, Tap, Txt } from '@/components/ui';
+import { useWording } from '@/hooks/useWording';
+import { APP_TITLE } from '@/lib/identity';
+import { useTheme } from '@/lib/theme';
+import { chooseChild, useFamily } from '@/store/family';
+
+function enter(childId: string): void {
+  chooseChild(childId);
+  router.replace('/home');
+}
+
+export function ProfilePicker(): ReactElement {
+  const { tw } = useTheme();
+  const t = useWording();
+  const children = useFamily((family) => family.children);
+  return (
+    <Screen footer={<Button look="outlined" icon="lock-closed" label={t('home.parents')} onPress={() => router.navigate('/parent')} />}>
+      <View style={tw`grow justify-center gap-3`}>
+        <View style={tw`items-center gap-1 py-2`}>
+          <Crest size={64} />
+          <Txt kind="strong" color="good" centered>{APP_TITLE}</Txt>
+          <Txt kind="title" role="heading" centered>{t('home.who')}</Txt>
+        </View>
+        {children.map(({ id, nickname, grade, equipped }) => (
+          <Tap key={id} testID="profile" onPress={() => enter(id)} style={tw`flex-row items-center gap-4 rounded-3xl border-2 border-line bg-card p-3`}>
+            <Avatar equipped={equipped} size={76} />
+            <View style={tw`flex-1`}>
+              <Txt kind="title">{nickname}</Txt>
+              <Txt color="soft">{grade}</Txt>
+            </View>
+            <Icon name="play-circle" color="brand" size={40} />
+          </Tap>
+        ))}
+        {children.length === 0 && <Notice>{t('home.noChild')}</Notice>}
+        <LeftAside />
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,29 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { DigitBoxes, FieldError, Txt } from '@/components/ui';
+import { CODE_LENGTH } from '@/domain/gate';
+import { useWording } from '@/hooks/useWording';
+import { useTheme } from '@/lib/theme';
+
+/** Asks for a new parent code, twice. */
+export function NewCode({ onChosen }: { onChosen: (code: string) => void }): ReactElement {
+  const { tw } = useTheme();
+  const t = useWording();
+  const [first, setFirst] = useState<string>();
+  const [mismatch, setMismatch] = useState(false);
+
+  function enter(code: string): void {
+    if (code === first) return onChosen(code);
+    setMismatch(first !== undefined);
+    setFirst(first === undefined ? code : undefined);
+  }
+
+  return (
+    <View style={tw`items-center gap-4`}>
+      <Txt kind="title" role="heading" aria-live="polite" centered>{t(first === undefined ? 'setup.codeTitle' : 'setup.confirmTitle')}</Txt>
+      <DigitBoxes length={CODE_LENGTH} label={t('setup.codeLabel')} onComplete={enter} />
+      <FieldError error={mismatch ? t('setup.mismatch') : undefined} />
+      <Txt color="soft" centered>{t('setup.codeBody')}</Txt>
+    </View>
+  );
+}

@@ -1,0 +1,25 @@
+import { useIsFocused } from '@react-navigation/native';
+import { Redirect } from 'expo-router';
+import { useState, type ComponentType, type ReactElement } from 'react';
+import { EasyReading } from '@/components/ui';
+import { ActiveChild } from '@/hooks/useChild';
+import { activeChildOf, useFamily } from '@/store/family';
+
+/** Gives a screen the child who is playing. A covered screen keeps the child as it last saw them, so answers do not redraw it. */
+export function forChild(Content: ComponentType): ComponentType {
+  const content = <Content />;
+  return function ChildScreen(): ReactElement | null {
+    const focused = useIsFocused();
+    const live = useFamily((family) => (focused ? activeChildOf(family) : undefined));
+    const [covered, setCovered] = useState(live);
+    if (live && live !== covered) setCovered(live);
+    const child = live ?? covered;
+    if (focused && !live) return <Redirect href="/" />;
+    if (!child) return null;
+    return (
+      <ActiveChild key={child.id} value={child}>
+        <EasyReading value={child.easyReading}>{content}</EasyReading>
+      </ActiveChild>
+    );
+  };
+}

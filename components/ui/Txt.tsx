@@ -1,0 +1,53 @@
+import { createContext, useContext, type ReactElement } from 'react';
+import { Platform, Text, type TextProps, type TextStyle } from 'react-native';
+import { FONTS, SPACING, TYPE_SCALE, type ColorName, type TextKind } from '@/constants/theme';
+import { useTheme } from '@/lib/theme';
+
+export const EasyReading = createContext(false);
+
+export interface TxtProps extends TextProps {
+  kind?: TextKind;
+  color?: ColorName;
+  centered?: boolean;
+  /** An exercise or a lesson: always French, and spaced out for a child who has easy reading on. */
+  french?: boolean;
+}
+
+const THIN_SPACE = '\u2009';
+
+/** Phones have no word-spacing style, so a thin space goes before each space there. */
+export function useWordSpacing(): (text: string) => string {
+  const widen = useContext(EasyReading) && Platform.OS !== 'web';
+  return (text) => (widen ? text.replace(/ /g, `${THIN_SPACE} `) : text);
+}
+
+export function useTextStyle(kind: TextKind, color: ColorName, french: boolean): TextStyle {
+  const { colors } = useTheme();
+  const { size, bold } = TYPE_SCALE[kind];
+  const { letter, word, line } = useContext(EasyReading) && french ? SPACING.easy : SPACING.normal;
+  const spacedOut = letter ? { letterSpacing: size * letter, ...(Platform.OS === 'web' && { wordSpacing: size * word }) } : {};
+  return { fontFamily: bold ? FONTS.bold : FONTS.regular, fontSize: size, lineHeight: Math.round(size * line), color: colors[color], ...spacedOut };
+}
+
+export function Txt({ kind = 'body', color = 'ink', centered, french = false, style, children, ...rest }: TxtProps): ReactElement {
+  const base = useTextStyle(kind, color, french);
+  const space = useWordSpacing();
+  const spaced = french ? [children].flat().map((child) => (typeof child === 'string' ? space(child) : child)) : children;
+  return (
+    <Text {...(french && { lang: 'fr', accessibilityLanguage: 'fr-FR' })} style={[base, centered && { textAlign: 'center' }, style]} {...rest}>
+      {spaced}
+    </Text>
+  );
+}
+
+/** A run of other-coloured, bold or underlined letters inside a `Txt`. */
+export function Span({ color, bold, underlined, ground, children }: { color?: ColorName; bold?: boolean; underlined?: boolean; ground?: ColorName; children: string }): ReactElement {
+  const { colors } = useTheme();
+  const style: TextStyle = {
+    ...(color && { color: colors[color] }),
+    ...(ground && { backgroundColor: colors[ground] }),
+    ...(bold && { fontFamily: FONTS.bold }),
+    ...(underlined && { textDecorationLine: 'underline' }),
+  };
+  return <Text style={style}>{useWordSpacing()(children)}</Text>;
+}

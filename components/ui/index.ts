@@ -1,0 +1,12 @@
+export { Button, RoundButton } from './Button';
+export { Card, Notice, Pill, Section, type Tone } from './Card';
+export { Dialog } from './Dialog';
+export { DigitBoxes } from './DigitBoxes';
+export { Field, FieldError, Options, Toggle } from './Field';
+export { Emoji, Icon, IconTile, type IconName } from './Icon';
+export { Meter, Stars, StepDots } from './Meter';
+export { Row } from './Row';
+export { COLUMN, Message, Screen, Spinner } from './Screen';
+export { Tap } from './Tap';
+export { TapShield } from './TapShield';
+export { EasyReading, Span, Txt, useTextStyle, useWordSpacing } from './Txt';

@@ -1,0 +1,30 @@
+import type { Subject, WordClass } from '@/types/content';
+import type { Mode } from '@/types/play';
+import type { ColorName } from './theme';
+
+export const MODE_BADGES = {
+  daily: { icon: 'flame', color: 'orange' },
+  road: { icon: 'map', color: 'hero' },
+  timed: { icon: 'stopwatch', color: 'orange' },
+  puzzle: { icon: 'extension-puzzle', color: 'blue' },
+  sort: { icon: 'file-tray-stacked', color: 'purple' },
+  hunt: { icon: 'search', color: 'teal' },
+  quiz: { icon: 'bulb', color: 'pink' },
+  duel: { icon: 'people', color: 'indigo' },
+} as const satisfies Record<Mode, { icon: string; color: ColorName }>;
+
+export const SUBJECT_BADGES = {
+  spelling: { icon: 'pencil', color: 'hero' },
+  grammar: { icon: 'shapes', color: 'blue' },
+  conjugation: { icon: 'time', color: 'orange' },
+  homophones: { icon: 'ear', color: 'purple' },
+  agreement: { icon: 'link', color: 'teal' },
+  vocabulary: { icon: 'bulb', color: 'pink' },
+} as const satisfies Record<Subject, { icon: string; color: ColorName }>;
+
+/** The three bins of a word sort. In CP, a question and a model stand in for the grammar term. */
+export const BINS: Record<WordClass, { picture: string; question: string; model: string }> = {
+  nom: { picture: '🐱', question: 'C’est qui\u00a0? C’est quoi\u00a0?', model: 'un chat' },
+  verbe: { picture: '🏃', question: 'On fait quoi\u00a0?', model: 'sauter' },
+  adjectif: { picture: '🎨', question: 'C’est comment\u00a0?', model: 'petit' },
+};

@@ -1,0 +1,22 @@
+import { common } from './common';
+import { explore } from './explore';
+import { home } from './home';
+import { parent } from './parent';
+import { play } from './play';
+import { setup } from './setup';
+
+export type Language = 'fr' | 'en';
+
+/** French says « tu » to the child and « vous » to the parent. Type plain spaces: no-break ones are set on display. */
+export const wordingIn = (language: Language) => ({
+  common: common[language],
+  setup: setup[language],
+  home: home[language],
+  play: play[language],
+  explore: explore[language],
+  parent: parent[language],
+});
+
+type Paths<T> = { [K in keyof T & (string | number)]: T[K] extends string | { other: string } ? `${K}` : `${K}.${Paths<T[K]>}` }[keyof T & (string | number)];
+
+export type WordingKey = Paths<ReturnType<typeof wordingIn>>;

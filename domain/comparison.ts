@@ -1,0 +1,27 @@
+import { diffChars, diffWordsWithSpace } from 'diff';
+import type { Question } from '@/types/content';
+import type { Verdict } from './marking';
+import { describeSlip } from './slips';
+import { wordAround } from './text';
+
+export interface Stretch {
+  text: string;
+  differs: boolean;
+}
+
+export interface Comparison {
+  given: Stretch[];
+  expected: Stretch[];
+}
+
+/** The child's answer beside the right one. Two spellings of a word are compared by letter, anything else by word. */
+export function compare(question: Question, verdict: Verdict): Comparison {
+  const [given, expected] = [wordAround(question.text, verdict.given), wordAround(question.text, verdict.expected)];
+  const isSpelling = question.type === 'order' ? question.separator === '' : question.type !== 'sort' && describeSlip(given, expected) !== null;
+  const ignoreCase = question.type === 'type' && !question.exactCase;
+  const side = (from: string, to: string): Stretch[] =>
+    (isSpelling ? diffChars(from, to, { ignoreCase }) : diffWordsWithSpace(from, to, { ignoreCase }))
+      .filter((change) => !change.removed)
+      .map((change) => ({ text: change.value, differs: change.added }));
+  return { given: side(expected, given), expected: side(given, expected) };
+}

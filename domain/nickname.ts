@@ -1,0 +1,16 @@
+export const NICKNAME_LIMIT = 20;
+/** Marks and joiners take no place of their own, so the stored length is bounded apart. */
+const STORED_LIMIT = 120;
+
+export type NicknameFault = 'blank' | 'tooLong';
+
+/** Removes stray spaces, control characters and direction overrides. */
+export const cleanNickname = (typed: string): string =>
+  typed.normalize('NFC').replace(/\s+/g, ' ').replace(/[\p{Cc}\u200b\u202a-\u202e\u2066-\u2069]/gu, '').replace(/ +/g, ' ').trim();
+
+export function nicknameFault(typed: string): NicknameFault | null {
+  const nickname = cleanNickname(typed);
+  const { length } = [...nickname.replace(/[\p{M}\p{Cf}]/gu, '').trim()];
+  if (length === 0) return 'blank';
+  return length > NICKNAME_LIMIT || nickname.length > STORED_LIMIT ? 'tooLong' : null;
+}

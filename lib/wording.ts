@@ -1,0 +1,14 @@
+import { I18n } from 'i18n-js';
+import { wordingIn, type Language, type WordingKey } from '@/constants/wording';
+import { NBSP } from '@/domain/text';
+
+export type Translate = (key: WordingKey, values?: Record<string, string | number>) => string;
+
+const i18n = new I18n({ fr: wordingIn('fr'), en: wordingIn('en') });
+i18n.pluralization.register('fr', (_, count) => [count < 2 ? 'one' : 'other']);
+// One pass, so that a nickname is never read as a placeholder.
+i18n.interpolate = (_, message, values) => message.replace(/%\{(\w+)\}/g, (__, name: string) => String(values[name]));
+
+const translator = (locale: Language): Translate => (key, values) => i18n.t(key, { ...values, locale }).replace(/ (?=[?!:;»])|(?<=«) /g, NBSP);
+
+export const TRANSLATORS: Record<Language, Translate> = { fr: translator('fr'), en: translator('en') };
