@@ -7,7 +7,7 @@ import { mark, type Verdict } from './marking';
 import { MODE_RULES } from './modes';
 import type { Random } from './random';
 import type { Child, DayTotal, History, Round } from './save';
-import { pickQuestion, WEAK_CYCLE } from './selection';
+import { pickQuestion, WEAK_CYCLE, type Picker } from './selection';
 
 /** A child who walks away from a question is not learning. */
 const LONGEST_ANSWER_MS = 120_000;
@@ -22,6 +22,8 @@ export interface World {
   history: History;
   moment: Moment;
   random: Random;
+  /** Replaces the app's selector, so that the simulator can compare it with others. */
+  pick?: Picker;
 }
 
 const isSameSlot = (a: Round, b: Round): boolean => a.mode === b.mode && a.duel?.id === b.duel?.id;
@@ -53,15 +55,15 @@ export function openRound(child: Child, request: RoundRequest, today: string, co
 
 export const isComplete = (round: Round): boolean => round.attempts.length >= MODE_RULES[round.mode].length;
 
-function chooseNext({ child, round }: Play, { bank, history, moment, random }: World): Round['current'] {
+function chooseNext({ child, round }: Play, { bank, history, moment, random, pick = pickQuestion }: World): Round['current'] {
   if (round.current && bank.questionById.has(round.current.questionId)) return round.current;
   const asked = round.attempts.map((attempt) => attempt.questionId);
   if (round.duel) {
     const questionId = round.duel.questionIds.find((id) => !asked.includes(id) && bank.questionById.has(id));
     return questionId ? { questionId, inWeakCycle: false } : undefined;
   }
-  const pick = pickQuestion({ bank, history, random, asked, learner: child.learner, mode: round.mode, today: dayNumber(moment.date) });
-  return pick && { questionId: pick.question.id, inWeakCycle: pick.inWeakCycle };
+  const picked = pick({ bank, history, random, asked, learner: child.learner, mode: round.mode, today: dayNumber(moment.date) });
+  return picked && { questionId: picked.question.id, inWeakCycle: picked.inWeakCycle };
 }
 
 /** Puts the next question on screen. Gives nothing when the round has no more to ask. */

@@ -28,6 +28,8 @@ export interface Pick {
   inWeakCycle: boolean;
 }
 
+export type Picker = (situation: Situation) => Pick | undefined;
+
 /** The next question, or nothing when the mode has none left for this round. */
 export function pickQuestion({ bank, learner, history, mode, asked, today, random }: Situation): Pick | undefined {
   const pool = bank.questions.filter((question) => MODE_RULES[mode].accepts(question) && !asked.includes(question.id));
