@@ -1,0 +1,79 @@
+/** Every cause for which the server refuses a call, with its HTTP status. */
+export const FAULT_STATUS = {
+  badRequest: 400,
+  badJson: 400,
+  badEmail: 400,
+  badPassword: 400,
+  badNickname: 400,
+  rudeNickname: 400,
+  badAvatar: 400,
+  badQuestions: 400,
+  badScore: 400,
+  selfChallenge: 400,
+  signedOut: 401,
+  wrongCredentials: 401,
+  notYours: 403,
+  badCode: 404,
+  codeNotFound: 404,
+  memberNotFound: 404,
+  duelNotFound: 404,
+  emailTaken: 409,
+  classFull: 409,
+  duelOpen: 409,
+  duelExpired: 409,
+  tooLarge: 413,
+  notJson: 415,
+  tooManyTries: 429,
+  serverError: 500,
+} as const;
+
+export type Fault = keyof typeof FAULT_STATUS;
+
+export const isFault = (name: unknown): name is Fault => typeof name === 'string' && Object.keys(FAULT_STATUS).includes(name);
+
+/** The body of every refusal. */
+export interface FaultBody {
+  error: Fault;
+  /** The input at fault, where there is one. */
+  field?: string;
+}
+
+export interface Credentials {
+  email: string;
+  password: string;
+}
+
+export interface SignedIn {
+  token: string;
+  userId: string;
+}
+
+/** All that classmates learn of a child. */
+export interface MemberCard {
+  memberId: string;
+  nickname: string;
+  avatarEquipped: Record<string, string>;
+}
+
+export interface ClassMember extends MemberCard {
+  classCode: string;
+  joinedAt: string;
+}
+
+export interface Challenge {
+  classCode: string;
+  fromMemberId: string;
+  toMemberId: string;
+  questionIds: string[];
+}
+
+export const DUEL_STATUSES = ['pending', 'accepted', 'done', 'expired'] as const;
+export type DuelStatus = (typeof DUEL_STATUSES)[number];
+
+export interface Duel extends Challenge {
+  id: string;
+  fromScore: number | null;
+  toScore: number | null;
+  status: DuelStatus;
+  createdAt: string;
+}
