@@ -52,6 +52,8 @@ const fixed = {
   teal: '#0F766E',
   pink: '#BE185D',
   indigo: '#312E81',
+  greenflash: '#22C55E',
+  redflash: '#EF4444',
 };
 
 export const PALETTES = { light: { ...light, ...fixed }, dark: { ...dark, ...fixed } };
@@ -70,6 +72,7 @@ export const TYPE_SCALE = {
   tile: { size: 20, bold: false },
   title: { size: 24, bold: true },
   question: { size: 24, bold: false },
+  letter: { size: 32, bold: false },
   score: { size: 48, bold: true },
 };
 export type TextKind = keyof typeof TYPE_SCALE;

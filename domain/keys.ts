@@ -1,5 +1,5 @@
 /** The letter keys, in the AZERTY order that French children meet at school, under a row of accents. */
-export const KEY_ROWS = ['éèêëàâçîï', 'ôûùœ’-', 'azertyuiop', 'qsdfghjklm', 'wxcvbn'] as const;
+export const KEY_ROWS = ['éèêëàâçîïô', 'azertyuiop', 'qsdfghjklm', 'wxcvbn', 'ûùœ’-'] as const;
 
 /** Characters in a typed answer, at most. */
 export const TYPED_LIMIT = 28;

@@ -14,13 +14,16 @@ export interface Activity {
   rounds: number;
 }
 
+/** To the nearest minute, except that any play at all is one. */
+export const wholeMinutes = (ms: number): number => (ms > 0 ? Math.max(1, Math.round(ms / 60_000)) : 0);
+
 export function activityOver(child: Child, today: string, length: number): Activity {
   const days = Array.from({ length }, (_, i) => {
     const date = dateOfDay(dayNumber(today) - length + 1 + i);
     return { date, ms: child.days[date]?.ms ?? 0, rounds: child.days[date]?.rounds ?? 0 };
   });
   const ms = days.reduce((sum, day) => sum + day.ms, 0);
-  return { days, minutes: ms > 0 ? Math.max(1, Math.round(ms / 60_000)) : 0, rounds: days.reduce((sum, day) => sum + day.rounds, 0) };
+  return { days, minutes: wholeMinutes(ms), rounds: days.reduce((sum, day) => sum + day.rounds, 0) };
 }
 
 /** `absent`: the grade does not have the subject. */

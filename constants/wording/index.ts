@@ -1,4 +1,5 @@
 import { common } from './common';
+import { duels } from './duels';
 import { explore } from './explore';
 import { home } from './home';
 import { parent } from './parent';
@@ -15,6 +16,7 @@ export const wordingIn = (language: Language) => ({
   play: play[language],
   explore: explore[language],
   parent: parent[language],
+  duels: duels[language],
 });
 
 type Paths<T> = { [K in keyof T & (string | number)]: T[K] extends string | { other: string } ? `${K}` : `${K}.${Paths<T[K]>}` }[keyof T & (string | number)];

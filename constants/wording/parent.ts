@@ -1,6 +1,7 @@
 const fr = {
   title: 'Espace parents',
   gateTitle: 'Saisissez le code parent',
+  confirm: 'Saisissez le code parent pour confirmer.',
   wrongCode: { one: 'Code incorrect. Encore %{count} essai.', other: 'Code incorrect. Encore %{count} essais.' },
   wrongKey: { one: 'Clé incorrecte. Encore %{count} essai.', other: 'Clé incorrecte. Encore %{count} essais.' },
   locked: { one: 'Trop d’essais. Réessayez dans %{count} seconde.', other: 'Trop d’essais. Réessayez dans %{count} secondes.' },
@@ -10,7 +11,6 @@ const fr = {
   keyLength: 'La clé compte %{count} lettres et chiffres.',
   noData: '%{name} n’a pas encore joué. Ses progrès apparaîtront ici dès la première réponse.',
   activity: 'Activité',
-  lastDays: '%{count} derniers jours',
   minutes: { one: 'minute', other: 'minutes' },
   rounds: { one: 'partie terminée', other: 'parties terminées' },
   minutesChart: 'Minutes par jour',
@@ -46,7 +46,6 @@ const fr = {
   renewKey: 'Renouveler la clé de secours',
   keyRenewed: 'La nouvelle clé remplace l’ancienne.',
   language: 'Langue de l’interface',
-  languageName: 'Français',
   privacy: 'Confidentialité',
   privacyPoints: {
     device: 'Les progrès, les réponses et les points faibles de vos enfants restent sur cet appareil. Ils ne sont ni envoyés, ni vendus, ni partagés.',
@@ -61,7 +60,8 @@ const fr = {
   freeTerms: '%{count} parties par jour et par enfant, plus le défi du jour et les duels. Une publicité entre deux parties.',
   paidTerms: 'Parties illimitées et aucune publicité, pour tous les enfants de cet appareil.',
   prices: { monthly: '%{price} par mois', yearly: '%{price} par an', family: '%{price} une seule fois, jusqu’à 3 enfants' },
-  choose: 'Choisir : %{plan}',
+  offers: 'Sans limite et sans publicité',
+  afterTrial: 'Après l’essai, sans formule :',
   restore: 'Restaurer mes achats',
   noPayment: 'Aucune boutique n’est connectée à cette version : aucun paiement n’est prélevé.',
   billing: {
@@ -76,6 +76,7 @@ const fr = {
 const en: typeof fr = {
   title: 'Parent area',
   gateTitle: 'Enter the parent code',
+  confirm: 'Enter the parent code to confirm.',
   wrongCode: { one: 'Wrong code. %{count} try left.', other: 'Wrong code. %{count} tries left.' },
   wrongKey: { one: 'Wrong key. %{count} try left.', other: 'Wrong key. %{count} tries left.' },
   locked: { one: 'Too many tries. Try again in %{count} second.', other: 'Too many tries. Try again in %{count} seconds.' },
@@ -85,7 +86,6 @@ const en: typeof fr = {
   keyLength: 'The key has %{count} letters and digits.',
   noData: '%{name} has not played yet. Progress will show here from the first answer.',
   activity: 'Activity',
-  lastDays: 'Last %{count} days',
   minutes: { one: 'minute', other: 'minutes' },
   rounds: { one: 'round finished', other: 'rounds finished' },
   minutesChart: 'Minutes a day',
@@ -121,7 +121,6 @@ const en: typeof fr = {
   renewKey: 'Renew the recovery key',
   keyRenewed: 'The new key replaces the old one.',
   language: 'Interface language',
-  languageName: 'English',
   privacy: 'Privacy',
   privacyPoints: {
     device: 'Your children’s progress, answers and weak points stay on this device. They are never sent, sold or shared.',
@@ -136,7 +135,8 @@ const en: typeof fr = {
   freeTerms: '%{count} rounds a day for each child, plus the daily challenge and duels. One ad between rounds.',
   paidTerms: 'Unlimited rounds and no ads, for every child on this device.',
   prices: { monthly: '%{price} a month', yearly: '%{price} a year', family: '%{price} once, for up to 3 children' },
-  choose: 'Choose: %{plan}',
+  offers: 'No limit and no ads',
+  afterTrial: 'After the trial, with no plan:',
   restore: 'Restore purchases',
   noPayment: 'No store is connected to this version: no payment is taken.',
   billing: {

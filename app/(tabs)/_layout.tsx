@@ -1,0 +1,1 @@
+export { ChildTabs as default } from '@/components/shell/ChildTabs';

@@ -1,0 +1,43 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { ProfileForm } from '@/components/setup/ProfileForm';
+import { TopBar } from '@/components/shell/TopBar';
+import { tell } from '@/components/shell/toast';
+import { Button, Notice } from '@/components/ui';
+import { MOST_CHILDREN, withProfile, type Profile } from '@/domain/child';
+import { useVoice } from '@/hooks/useSpeech';
+import { useWording } from '@/hooks/useWording';
+import { goBack } from '@/lib/navigation';
+import { addChild, deleteChild, findChild, updateChild } from '@/store/family';
+import { sendRemovals } from '@/store/outbox';
+import { CodeDialog } from './CodePrompt';
+
+/** Creates a child, at the id `new`, or edits one. */
+export function ChildEditor(): ReactElement {
+  const t = useWording();
+  const voice = useVoice();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const [child] = useState(() => findChild(id));
+  const [deleting, setDeleting] = useState(false);
+  if (!child && id !== 'new') return <Redirect href="/parent" />;
+
+  function save(profile: Profile): void {
+    if (child) updateChild(child.id, (latest) => withProfile(latest, profile));
+    else if (!addChild(profile)) tell('error', t('parent.tooMany', { count: MOST_CHILDREN }));
+    goBack('/parent');
+  }
+
+  function remove(): void {
+    setDeleting(false);
+    void deleteChild(id).then(sendRemovals);
+    goBack('/parent');
+  }
+
+  return (
+    <ProfileForm header={<TopBar title={t(child ? 'parent.editChild' : 'parent.addChild')} back="/parent" />} initial={child} submitLabel={t('common.save')} onSubmit={save}>
+      <Notice tone={voice ? 'good' : 'warm'}>{t(voice ? 'parent.hasVoice' : 'parent.noVoice')}</Notice>
+      {child && <Button look="danger" icon="trash" label={t('parent.deleteChild')} onPress={() => setDeleting(true)} />}
+      {child && deleting && <CodeDialog title={t('parent.deleteTitle', { name: child.nickname })} body={t('parent.deleteBody')} onPass={remove} onCancel={() => setDeleting(false)} />}
+    </ProfileForm>
+  );
+}

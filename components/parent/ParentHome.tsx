@@ -1,0 +1,51 @@
+import { router, type Href } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { Avatar } from '@/components/avatar/Avatar';
+import { LeftAside } from '@/components/shell/Mishaps';
+import { TopBar } from '@/components/shell/TopBar';
+import { tell } from '@/components/shell/toast';
+import { Button, Icon, Options, Row, Screen, Section, type IconName } from '@/components/ui';
+import type { WordingKey } from '@/constants/wording';
+import { MOST_CHILDREN } from '@/domain/child';
+import { switchLanguage, useLanguage, useWording } from '@/hooks/useWording';
+import { useFamily } from '@/store/family';
+import { Report } from './Report';
+
+const PAGES: { title: WordingKey; icon: IconName; href: Href }[] = [
+  { title: 'parent.plans', icon: 'card-outline', href: '/parent/plans' },
+  { title: 'duels.parentTitle', icon: 'people-outline', href: '/parent/classes' },
+  { title: 'parent.changeCode', icon: 'keypad-outline', href: '/parent/code' },
+  { title: 'parent.renewKey', icon: 'key-outline', href: '/parent/key' },
+  { title: 'parent.privacy', icon: 'shield-checkmark-outline', href: '/parent/privacy' },
+];
+
+export function ParentHome(): ReactElement {
+  const t = useWording();
+  const language = useLanguage();
+  const children = useFamily((family) => family.children);
+  const [shownId, setShownId] = useState(() => useFamily.getState().device?.activeChildId);
+  const shown = children.find((child) => child.id === shownId) ?? children.at(0);
+
+  function add(): void {
+    if (children.length < MOST_CHILDREN) router.navigate('/parent/child/new');
+    else tell('error', t('parent.tooMany', { count: MOST_CHILDREN }));
+  }
+
+  return (
+    <Screen testID="parent-home" header={<TopBar title={t('parent.title')} back={() => router.dismissTo('/')} />}>
+      <LeftAside />
+      {shown && <Options bare label={t('parent.children')} options={children.map(({ id, nickname }) => ({ value: id, label: nickname }))} value={shown.id} onChange={setShownId} />}
+      {shown && <Report child={shown} />}
+      <Section title={t('parent.children')}>
+        {children.map(({ id, nickname, grade, equipped }) => (
+          <Row key={id} testID="edit-child" title={nickname} detail={`${grade} · ${t('parent.editChild')}`} picture={<Avatar equipped={equipped} size={48} />} onPress={() => router.navigate(`/parent/child/${id}`)} />
+        ))}
+        <Button look="outlined" icon="add" label={t('parent.addChild')} onPress={add} />
+      </Section>
+      <Section title={t('parent.settings')}>
+        {PAGES.map(({ title, icon, href }) => <Row key={title} title={t(title)} picture={<Icon name={icon} color="good" />} onPress={() => router.navigate(href)} />)}
+        <Options label={t('parent.language')} options={[{ value: 'fr', label: 'Français' }, { value: 'en', label: 'English' }]} value={language} onChange={(chosen) => chosen !== language && switchLanguage(language)} />
+      </Section>
+    </Screen>
+  );
+}

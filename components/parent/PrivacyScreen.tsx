@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { TopBar } from '@/components/shell/TopBar';
+import { Card, Icon, Screen, Txt } from '@/components/ui';
+import { useWording } from '@/hooks/useWording';
+import { useTheme } from '@/lib/theme';
+
+const POINTS = [['device', 'phone-portrait-outline'], ['reinstall', 'trash-outline'], ['duels', 'people-outline'], ['ads', 'eye-off-outline']] as const;
+
+export function PrivacyScreen(): ReactElement {
+  const { tw } = useTheme();
+  const t = useWording();
+  return (
+    <Screen header={<TopBar title={t('parent.privacy')} back="/parent" />}>
+      {POINTS.map(([point, icon]) => (
+        <Card key={point} style={tw`flex-row gap-3`}>
+          <Icon name={icon} color="good" />
+          <Txt style={tw`flex-1`}>{t(`parent.privacyPoints.${point}`)}</Txt>
+        </Card>
+      ))}
+    </Screen>
+  );
+}

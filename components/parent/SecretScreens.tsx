@@ -1,0 +1,30 @@
+import { useState, type ReactElement } from 'react';
+import { RecoveryKey } from '@/components/setup/RecoveryKey';
+import { TopBar } from '@/components/shell/TopBar';
+import { tell } from '@/components/shell/toast';
+import { Button, Screen } from '@/components/ui';
+import { useWording } from '@/hooks/useWording';
+import { goBack } from '@/lib/navigation';
+import { newRecoveryKey } from '@/lib/secrets';
+import { replaceSecret } from '@/store/parent';
+import { ChangeCode } from './CodeRecovery';
+
+const leave = (): void => goBack('/parent');
+
+export const ChangeCodeScreen = (): ReactElement => <ChangeCode onBack={leave} onChanged={leave} />;
+
+/** The old key holds until the parent says that the new one is noted. */
+export function RenewKeyScreen(): ReactElement {
+  const t = useWording();
+  const [key] = useState(newRecoveryKey);
+  async function adopt(): Promise<void> {
+    await replaceSecret('recoveryKeyHash', key);
+    tell('success', t('parent.keyRenewed'));
+    leave();
+  }
+  return (
+    <Screen header={<TopBar title={t('parent.recoveryKey')} back="/parent" />} footer={<Button label={t('setup.keyNoted')} onPress={adopt} />}>
+      <RecoveryKey value={key} />
+    </Screen>
+  );
+}

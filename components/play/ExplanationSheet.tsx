@@ -1,0 +1,34 @@
+import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
+import type { ReactElement } from 'react';
+import { Platform, ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button, COLUMN } from '@/components/ui';
+import type { Verdict } from '@/domain/marking';
+import { useWording } from '@/hooks/useWording';
+import { useTheme } from '@/lib/theme';
+import type { Question } from '@/types/content';
+import { Explanation } from './Explanation';
+
+const HEADER_HEIGHT = 66;
+/** The sheet has no handle, so it must not be announced as a slider. */
+const NOT_A_SLIDER = { accessible: false, accessibilityRole: null, accessibilityLabel: null };
+
+/** Waits for the child: only its button closes it. */
+export function ExplanationSheet({ question, verdict, onNext }: { question: Question; verdict: Verdict; onNext: () => void }): ReactElement {
+  const { tw } = useTheme();
+  const t = useWording();
+  const { top, bottom } = useSafeAreaInsets();
+  const maxHeight = useWindowDimensions().height - top - HEADER_HEIGHT;
+  return (
+    <BottomSheet {...NOT_A_SLIDER} handleComponent={null} backgroundComponent={null} enableContentPanningGesture={false} enableOverDrag={false} animationConfigs={{ duration: 180 }}>
+      <BottomSheetView>
+        <View testID="explanation-card" style={[tw`rounded-t-3xl border-2 border-b-0 border-bad bg-badtint`, { maxHeight, paddingBottom: bottom + 12 }]}>
+          <ScrollView {...(Platform.OS === 'web' && { tabIndex: 0 })} style={tw`mt-4`} contentContainerStyle={[COLUMN, tw`px-4 pb-3`]}>
+            <Explanation question={question} verdict={verdict} />
+          </ScrollView>
+          <View style={[COLUMN, tw`px-4`]}><Button testID="continue" icon="arrow-forward" label={t('common.next')} onPress={onNext} /></View>
+        </View>
+      </BottomSheetView>
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { Card, Emoji, Span, Txt } from '@/components/ui';
+import { spokenQuestion, speakable } from '@/domain/reading';
+import { BLANK } from '@/domain/text';
+import { useWording } from '@/hooks/useWording';
+import { useTheme } from '@/lib/theme';
+import type { Question } from '@/types/content';
+import { SpeakerButton } from './SpeakerButton';
+
+/** Under this height, long sentences are set one size down so that they stay above the input. */
+const SHORT_SCREEN = 700;
+const LONG_SENTENCE = 36;
+
+function Sentence({ question: { text, target, hint }, filling, small }: { question: Question; filling?: string; small: boolean }): ReactElement {
+  const t = useWording();
+  const [before, after] = target ? [text.slice(0, target[0]), text.slice(target[1])] : text.split(BLANK);
+  return (
+    <Txt french centered testID="sentence" kind={small ? 'tile' : 'question'} accessibilityHint={text.includes(BLANK) ? t('play.blank') : undefined}>
+      {before}
+      {target && <Span bold underlined color="info">{text.slice(...target)}</Span>}
+      {!target && after !== undefined && (filling ? <Span bold color="good">{filling}</Span> : <Span color="warm" ground="warmtint">{BLANK}</Span>)}
+      {after}
+      {hint && <Span color="soft">{`${text ? ' ' : ''}(${hint})`}</Span>}
+    </Txt>
+  );
+}
+
+/** The instruction, then the picture and the sentence. After the verdict, the blank holds the right form. */
+export function Statement({ question, rightForm }: { question: Question; rightForm?: string }): ReactElement {
+  const { tw } = useTheme();
+  const cramped = useWindowDimensions().height < SHORT_SCREEN;
+  const { type, grade, prompt, picture, hint } = question;
+  // A hunt's sentence is the input itself.
+  const shown = type === 'findError' ? { ...question, text: '' } : question;
+  const fills = type === 'mcq' || type === 'type';
+  return (
+    <>
+      <View style={tw`min-h-12 flex-row items-center gap-3`}>
+        <Txt french kind="heading" role="heading" testID="prompt" style={tw`flex-1`}>{prompt}</Txt>
+        <SpeakerButton text={spokenQuestion(question)} unasked={grade === 'CP' ? speakable(prompt) : undefined} />
+      </View>
+      {shown.text || picture || hint ? (
+        <Card style={tw`justify-center gap-0 px-3 py-2 ${fills ? 'grow' : ''}`}>
+          {picture ? <Emoji meaningful size={cramped && type !== 'mcq' ? 44 : 64}>{picture}</Emoji> : null}
+          {shown.text || hint ? <Sentence question={shown} filling={rightForm} small={cramped && (!fills || shown.text.length > LONG_SENTENCE)} /> : null}
+        </Card>
+      ) : (
+        fills && <View style={tw`grow`} />
+      )}
+    </>
+  );
+}

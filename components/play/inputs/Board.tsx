@@ -1,0 +1,15 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Platform, ScrollView, View } from 'react-native';
+import { COLUMN } from '@/components/ui';
+import { useTheme } from '@/lib/theme';
+
+/** The question, which scrolls if it must, over the controls that stay in reach. */
+export function Board({ footer, children }: { footer?: ReactNode; children: ReactNode }): ReactElement {
+  const { tw } = useTheme();
+  return (
+    <>
+      <ScrollView testID="board" {...(Platform.OS === 'web' && { tabIndex: 0 })} keyboardShouldPersistTaps="always" contentContainerStyle={[COLUMN, tw`grow gap-3 px-4 pb-3 pt-1`]}>{children}</ScrollView>
+      {footer ? <View style={[COLUMN, tw`px-4 pb-3 pt-1`]}>{footer}</View> : null}
+    </>
+  );
+}

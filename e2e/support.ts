@@ -1,0 +1,116 @@
+import { readFileSync } from 'node:fs';
+import { expect } from '@playwright/test';
+import { mistakesOf } from '@/content/checks/mistakes';
+import { openBank } from '@/domain/bank';
+import { keyOf } from '@/domain/marking';
+import { GRADES } from '@/types/content';
+import { child, CODE, device, storageOf } from './saves';
+
+export * from './saves';
+
+export const banks = Object.fromEntries(GRADES.map((grade) => [grade, openBank(JSON.parse(readFileSync(`content/bundled/${grade.toLowerCase()}.json`, 'utf8')))]));
+
+/**
+ * Opens the app on a device that is already set up. `now` starts the browser's clock there, and it then runs.
+ * `storage` adds raw entries; any other option goes to `device()`.
+ */
+export async function launch(page, { children = [child()], path = '/home', now = undefined, storage = {}, ...settings } = {}) {
+  if (now) await page.clock.install({ time: new Date(now) });
+  await page.goto('/metadata.json');
+  const entries = { ...storageOf(device({ now, ...settings }), children), ...storage };
+  await page.evaluate((all) => Object.entries(all).forEach(([key, value]) => localStorage.setItem(key, value)), entries);
+  await page.goto(path);
+}
+
+export const stored = (page, key) => page.evaluate((name) => JSON.parse(localStorage.getItem(name)), key);
+export const storedChild = (page, { id } = child()) => stored(page, `royaume.child.${id}`);
+
+/** Covered screens stay in the page, so only what is visible counts. */
+export const byId = (page, testId) => page.getByTestId(testId).filter({ visible: true });
+export const text = (page, words) => page.getByText(words).filter({ visible: true });
+export const button = (page, name) => page.getByRole('button', { name });
+
+export const enterCode = (page, code = CODE) => page.getByLabel(/^(Code parent|Parent code)$/).filter({ visible: true }).fill(code);
+
+/** Opens a parent screen by its address, through the gate. */
+export async function openParent(page, path = '/parent') {
+  await page.goto(path);
+  await enterCode(page);
+  await expect(byId(page, 'gate')).toHaveCount(0);
+}
+
+export const setVisible = (page, visible) =>
+  page.evaluate((state) => {
+    Object.defineProperty(document, 'visibilityState', { value: state, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, visible ? 'visible' : 'hidden');
+
+export async function questionOn(page) {
+  const id = (await byId(page, /^question-/).getAttribute('data-testid')).slice('question-'.length);
+  return Object.values(banks).map((bank) => bank.questionById.get(id)).find(Boolean);
+}
+
+export const labelled = (page, testId, label) => byId(page, testId).filter({ has: page.getByText(label, { exact: true }) }).filter({ hasText: new RegExp(`^${label.replace(/[.*+?^${}()|[\]\\]/g, '\\$&').replace(/\s/g, '\\s')}$`) }).first();
+
+const KEY_NAMES = { ' ': 'espace', '’': 'apostrophe', '-': 'trait d’union' };
+
+export async function typeOnKeys(page, word) {
+  const key = (name) => byId(page, 'keys').getByRole('button', { name, exact: true }).tap();
+  for (const letter of word) {
+    if (letter !== letter.toLowerCase()) await key('Majuscule');
+    await key(KEY_NAMES[letter] ?? letter);
+  }
+}
+
+/** Gives an answer by touch, without submitting one that needs it. */
+export async function enter(page, question, given) {
+  if (question.type === 'mcq') await labelled(page, 'choice', given).tap();
+  if (question.type === 'findError') await labelled(page, 'word', given).tap();
+  if (question.type === 'type') await byId(page, 'typed').fill(given);
+  if (question.type === 'order') for (const tile of given) await labelled(page, 'tile', tile).tap();
+  if (question.type !== 'sort') return;
+  for (const [i, word] of question.choices.entries()) {
+    await labelled(page, 'card', word).tap();
+    await byId(page, `bin-${given[i]}`).tap({ position: { x: 20, y: 20 } });
+  }
+}
+
+/** Answers the question on screen, and gives it back. */
+export async function answer(page, right) {
+  const question = await questionOn(page);
+  await enter(page, question, right ? keyOf(question) : mistakesOf(question)[0]);
+  if (!['mcq', 'findError'].includes(question.type)) await byId(page, 'submit').tap();
+  return question;
+}
+
+/** Answers, and goes on to whatever follows. */
+export async function answerAndGoOn(page, right) {
+  const question = await answer(page, right);
+  if (!right) await byId(page, 'continue').tap();
+  await expect(page.getByTestId(`question-${question.id}`)).toHaveCount(0);
+  return question;
+}
+
+/** Plays the round on screen to Results. `isRight` takes the question's index. */
+export async function playRound(page, isRight = (_index) => true) {
+  const asked = [];
+  await expect(byId(page, 'round')).toBeVisible();
+  while (!(await byId(page, 'results').isVisible())) asked.push(await answerAndGoOn(page, isRight(asked.length)));
+  return asked;
+}
+
+/** A daily challenge saved with `question` on screen, after `done` right answers. */
+export function challengeAt(question, date, done = 0) {
+  const earlier = banks[question.grade].questions.filter(({ id }) => id !== question.id).slice(0, done);
+  const attempts = earlier.map((past) => ({ questionId: past.id, notionId: past.notionId, correct: true, given: keyOf(past), scoreBefore: 0.5 }));
+  return { mode: 'daily', date, countsTowardLimit: false, attempts, current: { questionId: question.id, inWeakCycle: false } };
+}
+
+export const parisDate = (when = Date.now()) => new Date(when).toLocaleDateString('sv', { timeZone: 'Europe/Paris' });
+
+/** Opens a round on one chosen question. */
+export async function openQuestion(page, question, { done = 0, profile = {}, ...options } = {}) {
+  await launch(page, { children: [child({ grade: question.grade, unfinished: [challengeAt(question, parisDate(options.now), done)], ...profile })], ...options });
+  await byId(page, 'mode-daily').tap();
+  await expect(byId(page, `question-${question.id}`)).toBeVisible();
+}

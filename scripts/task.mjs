@@ -1,0 +1,46 @@
+// The entry of the npm scripts that must work on a fresh clone, before any dependency is installed.
+import { provideBrowser } from './lib/browser.mjs';
+import { run } from './lib/run.mjs';
+import { buildContent, buildWeb, exportPhoneBundles, install } from './lib/steps.mjs';
+
+const [name, ...args] = process.argv.slice(2);
+
+function browserTests() {
+  provideBrowser();
+  buildWeb();
+  run('playwright', ['test', ...args]);
+}
+
+/** @type {Record<string, () => void>} */
+const TASKS = {
+  build: buildWeb,
+  start() {
+    buildWeb();
+    run('tsx', ['scripts/web/serve.ts']);
+  },
+  phone() {
+    buildContent();
+    run('expo', ['start', ...args]);
+  },
+  bench() {
+    provideBrowser();
+    buildWeb();
+    run('tsx', ['scripts/bench/app.ts', ...args]);
+  },
+  e2e: browserTests,
+  test() {
+    buildContent();
+    // Writes the route types that `tsc` checks links against.
+    run('expo', ['customize', 'tsconfig.json']);
+    run('npm', ['run', '-s', 'lint']);
+    run('tsc', ['--noEmit']);
+    run('npm', ['run', '-s', 'content:check']);
+    run('jest', []);
+    run('npm', ['run', '-s', 'test:server']);
+    browserTests();
+    exportPhoneBundles();
+  },
+};
+
+install();
+TASKS[name]();
