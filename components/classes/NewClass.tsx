@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { Button, Card, Notice, Section, Txt } from '@/components/ui';
+import { CLASS_SIZE } from '@/domain/classCode';
+import { useClassCreation } from '@/hooks/useClass';
+import { useWording } from '@/hooks/useWording';
+import { failureText } from './failureText';
+
+export function NewClass(): ReactElement {
+  const t = useWording();
+  const { run, busy, result: code, failure } = useClassCreation();
+  return (
+    <Section title={t('duels.class.createTitle')}>
+      <Txt color="soft">{t('duels.class.createBody', { size: CLASS_SIZE })}</Txt>
+      {code && (
+        <Card tone="good" role="status">
+          <Txt testID="class-code" kind="score" color="good" centered selectable maxFontSizeMultiplier={1}>{code}</Txt>
+          <Txt centered>{t('duels.class.created')}</Txt>
+        </Card>
+      )}
+      {failure && <Notice tone="bad">{failureText(t, failure)}</Notice>}
+      <Button look="outlined" icon="add" label={t(code ? 'duels.class.createAnother' : 'duels.class.create')} busy={busy} onPress={() => run()} />
+    </Section>
+  );
+}

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Avatar } from '@/components/avatar/Avatar';
+import { Card, Pill, Row, Txt } from '@/components/ui';
+import { DUEL_LENGTH, scoreBy } from '@/domain/duel';
+import type { Match } from '@/domain/duelBoard';
+import { useChild } from '@/hooks/useChild';
+import { useWording } from '@/hooks/useWording';
+import { useTheme } from '@/lib/theme';
+
+export const AVATAR_SIZE = 52;
+
+function Player({ name, equipped, score }: { name: string; equipped: Record<string, string>; score: number | null }): ReactElement {
+  const { tw } = useTheme();
+  const t = useWording();
+  return (
+    <View style={tw`flex-1 items-center gap-1`}>
+      <Avatar equipped={equipped} size={AVATAR_SIZE} />
+      <Txt kind="strong" centered style={tw`max-w-full`}>{name}</Txt>
+      <Txt kind="title" centered>{t('duels.score', { score: score ?? 0, total: DUEL_LENGTH })}</Txt>
+    </View>
+  );
+}
+
+/** One duel. The rival's score shows only when both have played. */
+export function MatchRow({ match: { duel, rival, standing, score }, action }: { match: Match; action?: ReactElement }): ReactElement {
+  const { tw } = useTheme();
+  const t = useWording();
+  const child = useChild();
+  const invited = standing === 'play' && duel.toMemberId === child.id;
+  const news = t(invited ? 'duels.invited' : `duels.standings.${standing}`, { name: rival.nickname, score: score ?? 0, total: DUEL_LENGTH });
+  if (duel.status !== 'done') return <Row testID="duel" title={rival.nickname} detail={news} picture={<Avatar equipped={rival.avatarEquipped} size={AVATAR_SIZE} />} trailing={action} />;
+  return (
+    <Card testID="duel">
+      <View style={tw`flex-row flex-wrap items-center justify-between gap-2`}>
+        <Txt kind="heading" color={standing === 'won' ? 'good' : 'ink'} style={tw`shrink`}>{news}</Txt>
+        <Pill tone="good" icon="checkmark" label={t('duels.done')} />
+      </View>
+      <View style={tw`flex-row gap-2`}>
+        <Player name={t('duels.you')} equipped={child.equipped} score={score} />
+        <Player name={rival.nickname} equipped={rival.avatarEquipped} score={scoreBy(duel, rival.memberId)} />
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,79 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useNetworkState } from 'expo-network';
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+import { boardOf, type Board } from '@/domain/duelBoard';
+import type { Child } from '@/domain/save';
+import { failureOf, type Failure } from '@/lib/http';
+import { challenge, fetchClassNews, takeUp } from '@/store/accountDuels';
+import { useFamily } from '@/store/family';
+import { sendRemovals, sendScores } from '@/store/outbox';
+import type { ClassMember, Duel } from '@/types/api';
+import { useBank } from './useLoaded';
+
+const REFRESH_MS = 20_000;
+
+/** As the system says: nothing is sent to find out. */
+export function useIsOffline(): boolean {
+  const { isConnected, isInternetReachable } = useNetworkState();
+  return isConnected === false || isInternetReachable === false;
+}
+
+/** A classmate to challenge, or a duel to play. */
+export type Choice = ClassMember | Duel;
+
+export interface DuelControls {
+  /** Missing while it loads. */
+  board?: Board;
+  failure?: Failure;
+  refreshing: boolean;
+  refresh: () => void;
+  start: (choice: Choice) => void;
+  /** The choice that is waiting for the server. */
+  starting?: Choice;
+  lastPlayedId?: string;
+}
+
+/** Sends a score as the last answer is given, while the round still covers this screen, and forgets the board that had the duel unplayed. */
+function useScoreUpload(childId: string): void {
+  const client = useQueryClient();
+  useEffect(() => {
+    const waiting = (children: Child[]): number => children.find(({ id }) => id === childId)?.unsentScores.length ?? 0;
+    return useFamily.subscribe((now, before) => {
+      if (waiting(now.children) <= waiting(before.children)) return;
+      void client.resetQueries();
+      sendScores(childId).catch(() => undefined);
+    });
+  }, [childId, client]);
+}
+
+/** The board is fetched whenever the screen comes into view, and kept fresh while it stays there. */
+export function useDuels(child: Child, classCode: string, onRefused: (failure: Failure) => void): DuelControls {
+  const bank = useBank(child.grade);
+  const news = useQuery({ queryKey: ['news', child.id, classCode], queryFn: () => fetchClassNews(child.id, classCode), enabled: useIsFocused(), refetchInterval: REFRESH_MS, gcTime: 0 });
+  const move = useMutation({ mutationFn: (choice: Choice) => ('nickname' in choice ? challenge(child.id, choice, bank!) : takeUp(child.id, choice)) });
+  useScoreUpload(child.id);
+  useEffect(() => void sendRemovals(), []);
+
+  function start(choice: Choice): void {
+    if (move.isPending) return;
+    move.mutate(choice, {
+      onSuccess: ({ id }) => router.navigate(`/play/duel?duel=${id}`),
+      onError(error) {
+        onRefused(failureOf(error));
+        void news.refetch();
+      },
+    });
+  }
+
+  return {
+    board: news.data && bank && boardOf(news.data, child, bank),
+    failure: news.error ? failureOf(news.error) : undefined,
+    refreshing: news.isFetching,
+    refresh: () => void news.refetch(),
+    start,
+    starting: move.isPending ? move.variables : undefined,
+    lastPlayedId: move.data?.id,
+  };
+}
