@@ -3,9 +3,11 @@ import { Button, Card, Notice, Section, Txt } from '@/components/ui';
 import { CLASS_SIZE } from '@/domain/classCode';
 import { useClassCreation } from '@/hooks/useClass';
 import { useWording } from '@/hooks/useWording';
+import { useTheme } from '@/lib/theme';
 import { failureText } from './failureText';
 
 export function NewClass(): ReactElement {
+  const { tw } = useTheme();
   const t = useWording();
   const { run, busy, result: code, failure } = useClassCreation();
   return (
@@ -13,7 +15,7 @@ export function NewClass(): ReactElement {
       <Txt color="soft">{t('duels.class.createBody', { size: CLASS_SIZE })}</Txt>
       {code && (
         <Card tone="good" role="status">
-          <Txt testID="class-code" kind="score" color="good" centered selectable maxFontSizeMultiplier={1}>{code}</Txt>
+          <Txt testID="class-code" kind="score" color="good" centered selectable maxFontSizeMultiplier={1} style={tw`text-4xl`}>{code}</Txt>
           <Txt centered>{t('duels.class.created')}</Txt>
         </Card>
       )}

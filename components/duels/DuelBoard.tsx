@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
-import { Avatar } from '@/components/avatar/Avatar';
 import { tell } from '@/components/shell/toast';
 import { Waiting } from '@/components/shell/Waiting';
-import { Button, Row, Section } from '@/components/ui';
+import { Button, Section } from '@/components/ui';
 import { useChild } from '@/hooks/useChild';
 import { useDuels } from '@/hooks/useDuels';
 import { useWording } from '@/hooks/useWording';
 import type { Failure } from '@/lib/http';
-import { AVATAR_SIZE, MatchRow } from './MatchRow';
+import { MatchRow } from './MatchRow';
+import { MemberRow } from './MemberRow';
 import { Obstacle, obstacleFor } from './Obstacle';
 
 /** Enough to leave the classmates within reach. */
@@ -48,14 +48,9 @@ export function DuelBoard({ classCode }: { classCode: string }): ReactElement {
       )}
       <Section title={t('duels.yourClass')}>
         {classmates.map(({ member, engaged }) => (
-          <Row
-            key={member.memberId}
-            testID="classmate"
-            title={member.nickname}
-            detail={engaged ? t('duels.engaged') : undefined}
-            picture={<Avatar equipped={member.avatarEquipped} size={AVATAR_SIZE} />}
-            trailing={!engaged && <Button look="outlined" label={t('duels.challenge')} aria-label={t('duels.challengeName', { name: member.nickname })} busy={starting === member} onPress={() => start(member)} />}
-          />
+          <MemberRow key={member.memberId} testID="classmate" member={member} detail={engaged ? t('duels.engaged') : undefined}>
+            {!engaged && <Button look="outlined" label={t('duels.challenge')} aria-label={t('duels.challengeName', { name: member.nickname })} busy={starting === member} onPress={() => start(member)} />}
+          </MemberRow>
         ))}
       </Section>
     </>

@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Avatar } from '@/components/avatar/Avatar';
-import { Card, Pill, Row, Txt } from '@/components/ui';
+import { Card, Pill, Txt } from '@/components/ui';
 import { DUEL_LENGTH, scoreBy } from '@/domain/duel';
 import type { Match } from '@/domain/duelBoard';
 import { useChild } from '@/hooks/useChild';
 import { useWording } from '@/hooks/useWording';
 import { useTheme } from '@/lib/theme';
-
-export const AVATAR_SIZE = 52;
+import { AVATAR_SIZE, MemberRow } from './MemberRow';
 
 function Player({ name, equipped, score }: { name: string; equipped: Record<string, string>; score: number | null }): ReactElement {
   const { tw } = useTheme();
@@ -16,8 +15,8 @@ function Player({ name, equipped, score }: { name: string; equipped: Record<stri
   return (
     <View style={tw`flex-1 items-center gap-1`}>
       <Avatar equipped={equipped} size={AVATAR_SIZE} />
-      <Txt kind="strong" centered style={tw`max-w-full`}>{name}</Txt>
       <Txt kind="title" centered>{t('duels.score', { score: score ?? 0, total: DUEL_LENGTH })}</Txt>
+      <Txt kind="strong" centered style={tw`max-w-full`}>{name}</Txt>
     </View>
   );
 }
@@ -29,7 +28,7 @@ export function MatchRow({ match: { duel, rival, standing, score }, action }: { 
   const child = useChild();
   const invited = standing === 'play' && duel.toMemberId === child.id;
   const news = t(invited ? 'duels.invited' : `duels.standings.${standing}`, { name: rival.nickname, score: score ?? 0, total: DUEL_LENGTH });
-  if (duel.status !== 'done') return <Row testID="duel" title={rival.nickname} detail={news} picture={<Avatar equipped={rival.avatarEquipped} size={AVATAR_SIZE} />} trailing={action} />;
+  if (duel.status !== 'done') return <MemberRow testID="duel" member={rival} detail={news}>{action}</MemberRow>;
   return (
     <Card testID="duel">
       <View style={tw`flex-row flex-wrap items-center justify-between gap-2`}>
