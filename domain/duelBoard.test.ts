@@ -18,7 +18,7 @@ const started = (child, duel) => {
 };
 
 describe('a duel’s questions', () => {
-  it('are 8 different ones over every subject and input type, never above level 3', () => {
+  it('are 8 different ones over every subject and input type, rising from level 1 to 3', () => {
     for (let seed = 0; seed < 50; seed++) {
       const questions = pickDuelQuestions(bank, seededRandom(seed)).map((id) => bank.questionById.get(id));
       expect(['id', 'subject', 'type'].map((trait) => new Set(questions.map((question) => question[trait])).size)).toEqual([8, 6, 5]);
