@@ -43,6 +43,7 @@ const dark: typeof light = {
 const fixed = {
   gold: '#FFC700',
   night: '#171717',
+  black: '#000000',
   white: '#FFFFFF',
   hero: '#2E7D32',
   herodeep: '#1B5420',

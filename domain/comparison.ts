@@ -14,10 +14,17 @@ export interface Comparison {
   expected: Stretch[];
 }
 
+/** Marks the words that do not stand where they do in the other sentence. */
+function byPlace(other: string, sentence: string): Stretch[] {
+  const others = other.split(/( )/);
+  return sentence.split(/( )/).map((text, i) => ({ text, differs: text !== ' ' && text !== others[i] }));
+}
+
 /** The child's answer beside the right one. Two spellings of a word are compared by letter, anything else by word. */
 export function compare(question: Question, verdict: Verdict): Comparison {
   const [given, expected] = [wordAround(question.text, verdict.given), wordAround(question.text, verdict.expected)];
-  const isSpelling = question.type === 'order' ? question.separator === '' : question.type !== 'sort' && describeSlip(given, expected) !== null;
+  if (question.type === 'order' && question.separator) return { given: byPlace(expected, given), expected: byPlace(given, expected) };
+  const isSpelling = question.type === 'order' || (question.type !== 'sort' && describeSlip(given, expected) !== null);
   const ignoreCase = question.type === 'type' && !question.exactCase;
   const side = (from: string, to: string): Stretch[] =>
     (isSpelling ? diffChars(from, to, { ignoreCase }) : diffWordsWithSpace(from, to, { ignoreCase }))

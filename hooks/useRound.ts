@@ -1,6 +1,7 @@
-import { useNavigation } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { useEffect, useLayoutEffect, useState } from 'react';
 import { refusalOf, type Refusal } from '@/domain/access';
+import { isBoss } from '@/domain/road';
 import { loadForPlay, useLibrary } from '@/store/library';
 import { leaveRound, startRound, usePlay, type Session } from '@/store/play';
 import type { RoundRequest } from '@/types/play';
@@ -16,8 +17,11 @@ export interface RoundControls {
   refusal: Refusal | null;
   start: () => void;
   /** Leaves Results for another round. After an ad, it waits for the child on the start card. */
-  playAgain: () => Promise<void>;
+  playAgain: (nextStage?: number) => Promise<void>;
 }
+
+/** The timed mode's clock waits for the child, and a boss is introduced. */
+const startsAtOnce = ({ mode, stage }: RoundRequest): boolean => mode !== 'timed' && !(stage && isBoss(stage));
 
 /** Joins the play screen to the round engine. However the screen is left, the round is left with it. */
 export function useRound({ mode, stage, duelId }: RoundRequest): RoundControls {
@@ -27,8 +31,8 @@ export function useRound({ mode, stage, duelId }: RoundRequest): RoundControls {
   const session = usePlay((play) => play.session);
   const ready = useLibrary(({ banks, histories }) => !!banks[child.grade] && !!histories[child.id]);
   const refusal = useClock((moment) => refusalOf({ mode, stage, duelId }, child, device, moment));
-  // A reload or a direct link waits on the start card, and so does the timed mode, whose clock would be running.
-  const [wanted, setWanted] = useState(() => navigation.canGoBack() && mode !== 'timed');
+  // A reload or a direct link always waits on the start card.
+  const [wanted, setWanted] = useState(() => navigation.canGoBack() && startsAtOnce({ mode, stage }));
   const [leaving, setLeaving] = useState(false);
 
   useLoad(ready, () => loadForPlay(child));
@@ -39,11 +43,12 @@ export function useRound({ mode, stage, duelId }: RoundRequest): RoundControls {
   }, [wanted, ready, mode, stage, duelId]);
   useEffect(() => () => void leaveRound(), []);
 
-  async function playAgain(): Promise<void> {
+  async function playAgain(nextStage = stage): Promise<void> {
     if (!usePlay.getState().session) return;
     setLeaving(true);
+    if (nextStage !== stage) router.setParams({ stage: nextStage });
     const sawAd = await leaveRound();
-    setWanted(!sawAd && mode !== 'timed');
+    setWanted(!sawAd && startsAtOnce({ mode, stage: nextStage }));
     setLeaving(false);
   }
 

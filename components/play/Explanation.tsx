@@ -53,7 +53,7 @@ export function Explanation({ question, verdict }: { question: Question; verdict
       </Tap>
       <View style={tw`flex-row items-center gap-2 rounded-2xl bg-goodtint px-3 py-2`}>
         <Icon name="checkmark-circle" color="good" />
-        <Txt french kind="reading" color="good" testID="solution" style={tw`flex-1`}>{question.solution}</Txt>
+        <Txt french kind="reading" color="good" testID="solution" style={tw`flex-1`}>{question.type === 'sort' ? question.solution.replace(/\s; /g, '\n') : question.solution}</Txt>
       </View>
     </View>
   );

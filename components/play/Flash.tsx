@@ -18,7 +18,7 @@ export function Flash({ correct, top }: { correct: boolean; top: number }): Reac
   return (
     <View testID={correct ? 'flash-right' : 'flash-wrong'} style={[StyleSheet.absoluteFill, { pointerEvents: 'none' }]}>
       <LinearGradient colors={[`${colors[correct ? 'greenflash' : 'redflash']}66`, `${colors[correct ? 'greenflash' : 'redflash']}00`]} style={tw`absolute h-1/3 w-full`} />
-      <View role="alert" style={[tw`ml-18 mr-3 min-h-13 flex-row items-center justify-center gap-2 rounded-full border-2 px-3 border-${tone} bg-${tone}tint`, { marginTop: top + 6 }]}>
+      <View role="alert" style={[tw`ml-18 mr-3 min-h-13 flex-row items-center justify-center gap-2 rounded-2xl border-2 px-3 border-${tone} bg-${tone}tint`, { marginTop: top + 6 }]}>
         <Icon name={correct ? 'checkmark-circle' : 'close-circle'} color={tone} size={30} />
         <Txt kind="heading" color={tone} maxFontSizeMultiplier={1.3}>{verdict}</Txt>
       </View>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Card, Emoji, Span, Txt } from '@/components/ui';
+import type { TextKind } from '@/constants/theme';
 import { spokenQuestion, speakable } from '@/domain/reading';
 import { BLANK } from '@/domain/text';
 import { useWording } from '@/hooks/useWording';
@@ -11,12 +12,13 @@ import { SpeakerButton } from './SpeakerButton';
 /** Under this height, long sentences are set one size down so that they stay above the input. */
 const SHORT_SCREEN = 700;
 const LONG_SENTENCE = 36;
+const FEW_WORDS = 14;
 
-function Sentence({ question: { text, target, hint }, filling, small }: { question: Question; filling?: string; small: boolean }): ReactElement {
+function Sentence({ question: { text, target, hint }, filling, kind }: { question: Question; filling?: string; kind: TextKind }): ReactElement {
   const t = useWording();
   const [before, after] = target ? [text.slice(0, target[0]), text.slice(target[1])] : text.split(BLANK);
   return (
-    <Txt french centered testID="sentence" kind={small ? 'tile' : 'question'} accessibilityHint={text.includes(BLANK) ? t('play.blank') : undefined}>
+    <Txt french centered testID="sentence" kind={kind} accessibilityHint={text.includes(BLANK) ? t('play.blank') : undefined}>
       {before}
       {target && <Span bold underlined color="info">{text.slice(...target)}</Span>}
       {!target && after !== undefined && (filling ? <Span bold color="good">{filling}</Span> : <Span color="warm" ground="warmtint">{BLANK}</Span>)}
@@ -34,6 +36,8 @@ export function Statement({ question, rightForm }: { question: Question; rightFo
   // A hunt's sentence is the input itself.
   const shown = type === 'findError' ? { ...question, text: '' } : question;
   const fills = type === 'mcq' || type === 'type';
+  const length = shown.text.length + (hint?.length ?? 0);
+  const kind = cramped && (!fills || length > LONG_SENTENCE) ? 'tile' : length <= FEW_WORDS ? 'letter' : 'question';
   return (
     <>
       <View style={tw`min-h-12 flex-row items-center gap-3`}>
@@ -42,12 +46,11 @@ export function Statement({ question, rightForm }: { question: Question; rightFo
       </View>
       {shown.text || picture || hint ? (
         <Card style={tw`justify-center gap-0 px-3 py-2 ${fills ? 'grow' : ''}`}>
-          {picture ? <Emoji meaningful size={cramped && type !== 'mcq' ? 44 : 64}>{picture}</Emoji> : null}
-          {shown.text || hint ? <Sentence question={shown} filling={rightForm} small={cramped && (!fills || shown.text.length > LONG_SENTENCE)} /> : null}
+          {picture ? <Emoji meaningful size={(type === 'mcq' && [...picture].length <= 2 ? 96 : 64) * (cramped ? 0.75 : 1)}>{picture}</Emoji> : null}
+          {shown.text || hint ? <Sentence question={shown} filling={rightForm} kind={kind} /> : null}
         </Card>
-      ) : (
-        fills && <View style={tw`grow`} />
-      )}
+      ) : null}
+      {fills && <View style={tw`-mb-3 grow`} />}
     </>
   );
 }

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useDeferredValue, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Button, Pill, Screen, Stars, TapShield, Txt } from '@/components/ui';
@@ -21,7 +20,7 @@ const PRAISE: WordingKey[] = ['play.praise.0', 'play.praise.1', 'play.praise.2',
 interface ResultsProps {
   round: Round;
   outcome: Outcome;
-  onAgain: () => void;
+  onAgain: (nextStage?: number) => void;
 }
 
 function Exits({ round: { mode, stage }, onAgain }: Omit<ResultsProps, 'outcome'>): ReactElement {
@@ -31,18 +30,12 @@ function Exits({ round: { mode, stage }, onAgain }: Omit<ResultsProps, 'outcome'
   const replayable = !MODE_RULES[mode].special;
   const nextStage = stage !== undefined && isStageOpen(roadStars, stage + 1) ? stage + 1 : undefined;
   const list = mode === 'road' ? '/road' : mode === 'duel' ? '/classmates' : undefined;
-
-  function goOn(): void {
-    router.setParams({ stage: nextStage });
-    onAgain();
-  }
-
   return (
     <>
-      {nextStage !== undefined && <Button testID="next-stage" icon="arrow-forward" label={t('play.nextStage')} onPress={goOn} />}
+      {nextStage !== undefined && <Button testID="next-stage" icon="arrow-forward" label={t('play.nextStage')} onPress={() => onAgain(nextStage)} />}
       <View style={tw`flex-row flex-wrap gap-2`}>
         <Button testID="leave" look={replayable ? 'outlined' : 'main'} icon={list ? 'arrow-back' : 'home'} label={t(list ? 'common.back' : 'common.home')} onPress={list ? () => goBack(list) : goHome} style={tw`grow px-3`} />
-        {replayable && <Button testID="again" look={nextStage ? 'outlined' : 'main'} icon="refresh" label={t('play.again')} onPress={onAgain} style={tw`grow px-3`} />}
+        {replayable && <Button testID="again" look={nextStage ? 'outlined' : 'main'} icon="refresh" label={t('play.again')} onPress={() => onAgain()} style={tw`grow px-3`} />}
       </View>
     </>
   );

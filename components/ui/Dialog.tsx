@@ -8,9 +8,9 @@ export function Dialog({ title, body, onDismiss, children }: { title: string; bo
   const { tw } = useTheme();
   return (
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onDismiss}>
-      <KeyboardAvoidingView behavior={Platform.OS === 'web' ? undefined : 'padding'} style={tw`flex-1 bg-night/50`}>
+      <KeyboardAvoidingView behavior={Platform.OS === 'web' ? undefined : 'padding'} style={tw`flex-1 bg-black/50`}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={tw`grow items-center justify-center p-4`}>
-          <View style={tw`w-full max-w-sm gap-3 rounded-3xl border border-line bg-card p-6`}>
+          <View style={tw`w-full max-w-sm gap-3 rounded-3xl border border-edge bg-card p-6`}>
             <Txt kind="title" role="heading" centered>{title}</Txt>
             {body ? <Txt kind="reading" color="soft" centered>{body}</Txt> : null}
             {children}

@@ -21,7 +21,7 @@ export function DigitBoxes({ length, label, onComplete }: { length: number; labe
           <Txt kind="title" maxFontSizeMultiplier={1.3}>{i < digits.length ? '●' : ''}</Txt>
         </View>
       ))}
-      <TextInput aria-label={label} value={digits} onChangeText={change} inputMode="numeric" autoComplete="off" secureTextEntry autoFocus caretHidden style={[tw`absolute h-full w-full text-base`, { opacity: 0.02 }]} />
+      <TextInput aria-label={label} value={digits} onChangeText={change} inputMode="numeric" autoComplete="off" secureTextEntry autoFocus caretHidden style={[tw`absolute h-full w-full text-base text-transparent`, { opacity: 0.02 }]} />
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { createContext, useContext, type ReactElement } from 'react';
+import { Children, createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import { Platform, Text, type TextProps, type TextStyle } from 'react-native';
 import { FONTS, SPACING, TYPE_SCALE, type ColorName, type TextKind } from '@/constants/theme';
 import { useTheme } from '@/lib/theme';
@@ -14,6 +14,7 @@ export interface TxtProps extends TextProps {
 }
 
 const THIN_SPACE = '\u2009';
+const WORD_JOINER = '\u2060';
 
 /** Phones have no word-spacing style, so a thin space goes before each space there. */
 export function useWordSpacing(): (text: string) => string {
@@ -29,13 +30,24 @@ export function useTextStyle(kind: TextKind, color: ColorName, french: boolean):
   return { fontFamily: bold ? FONTS.bold : FONTS.regular, fontSize: size, lineHeight: Math.round(size * line), color: colors[color], ...spacedOut };
 }
 
+/** In a browser, a very long word would otherwise widen its row instead of breaking. */
+const MAY_SHRINK: TextStyle = { minWidth: 0, maxWidth: '100%' };
+const ENDING = /((?<!\p{L})-\p{L}+)/u;
+const UNBROKEN = { whiteSpace: 'nowrap' } as TextStyle;
+
+/** Keeps a line from breaking inside an ending such as « -er ». */
+function keepEndingsWhole(text: string): ReactNode {
+  const parts = text.split(ENDING);
+  if (parts.length === 1) return text;
+  return parts.map((part, i) => (i % 2 === 0 ? part : Platform.OS === 'web' ? <Text key={i} style={UNBROKEN}>{part}</Text> : part.replace('-', `-${WORD_JOINER}`)));
+}
+
 export function Txt({ kind = 'body', color = 'ink', centered, french = false, style, children, ...rest }: TxtProps): ReactElement {
   const base = useTextStyle(kind, color, french);
   const space = useWordSpacing();
-  const spaced = french ? [children].flat().map((child) => (typeof child === 'string' ? space(child) : child)) : children;
   return (
-    <Text {...(french && { lang: 'fr', accessibilityLanguage: 'fr-FR' })} style={[base, centered && { textAlign: 'center' }, style]} {...rest}>
-      {spaced}
+    <Text {...(french && { lang: 'fr', accessibilityLanguage: 'fr-FR' })} style={[base, MAY_SHRINK, centered && { textAlign: 'center' }, style]} {...rest}>
+      {Children.map(children, (child) => (typeof child === 'string' ? keepEndingsWhole(french ? space(child) : child) : child))}
     </Text>
   );
 }

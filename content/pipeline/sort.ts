@@ -24,6 +24,7 @@ export function readSort(body: string, { id, notion, wording }: Context): Questi
   const absent = text && cards.find((card) => !text.toLowerCase().includes(card.word.toLowerCase()));
   if (absent) refuse(`"${absent.word}" is not in the sentence`);
 
+  const wordsIn = (bin: string): string => cards.filter((card) => card.bin === bin).map((card) => card.word).join(', ');
   const dealt = shuffled(cards, seededRandom(id));
   const reasons = dealt.map((card) => card.reason);
   const explanation = reasons.reduce((all, reason) => (all.length + reason.length < explanationLimit(notion.grade) ? `${all} ${reason}` : all));
@@ -36,6 +37,6 @@ export function readSort(body: string, { id, notion, wording }: Context): Questi
     answer: dealt.map((card) => card.bin),
     reasons,
     explanation,
-    solution: typeset(cards.map((card) => `${card.word} : ${card.bin}`).join(' ; ')),
+    solution: typeset(WORD_CLASSES.filter((bin) => wordsIn(bin)).map((bin) => `${bin} : ${wordsIn(bin)}`).join(' ; ')),
   };
 }

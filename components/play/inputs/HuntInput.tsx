@@ -23,6 +23,7 @@ export function HuntInput({ question, answer, onAnswer, children }: InputProps<'
           </View>
         ))}
       </View>
+      <View style={tw`-mt-3 grow`} />
     </Board>
   );
 }

@@ -35,6 +35,7 @@ export function OrderInput({ question: { choices }, answer, onAnswer, children }
           ),
         )}
       </View>
+      <View style={tw`-mt-3 grow`} />
     </Board>
   );
 }

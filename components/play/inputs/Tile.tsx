@@ -26,7 +26,7 @@ export function Tile({ label, state = 'idle', kind = 'tile', style, ...rest }: T
   const { box, ink } = STATES[state];
   return (
     <Tap style={[tw`min-h-12 min-w-12 max-w-full items-center justify-center rounded-2xl border-2 px-3 py-1 ${box}`, style]} {...rest}>
-      <Txt french kind={kind} color={ink} centered style={tw`max-w-full`}>{label}</Txt>
+      <Txt french kind={kind} color={ink} centered>{label}</Txt>
       {(state === 'right' || state === 'wrong') && (
         <View style={tw`absolute -right-1.5 -top-2 rounded-full bg-card`}>
           <Icon name={state === 'right' ? 'checkmark-circle' : 'close-circle'} color={ink} size={22} />
