@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
 export async function expectAccessible(page) {
@@ -49,7 +49,7 @@ export async function expectLargeTargets(page) {
 /** A browser has no system text size, so this doubles the text that a phone would scale. */
 export const doubleText = (page, within) =>
   page.locator(within).evaluateAll((roots) => {
-    const texts = roots.flatMap((root) => [...root.querySelectorAll('[dir=auto]')]).filter((element) => !element.closest('[aria-hidden=true], [data-testid=keys]') && !element.dataset.doubled);
+    const texts = roots.flatMap((root) => [...root.querySelectorAll('div[dir], h1, input')]).filter((element) => !element.closest('[data-testid=keys]') && /Nunito/.test(getComputedStyle(element).fontFamily) && !element.dataset.doubled);
     for (const element of texts) {
       const { fontSize, lineHeight } = getComputedStyle(element);
       Object.assign(element.style, { fontSize: `${parseFloat(fontSize) * 2}px`, lineHeight: `${parseFloat(lineHeight) * 2}px` });

@@ -1,0 +1,36 @@
+import { phone, settle } from './world';
+import { storageOf } from '@/e2e/saves';
+import { activeChildOf, loadFamily, useFamily, writer } from '@/store/family';
+import { loadForPlay, useLibrary } from '@/store/library';
+import { advance, submitAnswer, usePlay } from '@/store/play';
+import { answerTo } from './fixtures';
+
+const atLaunch = new Set(phone.listeners);
+
+/** Starts the app again on what the disk holds. `change` may rewrite the disk while it is down. */
+export async function restart(change = () => {}) {
+  phone.beforeWrite = () => {};
+  await writer.flush();
+  change();
+  jest.clearAllTimers();
+  Object.assign(phone, { listeners: new Set(atLaunch), inForeground: true });
+  for (const store of [useFamily, useLibrary, usePlay]) store.setState(store.getInitialState(), true);
+  await loadFamily();
+  await Promise.all(useFamily.getState().children.map(loadForPlay));
+  await settle();
+}
+
+export const install = (device, children, more = {}) => restart(() => (phone.disk = new Map(Object.entries({ ...storageOf(device, children), ...more }))));
+
+export const playing = () => activeChildOf(useFamily.getState());
+export const session = () => usePlay.getState().session;
+
+export const respond = (right) => submitAnswer(answerTo(session().question, right));
+
+export function playToResults(isRight = (_index) => true) {
+  while (!session().onResults) {
+    if (!session().answer) respond(isRight(session().index));
+    if (session().round.mode === 'timed') jest.advanceTimersByTime(60_000);
+    advance();
+  }
+}
