@@ -11,7 +11,7 @@ const zone = (target, from) => ({ target: `./${target}`, from: from.map((folder)
 const aboveDomain = LAYERS.slice(0, LAYERS.indexOf('domain'));
 
 module.exports = defineConfig([
-  { ignores: ['dist', '.cache', '.expo', 'content/bundled', 'test-results', 'playwright-report', 'expo-env.d.ts'] },
+  { ignores: ['**/dist', '.cache', '**/.expo', 'content/bundled', 'test-results', 'playwright-report', 'expo-env.d.ts'] },
   expo,
   { settings: { 'import/resolver': { typescript: true } } },
   { files: ['**/*.js', '**/*.mjs'], languageOptions: { globals: { __dirname: 'readonly' } } },

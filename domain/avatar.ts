@@ -1,4 +1,4 @@
-import { SLOTS, WARDROBE, type Item, type Look, type Slot } from '@/constants/wardrobe';
+import { SLOTS, WARDROBE, type Item, type Look, type Slot } from '../constants/wardrobe';
 import { hashText } from './random';
 import type { Child } from './save';
 

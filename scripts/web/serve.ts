@@ -1,5 +1,6 @@
 import path from 'node:path';
-import { createServer } from '@/server';
+// Relative, like all that the server imports: `@/` does not resolve in an installed package.
+import { createServer } from '../../server';
 import { serveSite } from './site';
 
 async function main(): Promise<void> {
