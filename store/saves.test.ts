@@ -94,7 +94,7 @@ test('an unreadable history is left untouched, and a new one is kept beside it',
 });
 
 test('a save of format 1 opens whole', async () => {
-  jest.setSystemTime(Date.parse('2026-03-02T10:00:00Z'));
+  jest.setSystemTime(Date.parse('2026-03-01T10:00:00Z'));
   const fixture = JSON.parse(readFileSync('testing/saves/format-1.json', 'utf8'));
   await restart(() => (phone.disk = new Map(Object.entries(fixture).map(([key, record]) => [key, JSON.stringify(record)]))));
   const { device: opened, children, leftAside } = useFamily.getState();

@@ -12,7 +12,10 @@ export async function restart(change = () => {}) {
   phone.beforeWrite = () => {};
   await writer.flush();
   change();
+  // Clearing the timers also resets the fake date.
+  const now = Date.now();
   jest.clearAllTimers();
+  jest.setSystemTime(now);
   Object.assign(phone, { listeners: new Set(atLaunch), inForeground: true });
   for (const store of [useFamily, useLibrary, usePlay]) store.setState(store.getInitialState(), true);
   await loadFamily();
