@@ -1,5 +1,6 @@
 import type { Grade, Notion, Question } from '@/types/content';
 import type { Moment } from '@/types/play';
+import { abilityOf, reviseAbility } from './ability';
 import { dayNumber } from './calendar';
 import type { Learner, Mastery } from './save';
 
@@ -8,14 +9,25 @@ const WEAK_BELOW = 0.5;
 const ATTEMPTS_BEFORE_WEAK = 3;
 const RIGHT_RUN_TO_RISE = 4;
 const WRONG_RUN_TO_DROP = 2;
+const MISSES_WHEN_STUCK = 3;
+const REVIEW_AFTER_DAYS = 2;
 
 export const startingLevel = (grade: Grade): Pick<Learner, 'level' | 'rightRun' | 'wrongRun'> => ({ level: grade === 'CP' ? 1 : 2, rightRun: 0, wrongRun: 0 });
 
 export const newLearner = (grade: Grade): Learner => ({ ...startingLevel(grade), answered: 0, weakTurn: 0, mastery: {}, seen: {} });
 
+const nextScore = (score: number, correct: boolean): number => 0.7 * score + (correct ? 0.3 : 0);
+
 export const isWeak = (mastery: Mastery | undefined): boolean => !!mastery && mastery.attempts >= ATTEMPTS_BEFORE_WEAK && mastery.score < WEAK_BELOW;
 
 export const scoreOf = (learner: Learner, notionId: string): number => learner.mastery[notionId]?.score ?? STARTING_SCORE;
+
+export const wouldFallOnMiss = ({ score }: Mastery): boolean => nextScore(score, false) < WEAK_BELOW;
+
+export const isStuck = (learner: Learner): boolean => (learner.missRun ?? 0) >= MISSES_WHEN_STUCK;
+
+/** A right answer just after the explanation proves little, so a missed notion is checked again days later. Gives 0 until then, and 1 on the first day. */
+export const daysDue = (mastery: Mastery | undefined, today: number): number => Math.max(0, today - (mastery?.missedOn ?? Infinity) - REVIEW_AFTER_DAYS + 1);
 
 /** The weak ones among a grade's notions, lowest score first. */
 export const weakNotions = (learner: Learner, notions: Notion[]): Notion[] =>
@@ -31,18 +43,23 @@ function stepLevel({ level, rightRun, wrongRun }: Learner, correct: boolean): Pi
 export function learnFrom(learner: Learner, question: Question, correct: boolean, moment: Moment): Learner {
   const before: Mastery | undefined = learner.mastery[question.notionId];
   const answered = learner.answered + 1;
+  const today = dayNumber(moment.date);
+  const pendingMiss = daysDue(before, today) > 0 ? undefined : before?.missedOn;
   const after: Mastery = {
-    score: 0.7 * scoreOf(learner, question.notionId) + (correct ? 0.3 : 0),
+    score: nextScore(scoreOf(learner, question.notionId), correct),
     attempts: (before?.attempts ?? 0) + 1,
     lastSeen: new Date(moment.now).toISOString(),
     run: correct ? (before?.run ?? 0) + 1 : 0,
     askedAt: answered,
+    ability: reviseAbility(abilityOf(before), question, correct),
+    missedOn: correct ? pendingMiss : today,
   };
   return {
     ...learner,
     ...stepLevel(learner, correct),
+    missRun: correct ? 0 : (learner.missRun ?? 0) + 1,
     answered,
-    mastery: { ...learner.mastery, [question.notionId]: after },
-    seen: { ...learner.seen, [question.id]: dayNumber(moment.date) },
+    mastery: { ...learner.mastery, [question.notionId]: { ...after, wasWeak: before?.wasWeak || isWeak(after) } },
+    seen: { ...learner.seen, [question.id]: today },
   };
 }

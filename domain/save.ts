@@ -20,6 +20,12 @@ const mastery = z.object({
   run: count,
   /** The child's `answered` count when this notion was last asked. */
   askedAt: count,
+  /** Guides the choice of notions, and is never shown. */
+  ability: z.optional(z.object({ level: z.number(), doubt: z.number().check(z.positive()) })),
+  /** The day number of the last miss, until a right answer some days later clears it. */
+  missedOn: z.optional(z.int()),
+  /** True once the notion has been weak. */
+  wasWeak: z.optional(z.boolean()),
 });
 
 /** The day number on which each question was last answered, by id. */
@@ -29,6 +35,8 @@ const learner = z.object({
   level: upTo(1, 5),
   rightRun: count,
   wrongRun: count,
+  /** Misses in a row. Unlike `wrongRun`, it goes on when the level drops. */
+  missRun: z.optional(count),
   answered: count,
   /** Place in the cycle of five questions that holds two weak ones. */
   weakTurn: upTo(0, 4),

@@ -16,9 +16,12 @@ export interface Tally {
   flags: number;
   /** The round after which 80% of the notions were mastered at once. */
   masteredAt?: number;
-  /** Rounds that the notions truly weak at the start spent so without a flag, and how many of them got one. */
+  /** Notions truly weak at the start, and the rounds that they spent so without a flag. */
+  trulyWeak: number;
   waited: number;
+  /** Those flagged before they stopped being truly weak, and the sum of the rounds that it took. */
   caught: number;
+  caughtAfter: number;
   /** Flags raised on a mastered notion. */
   falseFlags: number;
   /** Mastered notions, and those of them shown as weak, summed over the ends of rounds. */
@@ -27,9 +30,9 @@ export interface Tally {
 }
 
 export function measure(course: Iterable<Played>, notionIds: string[], knows?: ModelPupil['knows']): Tally {
-  const tally: Tally = { rounds: 0, answers: 0, right: 0, flags: 0, waited: 0, caught: 0, falseFlags: 0, mastered: 0, masteredShownWeak: 0 };
-  const seen = new Set<string>();
   const hidden = new Set(notionIds.filter((id) => knows && knows(id, 0) < TRULY_WEAK_BELOW));
+  const tally: Tally = { rounds: 0, answers: 0, right: 0, flags: 0, trulyWeak: hidden.size, waited: 0, caught: 0, caughtAfter: 0, falseFlags: 0, mastered: 0, masteredShownWeak: 0 };
+  const seen = new Set<string>();
   let flagged: string[] = [];
 
   for (const { child, round, slot } of course) {
@@ -53,7 +56,10 @@ export function measure(course: Iterable<Played>, notionIds: string[], knows?: M
     tally.falseFlags += raised.filter((id) => mastered.includes(id)).length;
     tally.waited += hidden.size;
     for (const id of hidden) {
-      if (flagged.includes(id)) tally.caught++;
+      if (flagged.includes(id)) {
+        tally.caught++;
+        tally.caughtAfter += tally.rounds;
+      }
       if (flagged.includes(id) || knows(id, slot.day) >= TRULY_WEAK_BELOW) hidden.delete(id);
     }
   }
@@ -64,8 +70,11 @@ export interface Summary {
   /** A pupil who never gets there counts for the whole course. */
   roundsToMaster: number;
   reachedMastery: number;
-  /** Rounds waited for each flag, so that a notion never flagged weighs on it too. */
+  /** The mean over the truly weak notions that were flagged, and their share. */
   roundsToFlag: number;
+  caught: number;
+  /** Stricter: the rounds waited by the notions never flagged count too. */
+  roundsWaitedPerFlag: number;
   success: number;
   flagsPer100Rounds: number;
   falseFlagsPer100Rounds: number;
@@ -80,7 +89,9 @@ export function summarise(tallies: Tally[]): Summary {
   return {
     roundsToMaster: sum((tally) => tally.masteredAt ?? tally.rounds) / tallies.length,
     reachedMastery: sum((tally) => tally.masteredAt !== undefined) / tallies.length,
-    roundsToFlag: sum((tally) => tally.waited) / sum((tally) => tally.caught),
+    roundsToFlag: sum((tally) => tally.caughtAfter) / sum((tally) => tally.caught),
+    caught: sum((tally) => tally.caught) / sum((tally) => tally.trulyWeak),
+    roundsWaitedPerFlag: sum((tally) => tally.waited) / sum((tally) => tally.caught),
     success: sum((tally) => tally.right) / sum((tally) => tally.answers),
     flagsPer100Rounds: (100 * sum((tally) => tally.flags)) / rounds,
     falseFlagsPer100Rounds: (100 * sum((tally) => tally.falseFlags)) / rounds,

@@ -26,6 +26,8 @@ const ROWS: Row[] = [
   { label: 'Rounds to master 80% of notions', show: (summary) => figure(summary.roundsToMaster, 1), needsTruth: true },
   { label: 'Pupils who got there', show: (summary) => percent(summary.reachedMastery), needsTruth: true },
   { label: 'Rounds to flag a truly weak notion', show: (summary) => figure(summary.roundsToFlag, 1), needsTruth: true },
+  { label: 'Truly weak notions flagged', show: (summary) => percent(summary.caught), needsTruth: true },
+  { label: 'Rounds waited per flag, unflagged included', show: (summary) => figure(summary.roundsWaitedPerFlag, 1), needsTruth: true },
   { label: 'Success rate', show: (summary) => percent(summary.success) },
   { label: 'Weak flags in 100 rounds', show: (summary) => figure(summary.flagsPer100Rounds, 1) },
   { label: 'Of which on a mastered notion', show: (summary) => figure(summary.falseFlagsPer100Rounds, 1), needsTruth: true },
@@ -35,13 +37,14 @@ const ROWS: Row[] = [
 const summaryOf = (run: Run, group?: string): Summary => summarise(run.pupils.filter((pupil) => !group || pupil.group === group).map(({ tally }) => tally));
 
 function speedLines([app, ...baselines]: Run[]): string[] {
-  const speeds = (measure: 'roundsToMaster' | 'roundsToFlag', group?: string): string[] => [
+  const speeds = (measure: 'roundsToMaster' | 'roundsToFlag' | 'roundsWaitedPerFlag', group?: string): string[] => [
     '',
     ...baselines.map((run) => figure(summaryOf(run, group)[measure] / summaryOf(app, group)[measure], 2, '×')),
   ];
   const groups = [...new Set(app.pupils.map(({ group }) => group))].sort();
   return [
     line('The app’s speed to flag, against', speeds('roundsToFlag')),
+    line('  unflagged included', speeds('roundsWaitedPerFlag')),
     line('The app’s speed to master, against', speeds('roundsToMaster')),
     ...groups.map((group) => line(`  ${group}`, speeds('roundsToMaster', group))),
   ];
