@@ -15,7 +15,7 @@ const GUARDS: Record<string, [file: string, guard: string, without: string]> = {
   'a round counts once': ['domain/round.ts', ' && round.attempts.length === 0', ''],
   'every start asks for access': ['store/play.ts', 'if (refusalOf(request, child, device, moment)) return;', ''],
   'no round starts in a gap': ['store/play.ts', 'if (inGap) return;', ''],
-  'Results is left once': ['store/play.ts', 'show(null);', 'setTimeout(() => show(null));'],
+  'Results is left once': ['store/play.ts', 'show(null);', 'void Promise.resolve().then(() => show(null));'],
   'a late ad is dropped': ['services/ads/adBreak.ts', 'signal.aborted || shown', 'shown'],
   'one ad a gap': ['services/ads/adBreak.ts', 'signal.aborted || shown', 'signal.aborted'],
   'one second to appear': ['services/ads/adBreak.ts', 'setTimeout(end, APPEAR_WITHIN_MS)', 'setTimeout(end, LONGEST_AD_MS)'],
