@@ -39,6 +39,13 @@ function stepLevel({ level, rightRun, wrongRun }: Learner, correct: boolean): Pi
   return { level, rightRun: correct ? rightRun + 1 : 0, wrongRun: correct ? 0 : wrongRun + 1 };
 }
 
+/** A spread would give V8 a new object shape for each sequence of ids, which slows long simulations severalfold. */
+function withSeen(seen: Learner['seen'], questionId: string, day: number): Learner['seen'] {
+  const copy: Learner['seen'] = Object.assign(Object.create(null), seen);
+  copy[questionId] = day;
+  return copy;
+}
+
 /** What one answer tells about the child. Speed plays no part. */
 export function learnFrom(learner: Learner, question: Question, correct: boolean, moment: Moment): Learner {
   const before: Mastery | undefined = learner.mastery[question.notionId];
@@ -60,6 +67,6 @@ export function learnFrom(learner: Learner, question: Question, correct: boolean
     missRun: correct ? 0 : (learner.missRun ?? 0) + 1,
     answered,
     mastery: { ...learner.mastery, [question.notionId]: { ...after, wasWeak: before?.wasWeak || isWeak(after) } },
-    seen: { ...learner.seen, [question.id]: today },
+    seen: withSeen(learner.seen, question.id, today),
   };
 }
