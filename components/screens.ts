@@ -3,7 +3,7 @@ export { AvatarShop } from './avatar/AvatarShop';
 export { ClassesScreen } from './classes/ClassesScreen';
 export { ClassmatesScreen } from './duels/ClassmatesScreen';
 export { LessonList } from './lessons/LessonList';
-export { LessonScreen } from './lessons/LessonScreen';
+export { RuleScreen } from './lessons/RuleScreen';
 export { ChildEditor } from './parent/ChildEditor';
 export { ParentGate } from './parent/ParentGate';
 export { ParentHome } from './parent/ParentHome';

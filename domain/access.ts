@@ -6,7 +6,7 @@ import { findUnfinished } from './round';
 import type { Child, Device, Entitlement } from './save';
 import { isChallengeDone } from './streak';
 
-export const TRIAL_DAYS = 7;
+const TRIAL_DAYS = 7;
 export const FREE_ROUNDS_A_DAY = 10;
 
 export type Tier = 'free' | 'trial' | PaidPlan;

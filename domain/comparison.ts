@@ -2,7 +2,7 @@ import { diffChars, diffWordsWithSpace } from 'diff';
 import type { Question } from '@/types/content';
 import type { Verdict } from './marking';
 import { describeSlip } from './slips';
-import { wordAround } from './text';
+import { wordAround, wordMeant } from './text';
 
 export interface Stretch {
   text: string;
@@ -22,7 +22,8 @@ function byPlace(other: string, sentence: string): Stretch[] {
 
 /** The child's answer beside the right one. Two spellings of a word are compared by letter, anything else by word. */
 export function compare(question: Question, verdict: Verdict): Comparison {
-  const [given, expected] = [wordAround(question.text, verdict.given), wordAround(question.text, verdict.expected)];
+  const given = question.type === 'type' ? wordMeant(question.text, verdict.given, verdict.expected) : wordAround(question.text, verdict.given);
+  const expected = wordAround(question.text, verdict.expected);
   if (question.type === 'order' && question.separator) return { given: byPlace(expected, given), expected: byPlace(given, expected) };
   const isSpelling = question.type === 'order' || (question.type !== 'sort' && describeSlip(given, expected) !== null);
   const ignoreCase = question.type === 'type' && !question.exactCase;

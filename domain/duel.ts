@@ -3,7 +3,7 @@ import type { Duel } from '../types/api';
 import { MODE_RULES } from './modes';
 
 export const DUEL_LENGTH = MODE_RULES.duel.length;
-export const DUEL_HOURS = 72;
+const DUEL_HOURS = 72;
 
 export const isOpen = ({ status }: Duel): boolean => status === 'pending' || status === 'accepted';
 

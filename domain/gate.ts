@@ -1,11 +1,10 @@
 import type { Device } from './save';
+import { CLEAR_ALPHABET } from './text';
 
-export const CODE_LENGTH = 4;
-export const LOCK_SECONDS = 60;
+export const PARENT_CODE_DIGITS = 4;
+const LOCK_SECONDS = 60;
 const TRIES_BEFORE_LOCK = 3;
 
-/** No 0, O, 1, I or L, which are misread from a note. */
-const KEY_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
 export const RECOVERY_KEY_LENGTH = 12;
 
 type Gate = Device['gate'];
@@ -25,7 +24,7 @@ export function afterTry(gate: Gate, right: boolean, now: number): Gate {
 
 /** Spells random bytes as `ABCD-EFGH-JKMN`. */
 export function spellRecoveryKey(bytes: Uint8Array): string {
-  const letters = Array.from(bytes, (byte) => KEY_ALPHABET[byte % KEY_ALPHABET.length]).join('');
+  const letters = Array.from(bytes, (byte) => CLEAR_ALPHABET[byte % CLEAR_ALPHABET.length]).join('');
   return letters.replace(/(.{4})(?=.)/g, '$1-');
 }
 

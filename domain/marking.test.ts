@@ -54,6 +54,14 @@ describe('a typed word', () => {
     expect(plain(mark(question, 'o').explanation)).toBe('Il manque « i ». Explication.');
   });
 
+  test.each([['che[val]', 'cheva', 'cheva'], ['che[val]', 'ceval', 'ceval'], ['che[val]', 'va', 'cheva'], ['p[oi]sson', 'poison', 'poison'], ['p[oi]sson', 'oua', 'pouasson']])(
+    'for %s, the card reads %s as %s',
+    (word, given, meant) => {
+      const question = questionFrom('type 1', `un ${word}`);
+      expect(compare(question, mark(question, given)).given.map(({ text }) => text).join('')).toBe(meant);
+    },
+  );
+
   test('nothing, or spaces, cannot be submitted', () => expect(['', '  ', '\u00a0', 'a'].map(canSubmitTyped)).toEqual([false, false, false, true]));
 
   test('one letter more, less or changed is never right, and always explained', () => {

@@ -1,6 +1,6 @@
 import type { Given, Grade, Question, QuestionOf } from '@/types/content';
 import { describeSlip } from './slips';
-import { foldTyping, quote, sharedEnds, wordAround } from './text';
+import { foldTyping, quote, sharedEnds, wordAround, wordMeant } from './text';
 
 export interface Verdict {
   correct: boolean;
@@ -54,7 +54,7 @@ function markTyped(question: QuestionOf<'type'>, given: string): Verdict {
   };
   const nearest = question.answer.reduce((best, spelling) => (likeness(spelling) > likeness(best) + 1 ? spelling : best));
   const foreseen = Object.keys(question.remarks).find((mistake) => fold(mistake) === typed);
-  const slip = describeSlip(whole(typed), whole(nearest));
+  const slip = describeSlip(fold(wordMeant(question.text, typed, nearest)), whole(nearest));
   // A child who has every letter right is told so, whatever else the writer foresaw.
   const onlyMarks = slip?.startsWith('Il manque seulement') ? slip : null;
   const remark = onlyMarks ?? (foreseen && question.remarks[foreseen]) ?? missingPlural(question, typed, fold(nearest)) ?? slip;

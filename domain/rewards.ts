@@ -1,4 +1,4 @@
-export const RANK_XP = [0, 100, 250, 500, 900, 1400, 2000, 2800, 3800, 5000];
+const RANK_XP = [0, 100, 250, 500, 900, 1400, 2000, 2800, 3800, 5000];
 
 export function starsFor(correct: number, total: number): number {
   return total === 0 ? 0 : [50, 70, 90].filter((percent) => correct * 100 >= percent * total).length;

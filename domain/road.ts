@@ -1,7 +1,11 @@
+import { BOSSES } from '@/constants/kingdom';
+
 export const STAGES = 100;
-export const BOSS_EVERY = 5;
+const BOSS_EVERY = 5;
 
 export const isBoss = (stage: number): boolean => stage % BOSS_EVERY === 0;
+
+export const bossOf = (stage: number): (typeof BOSSES)[number] | undefined => BOSSES[stage / BOSS_EVERY - 1];
 
 export const starsToClear = (stage: number): number => (isBoss(stage) ? 2 : 1);
 

@@ -7,7 +7,7 @@ const FIRST_NAMES = `Fanny Constance Véronique Hercule Dominique Baptiste Moniq
   Yoshito Takeshi Haruto Ji-woo Ufuk Çağla Şeyma Merdan Małgorzata Bogdan Негина Саша Νίκος محمد נועה 美玲 Teiva Moana`.split(/\s+/);
 
 describe('the nickname filter', () => {
-  it.each([...FIRST_NAMES, 'Léa B.', 'Léa P. D.', 'Tom 2', 'Lucas13', 'SuperZoé', 'McConnell'])('passes %s', (name) => {
+  it.each([...FIRST_NAMES, 'Léa B.', 'Ana L.', 'T.G.', 'Léa P. D.', 'Tom 2', 'Lucas13', 'SuperZoé', 'McConnell'])('passes %s', (name) => {
     expect(hasRudeWord(name)).toBe(false);
   });
 

@@ -37,11 +37,11 @@ function readingsOf(text: string): string[] {
     .flatMap((folded) => [folded, ...[folded, folded.replace(/[\d!]+(?![\p{L}\d])/gu, ' ')].flatMap((coded) => [decode(coded, 'i'), decode(coded, 'l')])]);
 }
 
-/** Each word, each run of three or more lone letters, and the whole without its gaps. */
+/** Each word, each run of three or more lone letters, and the whole without its gaps, unless it ends in an initial, as « Ana L. » does. */
 function wordsIn(reading: string): string[] {
   const words = reading.match(/\p{L}+/gu) ?? [];
   const spelt = words.join(' ').match(/\b[a-z]( [a-z]\b){2,}/g) ?? [];
-  return [...words, ...spelt.map((letters) => letters.replace(/ /g, '')), words.join('')];
+  return [...words, ...spelt.map((letters) => letters.replace(/ /g, '')), ...(words.at(-1)?.length === 1 ? [] : [words.join('')])];
 }
 
 const unstretched = (word: string): string[] => [word, word.replace(/(.)\1{2,}/g, '$1'), word.replace(/(.)\1{2,}/g, '$1$1')];

@@ -1,6 +1,9 @@
 export const BLANK = '___';
 export const NBSP = '\u00a0';
 
+/** For codes that people copy out: no 0, O, 1, I or L. */
+export const CLEAR_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
+
 export const quote = (text: string): string => `«${NBSP}${text}${NBSP}»`;
 
 export const stripAccents = (text: string): string => text.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
@@ -40,6 +43,17 @@ export function tokenize(sentence: string): Token[] {
 }
 
 export const wordsOf = (sentence: string): string[] => tokenize(sentence).map((token) => token.word);
+
+/** The word that a child meant in a blank: they may have typed the missing letters, or the whole word. */
+export function wordMeant(text: string, typed: string, filling: string): string {
+  const right = wordAround(text, filling).toLowerCase();
+  const lettersApart = (word: string): number => {
+    const { start, end } = sharedEnds(word.toLowerCase(), right);
+    return word.length + right.length - 2 * (start + end);
+  };
+  const inPlace = wordAround(text, typed);
+  return typed.length > filling.length && lettersApart(typed) < lettersApart(inPlace) ? typed : inPlace;
+}
 
 /** Lengths of the start and of the end that two strings share, without overlap. */
 export function sharedEnds(a: string, b: string): { start: number; end: number } {

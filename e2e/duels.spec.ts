@@ -165,7 +165,7 @@ test('a challenge that crosses the rival’s shows theirs instead', async ({ pag
   await classesToDuels(page);
   await page.route('**/duels', (route) => challengeFrom(tom, lea).then(() => route.continue()));
   await button(page, 'Défier Tom').tap();
-  await expect(text(page, 'Vous avez déjà un duel en cours')).toBeVisible();
+  await expect(text(page, 'Un duel est déjà en cours')).toBeVisible();
   await expect(button(page, 'Jouer contre Tom')).toBeVisible();
 });
 

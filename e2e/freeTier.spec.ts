@@ -100,11 +100,12 @@ test('the ad counts three seconds before it can be closed, and differs from the 
   expect(await sitThroughAd(page)).not.toBe(first);
 });
 
-test('the tenth round’s Play again leads to the limit, which midnight lifts while the app is open', async ({ page }) => {
+test('the tenth round offers no Play again, and midnight lifts the limit while the app is open', async ({ page }) => {
   await reachResults(page, { ...FREE, children: [played(9)] });
-  await byId(page, 'again').tap();
+  await expect(byId(page, 'results')).toContainText('Les jeux reviennent demain');
+  await expect(byId(page, 'again')).toHaveCount(0);
+  await byId(page, 'leave').tap();
   await sitThroughAd(page);
-  await button(page, 'Retour à l’accueil').tap();
   await expect(byId(page, 'mode-quiz')).toBeDisabled();
   await page.clock.fastForward('14:00:00');
   await expect(text(page, 'Encore 10 parties')).toBeVisible();

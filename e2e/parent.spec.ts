@@ -35,13 +35,13 @@ test('acceptance 8: a fourth child is refused with a message', async ({ page }) 
   await launch(page, { children: family });
   await openParent(page);
   await button(page, 'Ajouter un enfant').tap();
-  await expect(text(page, 'Vous avez déjà 3 enfants')).toBeVisible();
+  await expect(text(page, 'Il y a déjà 3 profils')).toBeVisible();
   await openParent(page, '/parent/child/new');
   await page.getByLabel('Prénom ou surnom').fill('Quatre');
   await page.getByRole('radio', { name: 'CP' }).tap();
   await page.getByRole('radio', { name: 'Roi des Mots' }).tap();
   await button(page, 'Enregistrer').tap();
-  await expect(text(page, 'Vous avez déjà 3 enfants')).toBeVisible();
+  await expect(text(page, 'Il y a déjà 3 profils')).toBeVisible();
   await expect(byId(page, 'edit-child')).toHaveCount(3);
 });
 
@@ -119,7 +119,9 @@ test('the recovery key, typed loosely, resets the code; a renewed key replaces i
   await expect(text(page, 'Clé incorrecte')).toBeVisible();
   await recover(renewed);
   await expect(text(page, 'Choisissez un code parent')).toBeVisible();
-  await page.goto('/parent');
+  await setVisible(page, false);
+  await setVisible(page, true);
+  await expect(byId(page, 'gate')).toBeVisible();
   await enterCode(page, '9753');
   await expect(byId(page, 'parent-home')).toBeVisible();
   expect((await storedChild(page)).coins).toBe(40);
@@ -148,6 +150,8 @@ test('a child is edited, a subject that the grade lacks is greyed, and the langu
   await page.getByLabel('Prénom ou surnom').fill('N’Golo-李明');
   await page.getByRole('radio', { name: 'CP' }).tap();
   await page.getByRole('switch', { name: 'Lecture facilitée' }).tap();
+  await button(page, 'Retour').tap();
+  await button(page, 'Continuer la saisie').tap();
   await button(page, 'Enregistrer').tap();
   await expect(byId(page, 'subject-homophones')).toContainText('À partir du CE2');
   await expect.poll(() => storedChild(page)).toMatchObject({ nickname: 'N’Golo-李明', grade: 'CP', coins: 9, easyReading: true, learner: { level: 1 } });

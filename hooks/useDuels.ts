@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useNetworkState } from 'expo-network';
+import { addNetworkStateListener, useNetworkState } from 'expo-network';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { boardOf, type Board } from '@/domain/duelBoard';
@@ -13,6 +13,9 @@ import type { ClassMember, Duel } from '@/types/api';
 import { useBank } from './useLoaded';
 
 const REFRESH_MS = 20_000;
+
+// On iOS, expo-network stops watching for good when its last listener leaves, so one stays.
+addNetworkStateListener(() => undefined);
 
 /** As the system says: nothing is sent to find out. */
 export function useIsOffline(): boolean {
@@ -67,9 +70,11 @@ export function useDuels(child: Child, classCode: string, onRefused: (failure: F
     });
   }
 
+  const failure = news.error ? failureOf(news.error) : undefined;
   return {
     board: news.data && bank && boardOf(news.data, child, bank),
-    failure: news.error ? failureOf(news.error) : undefined,
+    // One refresh that does not get through leaves a loaded board in place.
+    failure: failure === 'unreachable' && news.data ? undefined : failure,
     refreshing: news.isFetching,
     refresh: () => void news.refetch(),
     start,

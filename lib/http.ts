@@ -4,7 +4,7 @@ import { isFault, type Fault, type FaultBody } from '@/types/api';
 import { serverAddress } from './httpAddress';
 import { isOnline } from './network';
 
-export const TIMEOUT_MS = 10_000;
+const TIMEOUT_MS = 10_000;
 /** What a proxy answers for a server that it cannot reach. */
 const GATEWAY_STATUSES = [502, 503, 504];
 

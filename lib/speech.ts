@@ -17,5 +17,6 @@ export function hush(): void {
 
 export function speak(text: string, voice: string): void {
   hush();
-  Speech.speak(text, { language: 'fr-FR', voice, rate: 0.9 });
+  // With its own audio session, speech is heard even when an iPhone's silent switch is on.
+  Speech.speak(text, { language: 'fr-FR', voice, rate: 0.9, useApplicationAudioSession: false });
 }

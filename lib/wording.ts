@@ -12,3 +12,7 @@ i18n.interpolate = (_, message, values) => message.replace(/%\{(\w+)\}/g, (__, n
 const translator = (locale: Language): Translate => (key, values) => i18n.t(key, { ...values, locale }).replace(/ (?=[?!:;»])|(?<=«) /g, NBSP);
 
 export const TRANSLATORS: Record<Language, Translate> = { fr: translator('fr'), en: translator('en') };
+
+/** A date in words. French writes the first of the month as « 1er ». */
+export const spellDate = (date: Date, language: Language, options: Intl.DateTimeFormatOptions): string =>
+  date.toLocaleDateString(language, { day: 'numeric', month: 'long', ...options }).replace(/^1(?=\s)/, '1er');

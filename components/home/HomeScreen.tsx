@@ -7,6 +7,7 @@ import { FREE_ROUNDS_A_DAY, roundsLeft } from '@/domain/access';
 import { currentStage, STAGES } from '@/domain/road';
 import { useChild, useDevice } from '@/hooks/useChild';
 import { useClock } from '@/hooks/useClock';
+import { useFirstFrame } from '@/hooks/useFirstFrame';
 import { useWording } from '@/hooks/useWording';
 import { useTheme } from '@/lib/theme';
 import type { Mode } from '@/types/play';
@@ -14,6 +15,7 @@ import { ChallengeCard } from './ChallengeCard';
 import { ChildBanner } from './ChildBanner';
 
 const GAMES: Exclude<Mode, 'daily'>[] = ['road', 'timed', 'puzzle', 'sort', 'hunt', 'quiz', 'duel'];
+const GAMES_IN_VIEW = 4;
 
 const doorOf = (mode: Mode): Href => (mode === 'road' ? '/road' : mode === 'duel' ? '/classmates' : `/play/${mode}`);
 
@@ -22,6 +24,7 @@ export function HomeScreen(): ReactElement {
   const t = useWording();
   const child = useChild();
   const device = useDevice();
+  const firstFrame = useFirstFrame();
   const left = useClock((moment) => roundsLeft(child, device, moment));
   return (
     <Screen aboveTabs testID="home">
@@ -36,7 +39,7 @@ export function HomeScreen(): ReactElement {
             {child.classCode ? <Button look="outlined" icon="people" label={t('home.duelsStayOpen')} onPress={() => router.navigate(doorOf('duel'))} /> : null}
           </Card>
         )}
-        {GAMES.map((mode) => (
+        {GAMES.slice(0, firstFrame ? GAMES_IN_VIEW : undefined).map((mode) => (
           <Row
             key={mode}
             testID={`mode-${mode}`}

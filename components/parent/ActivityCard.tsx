@@ -8,6 +8,7 @@ import type { Child } from '@/domain/save';
 import { useToday } from '@/hooks/useClock';
 import { useLanguage, useWording } from '@/hooks/useWording';
 import { useTheme } from '@/lib/theme';
+import { spellDate } from '@/lib/wording';
 
 const PERIODS = [7, 30];
 const CHART_HEIGHT = 56;
@@ -59,7 +60,7 @@ export function ActivityCard({ child }: { child: Child }): ReactElement {
       <Chart title={t('parent.minutesChart')} values={days.map((day) => wholeMinutes(day.ms))} color="brand" />
       <Chart title={t('parent.roundsChart')} values={days.map((day) => day.rounds)} color="info" />
       <View style={tw`flex-row flex-wrap justify-between`}>
-        <Txt kind="small" color="soft">{new Date(days[0].date).toLocaleDateString(language, { day: 'numeric', month: 'long', timeZone: 'UTC' })}</Txt>
+        <Txt kind="small" color="soft">{spellDate(new Date(days[0].date), language, { timeZone: 'UTC' })}</Txt>
         <Txt kind="small" color="soft">{t('parent.today')}</Txt>
       </View>
     </Card>

@@ -1,7 +1,6 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { ProfileForm } from '@/components/setup/ProfileForm';
-import { TopBar } from '@/components/shell/TopBar';
 import { tell } from '@/components/shell/toast';
 import { Button, Notice } from '@/components/ui';
 import { MOST_CHILDREN, withProfile, type Profile } from '@/domain/child';
@@ -34,7 +33,7 @@ export function ChildEditor(): ReactElement {
   }
 
   return (
-    <ProfileForm header={<TopBar title={t(child ? 'parent.editChild' : 'parent.addChild')} back="/parent" />} initial={child} submitLabel={t('common.save')} onSubmit={save}>
+    <ProfileForm title={t(child ? 'parent.editChild' : 'parent.addChild')} onBack={() => goBack('/parent')} initial={child} submitLabel={t('common.save')} onSubmit={save}>
       <Notice tone={voice ? 'good' : 'warm'}>{t(voice ? 'parent.hasVoice' : 'parent.noVoice')}</Notice>
       {child && <Button look="danger" icon="trash" label={t('parent.deleteChild')} onPress={() => setDeleting(true)} />}
       {child && deleting && <CodeDialog title={t('parent.deleteTitle', { name: child.nickname })} body={t('parent.deleteBody')} onPass={remove} onCancel={() => setDeleting(false)} />}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button, Dialog, DigitBoxes, FieldError, Notice } from '@/components/ui';
-import { CODE_LENGTH } from '@/domain/gate';
+import { PARENT_CODE_DIGITS } from '@/domain/gate';
 import { useGate } from '@/hooks/useGate';
 import { useWording } from '@/hooks/useWording';
 import { useTheme } from '@/lib/theme';
@@ -13,7 +13,7 @@ export function CodePrompt({ onPass }: { onPass: () => void }): ReactElement {
   if (locked) return <Notice tone="warm">{message!}</Notice>;
   return (
     <View style={tw`items-center gap-3`}>
-      <DigitBoxes length={CODE_LENGTH} label={t('setup.codeLabel')} onComplete={attempt} />
+      <DigitBoxes length={PARENT_CODE_DIGITS} label={t('setup.codeLabel')} onComplete={attempt} />
       <FieldError error={message} />
     </View>
   );

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { NewCode } from '@/components/setup/NewCode';
 import { TopBar } from '@/components/shell/TopBar';
 import { tell } from '@/components/shell/toast';
@@ -6,6 +6,7 @@ import { Button, Field, Screen, Txt } from '@/components/ui';
 import { foldSecret, RECOVERY_KEY_LENGTH } from '@/domain/gate';
 import { useGate } from '@/hooks/useGate';
 import { useWording } from '@/hooks/useWording';
+import { onBackground } from '@/lib/foreground';
 import { replaceSecret } from '@/store/parent';
 
 export function ChangeCode({ onBack, onChanged }: { onBack: () => void; onChanged: () => void }): ReactElement {
@@ -25,6 +26,8 @@ export function CodeRecovery({ onBack, onPass }: { onBack: () => void; onPass: (
   const [incomplete, setIncomplete] = useState(false);
   const [accepted, setAccepted] = useState(false);
   const { locked, message, attempt } = useGate('recoveryKeyHash', () => setAccepted(true));
+  // Leaving the app before choosing the new code asks for the key again.
+  useEffect(() => (accepted ? onBackground(onBack) : undefined), [accepted, onBack]);
 
   function submit(): void {
     const whole = foldSecret(key).length === RECOVERY_KEY_LENGTH;

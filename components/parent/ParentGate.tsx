@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { TopBar } from '@/components/shell/TopBar';
 import { Button, Emoji, Screen, Txt } from '@/components/ui';
 import { useWording } from '@/hooks/useWording';
-import { onForegroundChange } from '@/lib/foreground';
+import { onBackground } from '@/lib/foreground';
 import { useTheme } from '@/lib/theme';
 import { useFamily } from '@/store/family';
 import { CodePrompt } from './CodePrompt';
@@ -31,7 +31,7 @@ export function ParentGate(): ReactElement {
   const [gate, setGate] = useState<'neverOpened' | 'open' | 'closed'>('neverOpened');
   useFocusEffect(
     useCallback(() => {
-      const stopWatching = onForegroundChange((inForeground) => inForeground || setGate((state) => (state === 'open' ? 'closed' : state)));
+      const stopWatching = onBackground(() => setGate((state) => (state === 'open' ? 'closed' : state)));
       return () => {
         stopWatching();
         setGate('neverOpened');

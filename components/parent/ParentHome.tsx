@@ -7,6 +7,7 @@ import { tell } from '@/components/shell/toast';
 import { Button, Icon, Options, Row, Screen, Section, type IconName } from '@/components/ui';
 import type { WordingKey } from '@/constants/wording';
 import { MOST_CHILDREN } from '@/domain/child';
+import { useFirstFrame } from '@/hooks/useFirstFrame';
 import { switchLanguage, useLanguage, useWording } from '@/hooks/useWording';
 import { useFamily } from '@/store/family';
 import { Report } from './Report';
@@ -22,6 +23,7 @@ const PAGES: { title: WordingKey; icon: IconName; href: Href }[] = [
 export function ParentHome(): ReactElement {
   const t = useWording();
   const language = useLanguage();
+  const firstFrame = useFirstFrame();
   const children = useFamily((family) => family.children);
   const [shownId, setShownId] = useState(() => useFamily.getState().device?.activeChildId);
   const shown = children.find((child) => child.id === shownId) ?? children.at(0);
@@ -36,16 +38,20 @@ export function ParentHome(): ReactElement {
       <LeftAside />
       {shown && <Options bare label={t('parent.children')} options={children.map(({ id, nickname }) => ({ value: id, label: nickname }))} value={shown.id} onChange={setShownId} />}
       {shown && <Report child={shown} />}
-      <Section title={t('parent.children')}>
-        {children.map(({ id, nickname, grade, equipped }) => (
-          <Row key={id} testID="edit-child" title={nickname} detail={`${grade} · ${t('parent.editChild')}`} picture={<Avatar equipped={equipped} size={48} />} onPress={() => router.navigate(`/parent/child/${id}`)} />
-        ))}
-        <Button look="outlined" icon="add" label={t('parent.addChild')} onPress={add} />
-      </Section>
-      <Section title={t('parent.settings')}>
-        {PAGES.map(({ title, icon, href }) => <Row key={title} title={t(title)} picture={<Icon name={icon} color="good" />} onPress={() => router.navigate(href)} />)}
-        <Options label={t('parent.language')} options={[{ value: 'fr', label: 'Français' }, { value: 'en', label: 'English' }]} value={language} onChange={(chosen) => chosen !== language && switchLanguage(language)} />
-      </Section>
+      {!firstFrame && (
+        <>
+          <Section title={t('parent.children')}>
+            {children.map(({ id, nickname, grade, equipped }) => (
+              <Row key={id} testID="edit-child" title={nickname} detail={`${grade} · ${t('parent.editChild')}`} picture={<Avatar equipped={equipped} size={48} />} onPress={() => router.navigate(`/parent/child/${id}`)} />
+            ))}
+            <Button look="outlined" icon="add" label={t('parent.addChild')} onPress={add} />
+          </Section>
+          <Section title={t('parent.settings')}>
+            {PAGES.map(({ title, icon, href }) => <Row key={title} title={t(title)} picture={<Icon name={icon} color="good" />} onPress={() => router.navigate(href)} />)}
+            <Options label={t('parent.language')} options={[{ value: 'fr', label: 'Français' }, { value: 'en', label: 'English' }]} value={language} onChange={(chosen) => chosen !== language && switchLanguage(language)} />
+          </Section>
+        </>
+      )}
     </Screen>
   );
 }

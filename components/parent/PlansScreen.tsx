@@ -6,6 +6,7 @@ import { FREE_ROUNDS_A_DAY, tierOf } from '@/domain/access';
 import { useDevice } from '@/hooks/useChild';
 import { useClock } from '@/hooks/useClock';
 import { useLanguage, useWording } from '@/hooks/useWording';
+import { spellDate } from '@/lib/wording';
 import { billing, type Offer } from '@/services/billing';
 import { buyPlan, restorePlan, type BillingResult } from '@/store/plans';
 import { PAID_PLANS, type PaidPlan } from '@/types/play';
@@ -39,7 +40,7 @@ export function PlansScreen(): ReactElement {
       <Card testID="current-plan" tone={tier === 'free' ? undefined : 'good'}>
         <Txt kind="small" color="soft">{t('parent.currentPlan')}</Txt>
         <Txt kind="title">{t(`parent.tiers.${tier}`)}</Txt>
-        {end ? <Txt kind="strong">{t('parent.until', { date: new Date(end).toLocaleDateString(language, { day: 'numeric', month: 'long', year: 'numeric' }) })}</Txt> : null}
+        {end ? <Txt kind="strong">{t('parent.until', { date: spellDate(new Date(end), language, { year: 'numeric' }) })}</Txt> : null}
         <Txt>{tier === 'free' ? t('parent.freeTerms', { count: FREE_ROUNDS_A_DAY }) : t('parent.paidTerms')}</Txt>
       </Card>
       {!billing.takesPayment && <Notice>{t('parent.noPayment')}</Notice>}

@@ -2,14 +2,14 @@ import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import type { ReactElement } from 'react';
 import { Platform, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button, COLUMN } from '@/components/ui';
+import { Button, COLUMN, useAnnouncement } from '@/components/ui';
 import type { Verdict } from '@/domain/marking';
 import { useWording } from '@/hooks/useWording';
 import { useTheme } from '@/lib/theme';
 import type { Question } from '@/types/content';
 import { Explanation } from './Explanation';
 
-const HEADER_HEIGHT = 66;
+const ROOM_FOR_VERDICT = 66;
 /** The sheet has no handle, so it must not be announced as a slider. */
 const NOT_A_SLIDER = { accessible: false, accessibilityRole: null, accessibilityLabel: null };
 
@@ -18,7 +18,8 @@ export function ExplanationSheet({ question, verdict, onNext }: { question: Ques
   const { tw } = useTheme();
   const t = useWording();
   const { top, bottom } = useSafeAreaInsets();
-  const maxHeight = useWindowDimensions().height - top - HEADER_HEIGHT;
+  const maxHeight = useWindowDimensions().height - top - ROOM_FOR_VERDICT;
+  useAnnouncement(`${t('play.wrong')}. ${verdict.explanation}`);
   return (
     <BottomSheet {...NOT_A_SLIDER} handleComponent={null} backgroundComponent={null} enableContentPanningGesture={false} enableOverDrag={false} animationConfigs={{ duration: 180 }}>
       <BottomSheetView>

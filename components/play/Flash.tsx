@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { Icon, Txt } from '@/components/ui';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Txt, useAnnouncement } from '@/components/ui';
 import { useWording } from '@/hooks/useWording';
 import { buzz } from '@/lib/haptics';
 import { useTheme } from '@/lib/theme';
@@ -11,10 +11,8 @@ export function Flash({ correct, top }: { correct: boolean; top: number }): Reac
   const { tw, colors } = useTheme();
   const verdict = useWording()(correct ? 'play.right' : 'play.wrong');
   const tone = correct ? 'good' : 'bad';
-  useEffect(() => {
-    buzz(correct);
-    AccessibilityInfo.announceForAccessibility(verdict);
-  }, [correct, verdict]);
+  useEffect(() => buzz(correct), [correct]);
+  useAnnouncement(verdict);
   return (
     <View testID={correct ? 'flash-right' : 'flash-wrong'} style={[StyleSheet.absoluteFill, { pointerEvents: 'none' }]}>
       <LinearGradient colors={[`${colors[correct ? 'greenflash' : 'redflash']}66`, `${colors[correct ? 'greenflash' : 'redflash']}00`]} style={tw`absolute h-1/3 w-full`} />

@@ -45,7 +45,7 @@ test('two tiles that read the same are placed apart, and nothing is given before
 test('words are sorted by a tap on each and a tap on its bin', () => {
   const question = questionFrom('sort 1', 'un [chat] | il faut [lire] | un [petit] pas');
   const onAnswer = show(question);
-  for (const [word, bin] of [['chat', 'verbe'], ['lire', 'verbe'], ['chat', 'nom'], ['petit', 'adjectif']]) [word, `Boîte ${bin}`].forEach(press);
+  for (const [word, bin] of [['chat', 'verbe'], ['lire', 'verbe'], ['chat', 'nom'], ['petit', 'adjectif']]) [new RegExp(`^${word}`), `Boîte ${bin}`].forEach(press);
   press('Valider');
   expect(onAnswer).toHaveBeenCalledWith(question.answer);
 });

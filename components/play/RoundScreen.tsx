@@ -1,9 +1,10 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, Dialog, TapShield } from '@/components/ui';
 import { MODE_RULES } from '@/domain/modes';
+import { useGuardedBack } from '@/hooks/useGuardedBack';
 import { useWording } from '@/hooks/useWording';
 import { goBack } from '@/lib/navigation';
 import { useTheme } from '@/lib/theme';
@@ -37,6 +38,8 @@ export function RoundScreen({ session }: { session: Session }): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   const { round, question, answer, outcome, paused } = session;
   const [explained, setExplained] = useState<Session['answer']>();
+  // The flash has the first frame to itself; the tiles take their colours just after.
+  const coloured = useDeferredValue(answer) === answer ? answer : undefined;
   const linger = lingerMs(session);
   const showsCard = !!answer && explained === answer;
 
@@ -52,11 +55,13 @@ export function RoundScreen({ session }: { session: Session }): ReactElement {
     else setPaused(true);
   }
 
+  useGuardedBack(quit);
+
   return (
     <GestureHandlerRootView testID="round" style={[tw`flex-1 overflow-hidden bg-page`, { paddingTop: top, paddingBottom: bottom }]}>
       <RoundHeader session={session} onQuit={quit} />
-      <View key={question.id} testID={`question-${question.id}`} style={tw`flex-1`}>
-        <QuestionView question={question} answer={answer} onAnswer={submitAnswer} />
+      <View key={question.id} testID={`question-${question.id}`} accessibilityElementsHidden={showsCard} importantForAccessibility={showsCard ? 'no-hide-descendants' : 'auto'} style={tw`flex-1`}>
+        <QuestionView question={question} answer={coloured} onAnswer={submitAnswer} />
         <TapShield held={showsCard} />
       </View>
       {answer && <Flash correct={answer.verdict.correct} top={top} />}

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { TopBar } from '@/components/shell/TopBar';
 import { Button, IconTile, Message, Screen } from '@/components/ui';
-import { BOSSES } from '@/constants/kingdom';
 import { MODE_BADGES } from '@/constants/modes';
 import { FREE_ROUNDS_A_DAY, type Refusal } from '@/domain/access';
-import { BOSS_EVERY, isBoss, STAGES, starsToClear } from '@/domain/road';
+import { bossOf, STAGES, starsToClear } from '@/domain/road';
 import { useWording } from '@/hooks/useWording';
 import { goHome } from '@/lib/navigation';
 import type { RoundRequest } from '@/types/play';
@@ -24,7 +23,7 @@ export function RefusalCard({ refusal }: { refusal: Refusal }): ReactElement {
 /** No round exists, and no clock runs, until its button is tapped. */
 export function StartCard({ request: { mode, stage }, onStart }: { request: RoundRequest; onStart: () => void }): ReactElement {
   const t = useWording();
-  const boss = stage && isBoss(stage) ? BOSSES[stage / BOSS_EVERY - 1] : undefined;
+  const boss = stage ? bossOf(stage) : undefined;
   return (
     <Screen testID="start-card" header={<TopBar back="/home" />} footer={<Button testID="start" icon="play" label={t('play.start')} onPress={onStart} />}>
       <Message

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { Card, Emoji, Span, Txt } from '@/components/ui';
+import { Card, Emoji, Span, Txt, useAnnouncement } from '@/components/ui';
 import type { TextKind } from '@/constants/theme';
 import { spokenQuestion, speakable } from '@/domain/reading';
 import { BLANK } from '@/domain/text';
@@ -38,6 +38,7 @@ export function Statement({ question, rightForm }: { question: Question; rightFo
   const fills = type === 'mcq' || type === 'type';
   const length = shown.text.length + (hint?.length ?? 0);
   const kind = cramped && (!fills || length > LONG_SENTENCE) ? 'tile' : length <= FEW_WORDS ? 'letter' : 'question';
+  useAnnouncement(spokenQuestion(question));
   return (
     <>
       <View style={tw`min-h-12 flex-row items-center gap-3`}>

@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 import { TopBar } from '@/components/shell/TopBar';
 import { Emoji, Icon, Screen, Stars, Tap, Txt } from '@/components/ui';
-import { BOSSES } from '@/constants/kingdom';
-import { BOSS_EVERY, clearedStages, currentStage, isBoss, isStageOpen, STAGES } from '@/domain/road';
+import { bossOf, clearedStages, currentStage, isStageOpen, STAGES } from '@/domain/road';
 import { useChild } from '@/hooks/useChild';
 import { useWording } from '@/hooks/useWording';
 import { useTheme } from '@/lib/theme';
@@ -18,7 +17,7 @@ function Stage({ stage, roadStars, height }: { stage: number; roadStars: number[
   const open = isStageOpen(roadStars, stage);
   const cleared = stage <= clearedStages(roadStars);
   const stars: number | undefined = roadStars[stage - 1];
-  const boss = isBoss(stage) ? BOSSES[stage / BOSS_EVERY - 1] : undefined;
+  const boss = bossOf(stage);
   const rail = (lit: boolean, shown: boolean): ReactElement => <View style={tw`w-1 flex-1 ${shown ? (lit ? 'bg-brand' : 'bg-line') : ''}`} />;
   return (
     <Tap testID={`stage-${stage}`} disabled={!open} onPress={() => router.navigate(`/play/road?stage=${stage}`)} style={[tw`flex-row items-center gap-3 px-4`, { height }]}>
@@ -48,13 +47,14 @@ export function RoadScreen(): ReactElement {
   return (
     <Screen fixed testID="road" header={<><TopBar title={t('home.modes.road.name')} back="/home" /><Txt color="soft">{t('explore.roadRule')}</Txt></>}>
       <FlatList
+        key={currentStage(roadStars)}
         data={ALL_STAGES}
         keyExtractor={String}
         extraData={roadStars}
         renderItem={({ item }) => <Stage stage={item} roadStars={roadStars} height={height} />}
         getItemLayout={(_, index) => ({ length: height, offset: height * index, index })}
         initialScrollIndex={Math.max(0, currentStage(roadStars) - 3)}
-        initialNumToRender={8}
+        initialNumToRender={7}
         windowSize={5}
       />
     </Screen>

@@ -3,7 +3,6 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Crest } from '@/components/shell/Crest';
 import { LeftAside } from '@/components/shell/Mishaps';
-import { TopBar } from '@/components/shell/TopBar';
 import { Button, Screen, StepDots, Txt } from '@/components/ui';
 import type { Profile } from '@/domain/child';
 import { switchLanguage, useLanguage, useWording } from '@/hooks/useWording';
@@ -57,5 +56,5 @@ export function FirstLaunch(): ReactElement {
       </Screen>
     );
   }
-  return <ProfileForm header={<>{dots(3)}<TopBar title={t('setup.childTitle')} back={() => setKeyNoted(false)} /></>} submitLabel={t('setup.start')} onSubmit={finish} />;
+  return <ProfileForm above={dots(3)} title={t('setup.childTitle')} onBack={() => setKeyNoted(false)} submitLabel={t('setup.start')} onSubmit={finish} />;
 }

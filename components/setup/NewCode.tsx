@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { DigitBoxes, FieldError, Txt } from '@/components/ui';
-import { CODE_LENGTH } from '@/domain/gate';
+import { PARENT_CODE_DIGITS } from '@/domain/gate';
 import { useWording } from '@/hooks/useWording';
 import { useTheme } from '@/lib/theme';
 
@@ -21,7 +21,7 @@ export function NewCode({ onChosen }: { onChosen: (code: string) => void }): Rea
   return (
     <View style={tw`items-center gap-4`}>
       <Txt kind="title" role="heading" aria-live="polite" centered>{t(first === undefined ? 'setup.codeTitle' : 'setup.confirmTitle')}</Txt>
-      <DigitBoxes length={CODE_LENGTH} label={t('setup.codeLabel')} onComplete={enter} />
+      <DigitBoxes length={PARENT_CODE_DIGITS} label={t('setup.codeLabel')} onComplete={enter} />
       <FieldError error={mismatch ? t('setup.mismatch') : undefined} />
       <Txt color="soft" centered>{t('setup.codeBody')}</Txt>
     </View>

@@ -45,7 +45,7 @@ export function NoStorageScreen(): ReactElement {
   const t = useWording();
   return (
     <Screen footer={<Button label={t('common.retry')} onPress={loadFamily} />}>
-      <Message picture="🔒" title={t('common.storageTitle')} body={t('common.storageBody')} />
+      <Message picture="🔒" title={t('common.storageTitle')} body={t(globalThis.isSecureContext === false ? 'common.needsHttps' : 'common.storageBody')} />
     </Screen>
   );
 }

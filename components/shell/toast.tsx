@@ -2,17 +2,19 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastManager, { Toast } from 'toastify-react-native';
-import { COLUMN, Notice } from '@/components/ui';
+import { COLUMN, Notice, useAnnouncement } from '@/components/ui';
 
 const SHOWN_MS = 5000;
 
-function notice(tone: 'good' | 'bad'): (toast: { text1?: string }) => ReactElement {
-  return function ToastNotice({ text1 = '' }) {
-    return <View role="status" style={[COLUMN, { paddingHorizontal: 16 }]}><Notice tone={tone}>{text1}</Notice></View>;
-  };
+function Bubble({ tone, text = '' }: { tone: 'good' | 'bad'; text?: string }): ReactElement {
+  useAnnouncement(text);
+  return <View role="status" style={[COLUMN, { paddingHorizontal: 16 }]}><Notice tone={tone}>{text}</Notice></View>;
 }
 
-const LOOKS = { success: notice('good'), error: notice('bad') };
+const LOOKS = {
+  success: ({ text1 }: { text1?: string }) => <Bubble tone="good" text={text1} />,
+  error: ({ text1 }: { text1?: string }) => <Bubble tone="bad" text={text1} />,
+};
 
 export function Toasts(): ReactElement {
   return <ToastManager config={LOOKS} useModal={false} position="bottom" bottomOffset={useSafeAreaInsets().bottom + 88} duration={SHOWN_MS} />;

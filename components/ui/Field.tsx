@@ -3,8 +3,12 @@ import { Switch, TextInput, View, type TextInputProps } from 'react-native';
 import { useTheme } from '@/lib/theme';
 import { Tap } from './Tap';
 import { Txt, useTextStyle } from './Txt';
+import { useAnnouncement } from './useAnnouncement';
 
-export const FieldError = ({ error }: { error?: string }): ReactElement | null => (error ? <Txt role="alert" color="bad">{error}</Txt> : null);
+export function FieldError({ error }: { error?: string }): ReactElement | null {
+  useAnnouncement(error);
+  return error ? <Txt role="alert" color="bad">{error}</Txt> : null;
+}
 
 export function Field({ label, error, ...rest }: TextInputProps & { label: string; error?: string }): ReactElement {
   const { tw, colors } = useTheme();

@@ -9,7 +9,7 @@ export function Meter({ value, label, color = 'brand' }: { value: number; label:
   const { tw } = useTheme();
   const percent = Math.round(value * 100);
   return (
-    <View role="progressbar" aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percent} style={tw`h-2 overflow-hidden rounded-full bg-line`}>
+    <View accessible role="progressbar" aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percent} style={tw`h-2 overflow-hidden rounded-full bg-line`}>
       <View style={[tw`h-full rounded-full bg-${color}`, { width: `${percent}%` }]} />
     </View>
   );

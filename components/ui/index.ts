@@ -10,3 +10,4 @@ export { COLUMN, Message, Screen, Spinner } from './Screen';
 export { Tap } from './Tap';
 export { TapShield } from './TapShield';
 export { EasyReading, Span, Txt, useTextStyle, useWordSpacing } from './Txt';
+export { useAnnouncement } from './useAnnouncement';

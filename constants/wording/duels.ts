@@ -29,7 +29,7 @@ const fr = {
     drawn: 'Égalité !',
   },
   refusals: {
-    duelOpen: 'Vous avez déjà un duel en cours.',
+    duelOpen: 'Un duel est déjà en cours entre vous deux.',
     duelExpired: 'Le temps est écoulé pour ce duel.',
     duelNotFound: 'Ce duel n’existe plus.',
     memberNotFound: 'Cet enfant a quitté la classe.',

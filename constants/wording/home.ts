@@ -19,7 +19,7 @@ const fr = {
   modes: {
     daily: { name: 'Défi du jour', about: '8 questions pour allonger ta série' },
     road: { name: 'Route du royaume', about: '100 étapes, 20 gardiens' },
-    timed: { name: 'Contre la montre', about: 'Le plus de réponses en 60 secondes' },
+    timed: { name: 'Contre la montre', about: '60 secondes pour bien répondre' },
     puzzle: { name: 'Phrase puzzle', about: 'Remets les mots dans l’ordre' },
     sort: { name: 'Tri des mots', about: 'Range chaque mot dans sa boîte' },
     hunt: { name: 'Chasse aux erreurs', about: 'Trouve le mot mal écrit' },
@@ -54,7 +54,7 @@ const en: typeof fr = {
   modes: {
     daily: { name: 'Daily challenge', about: '8 questions to extend your streak' },
     road: { name: 'Kingdom road', about: '100 stages, 20 bosses' },
-    timed: { name: 'Timed mode', about: 'As many answers as you can in 60 seconds' },
+    timed: { name: 'Timed mode', about: '60 seconds to get them right' },
     puzzle: { name: 'Sentence puzzle', about: 'Put the words back in order' },
     sort: { name: 'Word sort', about: 'Put each word in its box' },
     hunt: { name: 'Error hunt', about: 'Find the misspelt word' },

@@ -2,4 +2,4 @@ import { deferred } from '@/components/shell/deferred';
 import { forChild } from '@/components/shell/forChild';
 
 export { CrashScreen as ErrorBoundary } from '@/components/shell/Mishaps';
-export default forChild(deferred('LessonScreen'));
+export default forChild(deferred('RuleScreen'));

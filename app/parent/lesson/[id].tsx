@@ -1,4 +1,4 @@
 import { deferred } from '@/components/shell/deferred';
 
 export { CrashScreen as ErrorBoundary } from '@/components/shell/Mishaps';
-export default deferred('LessonScreen');
+export default deferred('RuleScreen');

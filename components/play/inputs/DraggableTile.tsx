@@ -6,16 +6,18 @@ import { Tile, type TileState } from './Tile';
 
 interface DraggableTileProps {
   label: string;
+  /** The word, its bin and whether it is in hand, for a screen reader. */
+  spoken: string;
   state: TileState;
   locked: boolean;
   onTap: () => void;
   onLift: () => void;
-  /** Where the finger left the screen, in window coordinates. */
+  /** Where the finger left the screen, from the top left of the app. */
   onDrop: (x: number, y: number) => void;
 }
 
 /** Follows the finger on the UI thread, and goes back unless its parent moves it. */
-export function DraggableTile({ label, state, locked, onTap, onLift, onDrop }: DraggableTileProps): ReactElement {
+export function DraggableTile({ label, spoken, state, locked, onTap, onLift, onDrop }: DraggableTileProps): ReactElement {
   const offset = useSharedValue({ x: 0, y: 0 });
   const [dragged, setDragged] = useState(false);
   const following = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get().x }, { translateY: offset.get().y }] }));
@@ -42,7 +44,7 @@ export function DraggableTile({ label, state, locked, onTap, onLift, onDrop }: D
   return (
     <GestureDetector gesture={pan}>
       <Animated.View style={[{ maxWidth: '100%', zIndex: dragged ? 1 : 0 }, following]}>
-        <Tile testID="card" label={label} state={state} onPress={() => !dragged && onTap()} />
+        <Tile testID="card" label={label} aria-label={spoken} state={state} onPress={() => !dragged && onTap()} />
       </Animated.View>
     </GestureDetector>
   );

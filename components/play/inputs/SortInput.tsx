@@ -40,7 +40,7 @@ export function SortInput({ question, answer, onAnswer, children }: InputProps<'
 
   function drop(card: number, x: number, y: number): void {
     for (const bin of WORD_CLASSES) {
-      views.current[bin]?.measureInWindow((left, top, width, height) => x >= left && x <= left + width && y >= top && y <= top + height && place(card, bin));
+      views.current[bin]?.measure((_x, _y, width, height, left, top) => x >= left && x <= left + width && y >= top && y <= top + height && place(card, bin));
     }
   }
 
@@ -55,7 +55,7 @@ export function SortInput({ question, answer, onAnswer, children }: InputProps<'
   const cardsIn = (bin: WordClass | undefined): (ReactElement | false)[] =>
     question.choices.map(
       (word, card) =>
-        bins[card] === bin && <DraggableTile key={word} label={word} state={stateOf(card)} locked={!!answer} onTap={() => tap(card)} onLift={() => setHeld(card)} onDrop={(x, y) => drop(card, x, y)} />,
+        bins[card] === bin && <DraggableTile key={word} label={word} spoken={[word, bin && t('play.bin', { name: bin }), card === held && t('play.inHand')].filter(Boolean).join(', ')} state={stateOf(card)} locked={!!answer} onTap={() => tap(card)} onLift={() => setHeld(card)} onDrop={(x, y) => drop(card, x, y)} />,
     );
   const layerOf = (bin: WordClass | undefined): { zIndex: number } => ({ zIndex: held !== undefined && bins[held] === bin ? 1 : 0 });
 

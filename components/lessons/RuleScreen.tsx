@@ -38,7 +38,7 @@ function Lesson({ id, grade }: { id: string; grade: Grade }): ReactElement {
   );
 }
 
-export function LessonScreen(): ReactElement {
+export function RuleScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const grade = GRADES.find((name) => id.startsWith(`${name.toLowerCase()}.`));
   return grade ? <Lesson id={id} grade={grade} /> : <LostScreen />;

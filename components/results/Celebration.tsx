@@ -4,7 +4,7 @@ import ConfettiCannon from 'react-native-confetti-cannon';
 import { useReducedMotion } from 'react-native-reanimated';
 
 /** Fires once, and not at all with reduced motion. */
-export const Confetti = memo(function Confetti(): ReactElement | null {
+export const Celebration = memo(function Celebration(): ReactElement | null {
   const { width } = useWindowDimensions();
   if (useReducedMotion()) return null;
   return (

@@ -9,7 +9,7 @@ const STROKE = 18;
 /** The ring is open by 60° at the bottom. */
 const SWEEP = 300 / 360;
 
-export function ScoreRing({ correct, total, size }: { correct: number; total: number; size: number }): ReactElement {
+export function TallyArc({ correct, total, size }: { correct: number; total: number; size: number }): ReactElement {
   const { tw, colors } = useTheme();
   const t = useWording();
   const middle = size / 2;
