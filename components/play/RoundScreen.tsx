@@ -8,7 +8,7 @@ import { useGuardedBack } from '@/hooks/useGuardedBack';
 import { useWording } from '@/hooks/useWording';
 import { goBack } from '@/lib/navigation';
 import { useTheme } from '@/lib/theme';
-import { advance, setPaused, submitAnswer, type Session } from '@/store/play';
+import { advance, setPaused, submitAnswer, usePlay, type Session } from '@/store/play';
 import { ExplanationSheet } from './ExplanationSheet';
 import { Flash } from './Flash';
 import { QuestionView } from './QuestionView';
@@ -21,6 +21,13 @@ const CARD_DELAY_MS = 120;
 function lingerMs({ round, question, answer }: Session): number {
   const showsAnotherForm = question.type === 'findError' || (question.type === 'type' && answer?.given !== answer?.verdict.expected);
   return round.mode === 'timed' ? 350 : showsAnotherForm ? 1300 : 750;
+}
+
+function quit(): void {
+  const { session } = usePlay.getState();
+  if (session?.outcome) advance();
+  else if (session?.round.attempts.length) setPaused(true);
+  else goBack('/home');
 }
 
 function QuitDialog({ resumable }: { resumable: boolean }): ReactElement {
@@ -36,10 +43,11 @@ function QuitDialog({ resumable }: { resumable: boolean }): ReactElement {
 export function RoundScreen({ session }: { session: Session }): ReactElement {
   const { tw } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
-  const { round, question, answer, outcome, paused } = session;
+  const { round, question, answer, paused } = session;
   const [explained, setExplained] = useState<Session['answer']>();
-  // The flash has the first frame to itself; the tiles take their colours just after.
-  const coloured = useDeferredValue(answer) === answer ? answer : undefined;
+  // The flash has the first frame to itself; the bar and the tiles' colours follow at once.
+  const settled = useDeferredValue(session);
+  const coloured = settled.answer === answer ? answer : undefined;
   const linger = lingerMs(session);
   const showsCard = !!answer && explained === answer;
 
@@ -49,22 +57,16 @@ export function RoundScreen({ session }: { session: Session }): ReactElement {
     return () => clearTimeout(timer);
   }, [answer, paused, linger]);
 
-  function quit(): void {
-    if (outcome) advance();
-    else if (round.attempts.length === 0) goBack('/home');
-    else setPaused(true);
-  }
-
   useGuardedBack(quit);
 
   return (
     <GestureHandlerRootView testID="round" style={[tw`flex-1 overflow-hidden bg-page`, { paddingTop: top, paddingBottom: bottom }]}>
-      <RoundHeader session={session} onQuit={quit} />
+      <RoundHeader session={answer ? settled : session} onQuit={quit} />
       <View key={question.id} testID={`question-${question.id}`} accessibilityElementsHidden={showsCard} importantForAccessibility={showsCard ? 'no-hide-descendants' : 'auto'} style={tw`flex-1`}>
         <QuestionView question={question} answer={coloured} onAnswer={submitAnswer} />
         <TapShield held={showsCard} />
       </View>
-      {answer && <Flash correct={answer.verdict.correct} top={top} />}
+      <Flash correct={answer?.verdict.correct} top={top} />
       {showsCard && <ExplanationSheet question={question} verdict={answer.verdict} onNext={advance} />}
       {paused && <QuitDialog resumable={!!MODE_RULES[round.mode].special} />}
     </GestureHandlerRootView>

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Avatar } from '@/components/avatar/Avatar';
 import { Crest } from '@/components/shell/Crest';
@@ -19,6 +19,11 @@ export function ProfilePicker(): ReactElement {
   const { tw } = useTheme();
   const t = useWording();
   const children = useFamily((family) => family.children);
+  // Builds the tabs while the child is choosing.
+  useEffect(() => {
+    const timer = setTimeout(() => router.prefetch('/home'), 300);
+    return () => clearTimeout(timer);
+  }, []);
   return (
     <Screen footer={<Button look="outlined" icon="lock-closed" label={t('home.parents')} onPress={() => router.navigate('/parent')} />}>
       <View style={tw`grow justify-center gap-3`}>
