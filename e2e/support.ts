@@ -83,10 +83,19 @@ export async function answer(page, right) {
   return question;
 }
 
+/** Reads the explanation card to its end. */
+export async function readCard(page) {
+  await byId(page, /^(continue|read-on)$/).tap({ trial: true });
+  while (await byId(page, 'read-on').isVisible()) {
+    await byId(page, 'read-on').tap();
+    await page.waitForTimeout(300);
+  }
+}
+
 /** Answers, and goes on to whatever follows. */
 export async function answerAndGoOn(page, right) {
   const question = await answer(page, right);
-  if (!right) await byId(page, 'continue').tap();
+  if (!right) await readCard(page).then(() => byId(page, 'continue').tap());
   await expect(page.getByTestId(`question-${question.id}`)).toHaveCount(0);
   return question;
 }

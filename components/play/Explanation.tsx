@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon, Span, Tap, Txt } from '@/components/ui';
+import type { TextKind } from '@/constants/theme';
 import { compare, type Stretch } from '@/domain/comparison';
 import type { Verdict } from '@/domain/marking';
 import { speakable } from '@/domain/reading';
+import { useShortScreen } from '@/hooks/useShortScreen';
 import { useWording } from '@/hooks/useWording';
 import { openLesson } from '@/lib/navigation';
 import { useTheme } from '@/lib/theme';
@@ -13,8 +15,9 @@ import { SpeakerButton } from './SpeakerButton';
 
 /** Longer answers are set one under the other. */
 const FITS_BESIDE = 11;
+const LONG_EXPLANATION = 120;
 
-function Side({ label, stretches, tone, testID }: { label: string; stretches: Stretch[]; tone: 'good' | 'bad'; testID: string }): ReactElement {
+function Side({ label, stretches, tone, kind, testID }: { label: string; stretches: Stretch[]; tone: 'good' | 'bad'; kind: TextKind; testID: string }): ReactElement {
   const { tw } = useTheme();
   return (
     <View style={tw`max-w-full grow rounded-2xl border-2 bg-card px-3 py-1.5 border-${tone}`}>
@@ -22,7 +25,7 @@ function Side({ label, stretches, tone, testID }: { label: string; stretches: St
         <Icon name={tone === 'good' ? 'checkmark' : 'close'} color={tone} size={16} />
         <Txt kind="small" color={tone} style={tw`shrink`}>{label}</Txt>
       </View>
-      <Txt french kind="tile" testID={testID}>
+      <Txt french kind={kind} testID={testID}>
         {stretches.map(({ text, differs }, i) => (differs ? <Span key={i} bold underlined color={tone} ground={`${tone}tint`}>{text}</Span> : text))}
       </Txt>
     </View>
@@ -37,14 +40,16 @@ export function Explanation({ question, verdict }: { question: Question; verdict
   const { given, expected } = compare(question, verdict);
   const isHunt = question.type === 'findError';
   const beside = Math.max(verdict.given.length, verdict.expected.length) <= FITS_BESIDE;
+  const prose = useShortScreen() && verdict.explanation.length > LONG_EXPLANATION ? 'body' : 'reading';
+  const answers = beside ? 'tile' : prose;
   return (
     <View style={tw`gap-2`}>
       <View style={tw`gap-2 ${beside ? 'flex-row flex-wrap' : ''}`}>
-        <Side testID="given" label={t(isHunt ? 'play.theError' : 'play.yourAnswer')} stretches={given} tone="bad" />
-        <Side testID="expected" label={t(isHunt ? 'play.theRepair' : 'play.rightAnswer')} stretches={expected} tone="good" />
+        <Side testID="given" label={t(isHunt ? 'play.theError' : 'play.yourAnswer')} stretches={given} tone="bad" kind={answers} />
+        <Side testID="expected" label={t(isHunt ? 'play.theRepair' : 'play.rightAnswer')} stretches={expected} tone="good" kind={answers} />
       </View>
       <View style={tw`flex-row items-center gap-2`}>
-        <Txt french kind="reading" testID="explanation" aria-live="polite" style={tw`flex-1`}>{verdict.explanation}</Txt>
+        <Txt french kind={prose} testID="explanation" aria-live="polite" style={tw`flex-1`}>{verdict.explanation}</Txt>
         <SpeakerButton text={speakable(verdict.explanation)} />
       </View>
       <Tap role="link" testID="lesson-link" onPress={() => openLesson(question.notionId)} style={tw`min-h-12 flex-row items-center gap-2`}>
@@ -53,7 +58,7 @@ export function Explanation({ question, verdict }: { question: Question; verdict
       </Tap>
       <View style={tw`flex-row items-center gap-2 rounded-2xl bg-goodtint px-3 py-2`}>
         <Icon name="checkmark-circle" color="good" />
-        <Txt french kind="reading" color="good" testID="solution" style={tw`flex-1`}>{question.type === 'sort' ? question.solution.replace(/\s; /g, '\n') : question.solution}</Txt>
+        <Txt french kind={prose} color="good" testID="solution" style={tw`flex-1`}>{question.type === 'sort' ? question.solution.replace(/\s; /g, '\n') : question.solution}</Txt>
       </View>
     </View>
   );

@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Card, Emoji, Span, Txt, useAnnouncement } from '@/components/ui';
 import type { TextKind } from '@/constants/theme';
 import { spokenQuestion, speakable } from '@/domain/reading';
 import { BLANK } from '@/domain/text';
+import { useShortScreen } from '@/hooks/useShortScreen';
 import { useWording } from '@/hooks/useWording';
 import { useTheme } from '@/lib/theme';
 import type { Question } from '@/types/content';
 import { SpeakerButton } from './SpeakerButton';
 
-/** Under this height, long sentences are set one size down so that they stay above the input. */
-const SHORT_SCREEN = 700;
 const LONG_SENTENCE = 36;
 const FEW_WORDS = 14;
 
@@ -31,7 +30,7 @@ function Sentence({ question: { text, target, hint }, filling, kind }: { questio
 /** The instruction, then the picture and the sentence. After the verdict, the blank holds the right form. */
 export function Statement({ question, rightForm }: { question: Question; rightForm?: string }): ReactElement {
   const { tw } = useTheme();
-  const cramped = useWindowDimensions().height < SHORT_SCREEN;
+  const cramped = useShortScreen();
   const { type, grade, prompt, picture, hint } = question;
   // A hunt's sentence is the input itself.
   const shown = type === 'findError' ? { ...question, text: '' } : question;

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Button, Notice, Pill, Screen, Stars, TapShield, Txt } from '@/components/ui';
 import type { WordingKey } from '@/constants/wording';
 import { FREE_ROUNDS_A_DAY, roundsLeft } from '@/domain/access';
@@ -10,6 +10,7 @@ import type { Round } from '@/domain/save';
 import { useChild, useDevice } from '@/hooks/useChild';
 import { useClock } from '@/hooks/useClock';
 import { useFirstFrame } from '@/hooks/useFirstFrame';
+import { useShortScreen } from '@/hooks/useShortScreen';
 import { useWording } from '@/hooks/useWording';
 import { goBack, goHome } from '@/lib/navigation';
 import { useTheme } from '@/lib/theme';
@@ -51,14 +52,14 @@ export function ResultsScreen({ round, outcome, onAgain }: ResultsProps): ReactE
   const { tw } = useTheme();
   const t = useWording();
   const { correct, total, stars, coins, newStreak, newRank, endsRoad } = outcome;
-  const tall = useWindowDimensions().height >= 700;
+  const short = useShortScreen();
   const firstFrame = useFirstFrame();
   return (
     <>
       <Screen testID="results" footer={<Exits round={round} onAgain={onAgain} />}>
         <View style={tw`items-center gap-2 pt-3`}>
           <Txt kind="title" role="heading" centered>{t(PRAISE[stars])}</Txt>
-          <TallyArc correct={correct} total={total} size={tall ? 220 : 168} />
+          <TallyArc correct={correct} total={total} size={short ? 168 : 220} />
           <View style={tw`-mt-5`}><Stars count={stars} size={44} label={t('common.starsOutOf', { count: stars })} /></View>
           <View style={tw`flex-row flex-wrap justify-center gap-2`}>
             <Pill tone="warm" icon="disc" label={t('play.coinsWon', { count: coins })} />

@@ -17,7 +17,7 @@ const fr = {
   locked: 'Fermée',
   yourTurn: 'À toi de jouer !',
   roadRule: 'Une étoile ouvre l’étape suivante. Face à un gardien, il en faut deux.',
-  slots: { skin: 'Peau', hair: 'Coiffure', hairColor: 'Couleur', face: 'Visage', hat: 'Chapeaux', outfit: 'Tenues', pet: 'Compagnons', backdrop: 'Décors' },
+  slots: { skin: 'Peau', hair: 'Coiffure', hairColor: 'Couleur', face: 'Visage', hat: 'Chapeaux', outfit: 'Tenues', pet: 'Amis', backdrop: 'Décors' },
   items: {
     peach: 'Pêche', ivory: 'Ivoire', honey: 'Miel', amber: 'Ambre', cocoa: 'Cacao', ebony: 'Ébène',
     short: 'Courte', long: 'Longue', bob: 'Au carré', curly: 'Frisée', braids: 'Tresses', bun: 'Chignon', shaved: 'Rasée', scarf: 'Foulard',
@@ -49,7 +49,7 @@ const en: typeof fr = {
   locked: 'Locked',
   yourTurn: 'Your turn!',
   roadRule: 'One star opens the next stage. A boss takes two.',
-  slots: { skin: 'Skin', hair: 'Hair', hairColor: 'Colour', face: 'Face', hat: 'Hats', outfit: 'Outfits', pet: 'Companions', backdrop: 'Backdrops' },
+  slots: { skin: 'Skin', hair: 'Hair', hairColor: 'Colour', face: 'Face', hat: 'Hats', outfit: 'Outfits', pet: 'Pets', backdrop: 'Scenes' },
   items: {
     peach: 'Peach', ivory: 'Ivory', honey: 'Honey', amber: 'Amber', cocoa: 'Cocoa', ebony: 'Ebony',
     short: 'Short', long: 'Long', bob: 'Bob', curly: 'Curly', braids: 'Braids', bun: 'Bun', shaved: 'Shaved', scarf: 'Headscarf',
