@@ -28,7 +28,7 @@ export const challengeFrom = (rival, { id }, grade = 'CE2') => accepted(rival.ch
 
 export const back = (page) => button(page, /^(Retour|Back)$/).tap();
 
-export async function pickerToParent(page) {
+async function pickerToParent(page) {
   await button(page, 'Parents').tap();
   await enterCode(page);
 }
@@ -54,7 +54,7 @@ export async function join(page, code) {
   await expect(text(page, /dans la classe|in class/)).toBeVisible();
 }
 
-export async function classesToPicker(page) {
+async function classesToPicker(page) {
   await back(page);
   await expect(byId(page, 'parent-home')).toBeVisible();
   await back(page);

@@ -1,7 +1,7 @@
 // The entry of the npm scripts that must work on a fresh clone, before any dependency is installed.
 import path from 'node:path';
 import { provideBrowser } from './lib/browser.mjs';
-import { ROOT, run } from './lib/run.mjs';
+import { isPacking, ROOT, run } from './lib/run.mjs';
 import { buildContent, buildWeb, exportPhoneBundles, install } from './lib/steps.mjs';
 
 const [name, ...args] = process.argv.slice(2);
@@ -17,7 +17,8 @@ const TASKS = {
   build: buildWeb,
   /** Puts the web build in an archive or a git install. Installing the clone's own dependencies needs none. */
   prepare() {
-    if (process.env.npm_command === 'pack' || path.resolve(process.env.INIT_CWD ?? ROOT) !== path.resolve(ROOT)) buildWeb();
+    if (isPacking) install();
+    if (isPacking || path.resolve(process.env.INIT_CWD ?? ROOT) !== path.resolve(ROOT)) buildWeb();
   },
   start() {
     buildWeb();

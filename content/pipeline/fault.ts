@@ -8,7 +8,7 @@ export interface Fault extends Place {
 }
 
 /** Thrown while reading one line of a source; the caller adds the file and the line. */
-export class SourceError extends Error {}
+class SourceError extends Error {}
 
 export function refuse(message: string): never {
   throw new SourceError(message);

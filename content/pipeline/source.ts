@@ -38,7 +38,7 @@ export interface Source {
   exercises: SourceExercise[];
 }
 
-export const ID_SUFFIX = / ?@([a-z0-9]{5})$/;
+const ID_SUFFIX = / ?@([a-z0-9]{5})$/;
 const FIELD = new RegExp(`^(${LESSON_FIELDS.join('|')}|prompt|why|if)(?: ([^:]+?))? ?: ?(.*)$`);
 const HEADING = new RegExp(`^## ?(${QUESTION_TYPES.join('|')}) ([1-5])( capitals)?$`);
 
