@@ -19,7 +19,7 @@ const ramp = (value: number, from: number, to: number): number => Math.min(1, Ma
 export const abilityOf = (mastery: Mastery | undefined): Ability => mastery?.ability ?? UNKNOWN_ABILITY;
 
 /** From 0 to 1: how much a notion looks like a weakness that no flag has shown yet. */
-export const suspicion = (mastery: Mastery | undefined): number => (mastery?.wasWeak ? 0 : ramp(abilityOf(mastery).level, 3.8, 2.3));
+export const suspicion = (mastery: Mastery | undefined): number => (mastery?.wasWeak ? 0 : ramp(abilityOf(mastery).level, 4.1, 2.4));
 
 /** From 0 to 1: how much a notion looks known. */
 export const confidence = (mastery: Mastery | undefined): number => ramp(abilityOf(mastery).level, 3.1, 4.1);

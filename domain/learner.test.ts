@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { at, madeUpBank } from '@/testing/fixtures';
-import { abilityOf, UNKNOWN_ABILITY } from './ability';
+import { abilityOf, suspicion, UNKNOWN_ABILITY } from './ability';
 import { dayNumber } from './calendar';
 import { daysDue, isStuck, isWeak, learnFrom, newLearner, scoreOf, weakNotions } from './learner';
 import { childSave } from './save';
@@ -112,6 +112,17 @@ test('a miss is due for review two days later, until it is answered right then',
   const missed = after('WR');
   expect([isDue(missed, '2027-01-05'), isDue(missed, '2027-01-06')]).toEqual([false, true]);
   expect(isDue(after('R', { from: missed, date: '2027-01-06' }), '2027-02-01')).toBe(false);
+});
+
+test.each([
+  [0, true],
+  [2, true],
+  [3, false],
+])('a first flag lifted after %d other answers leaves the notion in doubt: %s', (others, inDoubt) => {
+  const flagged = after('RWW');
+  const lifted = after('R', { from: after('R'.repeat(others), { from: flagged, on: question(second) }) }).mastery[first];
+  expect([isWeak(flagged.mastery[first]), suspicion(flagged.mastery[first])]).toEqual([true, 0]);
+  expect([isWeak(lifted), suspicion(lifted) > 0]).toEqual([false, inDoubt]);
 });
 
 test('a child is stuck from three misses in a row until a right answer', () => {

@@ -11,6 +11,7 @@ const RIGHT_RUN_TO_RISE = 4;
 const WRONG_RUN_TO_DROP = 2;
 const MISSES_WHEN_STUCK = 3;
 const REVIEW_AFTER_DAYS = 2;
+const FLEETING_FLAG_ANSWERS = 3;
 
 export const startingLevel = (grade: Grade): Pick<Learner, 'level' | 'rightRun' | 'wrongRun'> => ({ level: grade === 'CP' ? 1 : 2, rightRun: 0, wrongRun: 0 });
 
@@ -37,6 +38,14 @@ function stepLevel({ level, rightRun, wrongRun }: Learner, correct: boolean): Pi
   if (correct && rightRun + 1 === RIGHT_RUN_TO_RISE) return { level: Math.min(5, level + 1), rightRun: 0, wrongRun: 0 };
   if (!correct && wrongRun + 1 === WRONG_RUN_TO_DROP) return { level: Math.max(1, level - 1), rightRun: 0, wrongRun: 0 };
   return { level, rightRun: correct ? rightRun + 1 : 0, wrongRun: correct ? 0 : wrongRun + 1 };
+}
+
+/** The weak share can ask again at once, and a right answer then lifts the flag. Such a flag doesn't count, so the notion stays in doubt. */
+function firstFlag(before: Mastery | undefined, after: Mastery): Pick<Mastery, 'wasWeak' | 'firstWeakAt'> {
+  if (!before?.wasWeak) return isWeak(after) ? { wasWeak: true, firstWeakAt: after.askedAt } : { wasWeak: false };
+  const { firstWeakAt } = before;
+  const isFleeting = !isWeak(after) && after.askedAt - (firstWeakAt ?? -Infinity) <= FLEETING_FLAG_ANSWERS;
+  return isFleeting ? { wasWeak: false } : { wasWeak: true, firstWeakAt };
 }
 
 /** A spread would give V8 a new object shape for each sequence of ids, which slows long simulations severalfold. */
@@ -66,7 +75,7 @@ export function learnFrom(learner: Learner, question: Question, correct: boolean
     ...stepLevel(learner, correct),
     missRun: correct ? 0 : (learner.missRun ?? 0) + 1,
     answered,
-    mastery: { ...learner.mastery, [question.notionId]: { ...after, wasWeak: before?.wasWeak || isWeak(after) } },
+    mastery: { ...learner.mastery, [question.notionId]: { ...after, ...firstFlag(before, after) } },
     seen: withSeen(learner.seen, question.id, today),
   };
 }

@@ -17,7 +17,7 @@ export interface Offer {
 const SHELF_COSTS = {
   /** Both times the chance of a guess. */
   guessable: 1,
-  guessableSuspect: 8,
+  guessableSuspect: 14,
   /** Times the chance of a guess short of one in two. */
   unguessableKnown: 4,
   noChoicesWhenStuck: 15,
@@ -31,10 +31,12 @@ const SHELF_COSTS = {
 const NOTION_COSTS = {
   /** Times the square of the distance from the child's level. */
   offLevel: 1.5,
+  /** Times the chance of a guess, in the modes that have other inputs to offer. */
+  guessableSuspect: 13,
   seenBefore: 3,
   /** Times the logarithm of how many times too soon the question comes back. */
   seenRecently: 3,
-  scarce: 30,
+  scarce: 70,
   scarceInMixed: 7,
 };
 
@@ -83,5 +85,6 @@ export function offerOf({ notion }: Pool, list: Shortlist, scene: Scene): Offer 
   const shelf = list.shelves[costs.indexOf(Math.min(...costs))];
   const left = list.reserve[shelf.type];
   const sparing = scene.mixed ? NOTION_COSTS.scarceInMixed * DEMAND[shelf.type] * scarcity(left, AMPLE_RESERVE_IN_MIXED) : NOTION_COSTS.scarce * scarcity(left, AMPLE_RESERVE);
-  return { shelf, cost: NOTION_COSTS.offLevel * list.distance ** 2 + repeatCost(list.seenOn, scene.today) + sparing };
+  const guessing = scene.mixed && !isStuck(scene.learner) ? NOTION_COSTS.guessableSuspect * shelf.guess * suspicion(scene.learner.mastery[notion.id]) : 0;
+  return { shelf, cost: NOTION_COSTS.offLevel * list.distance ** 2 + guessing + repeatCost(list.seenOn, scene.today) + sparing };
 }

@@ -17,31 +17,32 @@ export interface Scene {
 
 /** Set with the simulator. docs/adaptation.md says what each is for. */
 const POINTS = {
-  untried: 18,
+  untried: 44,
   /** For each place down the teaching order. A CP child must meet the first sounds before the rest. */
   laterInCP: -0.35,
   later: -0.03,
-  waitedLog: 1.5,
-  waitedEach: 0.02,
-  justAsked: -6,
+  waitedLog: 2.5,
+  waitedEach: 0.05,
+  justAsked: -8,
   /** For each level of ability above `COMFORTABLE`. */
-  known: -4,
+  known: -8,
   /** For each level between the child's level and their ability in the notion. */
-  mismatch: -2,
-  missed: 5,
+  mismatch: -4.5,
+  missed: 10,
   /** For each day that a review has been due, up to `LONGEST_OVERDUE`. */
-  review: 1.5,
-  suspect: 3,
+  review: 2,
+  suspect: 14,
   /** Both for each level of the child's above `MIDDLE_LEVEL`. */
-  suspectWhenHard: 2.2,
-  unfairFlag: -3,
+  suspectWhenHard: 3,
+  unfairFlag: -5,
+  justFlagged: -40,
   /** For each level of ability, while the child is stuck. */
-  relief: 5,
-  subjectJustAsked: -1,
+  relief: 11,
+  subjectJustAsked: -1.5,
   subjectInRound: -0.3,
 };
 
-const COMFORTABLE = 3.2;
+const COMFORTABLE = 3;
 const MIDDLE_LEVEL = 3;
 const LONGEST_OVERDUE = 5;
 /** Other questions before a notion should come back. */
@@ -63,9 +64,14 @@ function practice(mastery: Mastery, { learner, today }: Scene): number {
   );
 }
 
+/** One right answer just after the explanation would often lift the flag before Results could show it. */
+const isFirstFlaggedInRound = ({ firstWeakAt = -Infinity }: Mastery, { learner, subjects }: Scene): boolean => learner.answered - firstWeakAt < subjects.length;
+
 /** Hard questions bring a weak notion to light, but they would also flag one that the child knows. */
-function diagnosis(mastery: Mastery, { learner }: Scene): number {
-  if (isWeak(mastery)) return 0;
+function diagnosis(mastery: Mastery, scene: Scene): number {
+  const { learner } = scene;
+  if (isWeak(mastery)) return isFirstFlaggedInRound(mastery, scene) ? POINTS.justFlagged : 0;
+  if (isStuck(learner)) return 0;
   const hardness = learner.level - MIDDLE_LEVEL;
   return (
     (mastery.run === 0 ? POINTS.missed : 0) +

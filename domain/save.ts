@@ -24,8 +24,10 @@ const mastery = z.object({
   ability: z.optional(z.object({ level: z.number(), doubt: z.number().check(z.positive()) })),
   /** The day number of the last miss, until a right answer some days later clears it. */
   missedOn: z.optional(z.int()),
-  /** True once the notion has been weak. */
+  /** True once the notion has been weak for more than a few answers, or while it is. */
   wasWeak: z.optional(z.boolean()),
+  /** The child's `answered` count when `wasWeak` became true. */
+  firstWeakAt: z.optional(count),
 });
 
 /** The day number on which each question was last answered, by id. */

@@ -176,6 +176,31 @@ describe('what a child feels', () => {
     expect(pickAfter(0).question.notionId).not.toBe(bank.notions[2].id);
   });
 
+  test('a notion first flagged in this round waits for the next, unless no other is weak', () => {
+    const [recent, older] = bank.notions.map(({ id }) => id);
+    const justFlagged = { ...weakRecord, wasWeak: true, firstWeakAt: 37, askedAt: 37, ability: { level: 2, doubt: 0.3 } };
+    const outgrown = { ...weakRecord, wasWeak: true, firstWeakAt: 5, askedAt: 36, ability: { level: 4, doubt: 0.3 } };
+    const notionAfter = (inRound, mastery) => {
+      const asked = bank.questions.slice(-4).slice(0, inRound).map(({ id }) => id);
+      return pickQuestion({ bank, learner: { ...newLearner('CE2'), answered: 40, mastery }, history: emptyHistory(), mode: 'road', asked, today: TODAY, random: seededRandom(1) }).question.notionId;
+    };
+    expect(notionAfter(4, { [recent]: justFlagged, [older]: outgrown })).toBe(older);
+    expect(notionAfter(3, { [recent]: justFlagged, [older]: outgrown })).toBe(recent);
+    expect(notionAfter(4, { [recent]: justFlagged })).toBe(recent);
+  });
+
+  test('of two notions equally in doubt, the one with an input that is hard to guess is asked', () => {
+    const file = madeUpBankFile({ subjects: ['grammar', 'grammar'], size: 20 });
+    const [byChoice, byTyping] = file.notions.map(({ id }) => id);
+    const split = openBank({ ...file, exercises: file.exercises.filter(({ notionId, type }) => type === (notionId === byChoice ? 'mcq' : 'type')) });
+    const record = { ...weakRecord, score: 0.35, attempts: 1, ability: { level: 2, doubt: 1 } };
+    const learner = { ...newLearner('CE2'), answered: 9, mastery: { [byChoice]: record, [byTyping]: record } };
+    forSeeds((seed) => {
+      const { question } = pickQuestion({ bank: split, learner, history: emptyHistory(), mode: 'road', asked: [], today: TODAY, random: seededRandom(seed) });
+      expect(question.notionId).toBe(byTyping);
+    });
+  });
+
   test('a mixed round spares the last error hunts of a notion', () => {
     const file = madeUpBankFile({ subjects: ['spelling'], size: 20 });
     const cut = (exercise) => (exercise.type === 'findError' ? { ...exercise, questions: exercise.questions.slice(0, 1) } : exercise);

@@ -43,8 +43,9 @@ function speedLines([app, ...baselines]: Run[]): string[] {
   ];
   const groups = [...new Set(app.pupils.map(({ group }) => group))].sort();
   return [
-    line('The app’s speed to flag, against', speeds('roundsToFlag')),
-    line('  unflagged included', speeds('roundsWaitedPerFlag')),
+    line('The app’s speed to flag, against', speeds('roundsWaitedPerFlag')),
+    ...groups.map((group) => line(`  ${group}`, speeds('roundsWaitedPerFlag', group))),
+    line('The same, flagged notions only', speeds('roundsToFlag')),
     line('The app’s speed to master, against', speeds('roundsToMaster')),
     ...groups.map((group) => line(`  ${group}`, speeds('roundsToMaster', group))),
   ];
