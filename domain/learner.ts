@@ -4,7 +4,7 @@ import { abilityOf, reviseAbility } from './ability';
 import { dayNumber } from './calendar';
 import type { Learner, Mastery } from './save';
 
-export const STARTING_SCORE = 0.5;
+const STARTING_SCORE = 0.5;
 const WEAK_BELOW = 0.5;
 const ATTEMPTS_BEFORE_WEAK = 3;
 const RIGHT_RUN_TO_RISE = 4;
