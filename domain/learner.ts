@@ -5,7 +5,7 @@ import { dayNumber } from './calendar';
 import type { Learner, Mastery } from './save';
 
 const STARTING_SCORE = 0.5;
-const WEAK_BELOW = 0.5;
+export const WEAK_BELOW = 0.5;
 const ATTEMPTS_BEFORE_WEAK = 3;
 const RIGHT_RUN_TO_RISE = 4;
 const WRONG_RUN_TO_DROP = 2;

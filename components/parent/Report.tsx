@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Waiting } from '@/components/shell/Waiting';
 import { Card, Meter, Notice, Pill, Row, Section, Txt } from '@/components/ui';
-import { scoreOf } from '@/domain/learner';
+import { scoreOf, WEAK_BELOW } from '@/domain/learner';
 import { adviceFor, masteryBySubject, weakestNotions, type SubjectMastery } from '@/domain/report';
 import type { Child } from '@/domain/save';
 import { useBank } from '@/hooks/useLoaded';
@@ -24,7 +24,7 @@ function SubjectBar({ subject, mastery, grade }: SubjectMastery & { grade: Grade
         <Txt kind="strong" color={mastery === 'absent' ? 'soft' : 'ink'}>{introduced ? `${name} · ${t('parent.discovery')}` : name}</Txt>
         <Txt color="soft">{reading}</Txt>
       </View>
-      {typeof mastery === 'number' ? <Meter value={mastery} label={name} color={mastery < 0.5 ? 'orange' : 'brand'} /> : <View style={tw`h-2 rounded-full bg-muted`} />}
+      {typeof mastery === 'number' ? <Meter value={mastery} label={name} color={mastery < WEAK_BELOW ? 'orange' : 'brand'} /> : <View style={tw`h-2 rounded-full bg-muted`} />}
     </View>
   );
 }

@@ -1,8 +1,8 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import type { ReactElement } from 'react';
-import { Platform, ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button, COLUMN, useAnnouncement } from '@/components/ui';
+import { Button, COLUMN, KEYBOARD_SCROLLS, useAnnouncement } from '@/components/ui';
 import type { Verdict } from '@/domain/marking';
 import { usePaging } from '@/hooks/usePaging';
 import { useWording } from '@/hooks/useWording';
@@ -26,7 +26,7 @@ export function ExplanationSheet({ question, verdict, onNext }: { question: Ques
     <BottomSheet {...NOT_A_SLIDER} handleComponent={null} backgroundComponent={null} enableContentPanningGesture={false} enableOverDrag={false} animationConfigs={{ duration: 180 }}>
       <BottomSheetView>
         <View testID="explanation-card" style={[tw`rounded-t-3xl border-2 border-b-0 border-bad bg-badtint`, { maxHeight, paddingBottom: bottom + 12 }]}>
-          <ScrollView {...scrollProps} {...(Platform.OS === 'web' && { tabIndex: 0 })} style={tw`mt-4`} contentContainerStyle={[COLUMN, tw`px-4 pb-3`]}>
+          <ScrollView {...scrollProps} {...KEYBOARD_SCROLLS} style={tw`mt-4`} contentContainerStyle={[COLUMN, tw`px-4 pb-3`]}>
             <Explanation question={question} verdict={verdict} />
           </ScrollView>
           <View style={[COLUMN, tw`px-4`]}>

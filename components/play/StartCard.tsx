@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
+import { stageGoal } from '@/components/road/stageGoal';
 import { TopBar } from '@/components/shell/TopBar';
 import { Button, IconTile, Message, Screen } from '@/components/ui';
 import { MODE_BADGES } from '@/constants/modes';
 import { FREE_ROUNDS_A_DAY, type Refusal } from '@/domain/access';
-import { bossOf, STAGES, starsToClear } from '@/domain/road';
+import { bossOf } from '@/domain/road';
 import { useWording } from '@/hooks/useWording';
 import { goHome } from '@/lib/navigation';
 import type { RoundRequest } from '@/types/play';
@@ -29,7 +30,7 @@ export function StartCard({ request: { mode, stage }, onStart }: { request: Roun
       <Message
         picture={boss?.picture ?? <IconTile {...MODE_BADGES[mode]} size={112} />}
         title={boss?.name ?? (stage ? t('explore.stage', { stage }) : t(`home.modes.${mode}.name`))}
-        body={stage ? t(stage === STAGES ? 'play.roadNeeds' : 'play.stageNeeds', { count: starsToClear(stage) }) : t(`home.modes.${mode}.about`)}
+        body={stage ? stageGoal(t, stage) : t(`home.modes.${mode}.about`)}
       />
     </Screen>
   );

@@ -37,12 +37,13 @@ export function Statement({ question, rightForm }: { question: Question; rightFo
   const fills = type === 'mcq' || type === 'type';
   const length = shown.text.length + (hint?.length ?? 0);
   const kind = cramped && (!fills || length > LONG_SENTENCE) ? 'tile' : length <= FEW_WORDS ? 'letter' : 'question';
-  useAnnouncement(spokenQuestion(question));
+  const spoken = spokenQuestion(question);
+  useAnnouncement(spoken);
   return (
     <>
       <View style={tw`min-h-12 flex-row items-center gap-3`}>
         <Txt french kind="heading" role="heading" testID="prompt" style={tw`flex-1`}>{prompt}</Txt>
-        <SpeakerButton text={spokenQuestion(question)} unasked={grade === 'CP' ? speakable(prompt) : undefined} />
+        <SpeakerButton text={spoken} unasked={grade === 'CP' ? speakable(prompt) : undefined} />
       </View>
       {shown.text || picture || hint ? (
         <Card style={tw`justify-center gap-0 px-3 py-2 ${fills ? 'grow' : ''}`}>

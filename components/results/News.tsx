@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { rankNameKey } from '@/components/home/rankName';
+import { stageGoal } from '@/components/road/stageGoal';
 import { Card, Emoji, Notice, Txt } from '@/components/ui';
 import { RANK_PICTURES } from '@/constants/kingdom';
 import type { Outcome } from '@/domain/outcome';
-import { clearedStages, STAGES, starsToClear } from '@/domain/road';
+import { clearedStages } from '@/domain/road';
 import type { Round } from '@/domain/save';
 import { PASS_MARK } from '@/domain/streak';
 import { useChild } from '@/hooks/useChild';
@@ -33,7 +34,7 @@ export function News({ round: { mode, stage }, outcome: { endsRoad, newRank, new
       {endsRoad && <Medallion picture="🏰" title={t('play.roadEnd')} body={t('play.roadEndBody')} />}
       {newRank !== undefined && <Medallion picture={RANK_PICTURES[newRank - 1]} title={t('play.newRank')} body={t(rankNameKey(crown, newRank))} />}
       {mode === 'daily' && newStreak === undefined && <Notice>{t('play.streakMissed', { count: PASS_MARK })}</Notice>}
-      {stage !== undefined && stage > clearedStages(roadStars) && <Notice>{t(stage === STAGES ? 'play.roadNeeds' : 'play.stageNeeds', { count: starsToClear(stage) })}</Notice>}
+      {stage !== undefined && stage > clearedStages(roadStars) && <Notice>{stageGoal(t, stage)}</Notice>}
     </>
   );
 }

@@ -8,6 +8,9 @@ import { Txt } from './Txt';
 
 export const COLUMN: ViewStyle = { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' };
 
+/** Lets a browser's keyboard reach a scroll view. */
+export const KEYBOARD_SCROLLS = Platform.OS === 'web' ? ({ tabIndex: 0 } as const) : {};
+
 interface ScreenProps {
   header?: ReactNode;
   /** Stays in view under the content. */
@@ -30,7 +33,7 @@ export function Screen({ header, footer, fixed, aboveTabs, testID, children }: S
         {fixed ? (
           <View style={[COLUMN, tw`flex-1`]}>{children}</View>
         ) : (
-          <ScrollView {...(Platform.OS === 'web' && { tabIndex: 0 })} keyboardShouldPersistTaps="handled" contentContainerStyle={[COLUMN, tw`grow gap-3 px-4 pb-4 pt-2`]}>{children}</ScrollView>
+          <ScrollView {...KEYBOARD_SCROLLS} keyboardShouldPersistTaps="handled" contentContainerStyle={[COLUMN, tw`grow gap-3 px-4 pb-4 pt-2`]}>{children}</ScrollView>
         )}
         {footer && <View style={[COLUMN, tw`gap-2 px-4 pb-3 pt-2`]}>{footer}</View>}
       </View>

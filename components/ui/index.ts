@@ -6,7 +6,7 @@ export { Field, FieldError, Options, Toggle } from './Field';
 export { Emoji, Icon, IconTile, type IconName } from './Icon';
 export { Meter, Stars, StepDots } from './Meter';
 export { Row } from './Row';
-export { COLUMN, Message, Screen, Spinner } from './Screen';
+export { COLUMN, KEYBOARD_SCROLLS, Message, Screen, Spinner } from './Screen';
 export { Tap } from './Tap';
 export { TapShield } from './TapShield';
 export { EasyReading, Span, Txt, useTextStyle, useWordSpacing } from './Txt';

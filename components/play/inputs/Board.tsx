@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Platform, ScrollView, View } from 'react-native';
-import { COLUMN } from '@/components/ui';
+import { ScrollView, View } from 'react-native';
+import { COLUMN, KEYBOARD_SCROLLS } from '@/components/ui';
 import { useTheme } from '@/lib/theme';
 
 /** The question, which scrolls if it must, over the controls that stay in reach. */
@@ -8,7 +8,7 @@ export function Board({ footer, children }: { footer?: ReactNode; children: Reac
   const { tw } = useTheme();
   return (
     <>
-      <ScrollView testID="board" {...(Platform.OS === 'web' && { tabIndex: 0 })} keyboardShouldPersistTaps="always" contentContainerStyle={[COLUMN, tw`grow gap-3 px-4 pb-3 pt-1`]}>{children}</ScrollView>
+      <ScrollView testID="board" {...KEYBOARD_SCROLLS} keyboardShouldPersistTaps="always" contentContainerStyle={[COLUMN, tw`grow gap-3 px-4 pb-3 pt-1`]}>{children}</ScrollView>
       {footer ? <View style={[COLUMN, tw`px-4 pb-3 pt-1`]}>{footer}</View> : null}
     </>
   );

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '@/lib/theme';
 import { Board } from './Board';
-import { Tile, type TileState } from './Tile';
+import { pickState, Tile } from './Tile';
 import type { InputProps } from './types';
 
 /** Choices of this many characters or fewer sit side by side. */
@@ -11,7 +11,6 @@ const SHORT = 3;
 export function ChoiceInput({ question, answer, onAnswer, children }: InputProps<'mcq'>): ReactElement {
   const { tw } = useTheme();
   const sideBySide = question.choices.every((choice) => [...choice].length <= SHORT);
-  const stateOf = (choice: string): TileState => (!answer ? 'idle' : choice === question.answer ? 'right' : choice === answer.given ? 'wrong' : 'idle');
   return (
     <Board>
       {children}
@@ -22,7 +21,7 @@ export function ChoiceInput({ question, answer, onAnswer, children }: InputProps
             testID="choice"
             label={choice}
             kind={sideBySide ? 'letter' : 'tile'}
-            state={stateOf(choice)}
+            state={pickState(choice, question.answer, answer?.given)}
             onPress={() => onAnswer(choice)}
             style={sideBySide ? tw`min-h-24 grow basis-14` : tw`min-h-15`}
           />

@@ -4,13 +4,12 @@ import { Txt } from '@/components/ui';
 import { tokenize } from '@/domain/text';
 import { useTheme } from '@/lib/theme';
 import { Board } from './Board';
-import { Tile, type TileState } from './Tile';
+import { pickState, Tile } from './Tile';
 import type { InputProps } from './types';
 
 /** Punctuation stands beside its word, and cannot be tapped. Once answered, the faulty word gives way to its repair. */
 export function HuntInput({ question, answer, onAnswer, children }: InputProps<'findError'>): ReactElement {
   const { tw } = useTheme();
-  const stateOf = (word: string): TileState => (!answer ? 'idle' : word === question.answer ? 'right' : word === answer.given ? 'wrong' : 'idle');
   return (
     <Board>
       {children}
@@ -18,7 +17,7 @@ export function HuntInput({ question, answer, onAnswer, children }: InputProps<'
         {tokenize(question.text).map(({ before, word, after }, i) => (
           <View key={i} style={tw`max-w-full flex-row items-center`}>
             {before ? <Txt french kind="question">{before}</Txt> : null}
-            <Tile testID="word" label={answer && word === question.answer ? question.repair : word} state={stateOf(word)} onPress={() => onAnswer(word)} style={tw`min-h-14 shrink`} />
+            <Tile testID="word" label={answer && word === question.answer ? question.repair : word} state={pickState(word, question.answer, answer?.given)} onPress={() => onAnswer(word)} style={tw`min-h-14 shrink`} />
             {after ? <Txt french kind="question" style={tw`pl-0.5`}>{after}</Txt> : null}
           </View>
         ))}

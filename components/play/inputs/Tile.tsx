@@ -4,6 +4,7 @@ import { Icon, Tap, Txt } from '@/components/ui';
 import type { TapProps } from '@/components/ui/Tap';
 import type { TextKind } from '@/constants/theme';
 import { useTheme } from '@/lib/theme';
+import type { Given } from '@/types/content';
 
 const STATES = {
   idle: { box: 'border-edge bg-card', ink: 'ink' },
@@ -13,6 +14,12 @@ const STATES = {
 } as const;
 
 export type TileState = keyof typeof STATES;
+
+/** Where one tap answers: once it is given, the key turns green and a wrong pick red. */
+export function pickState(label: string, key: string, given: Given | undefined): TileState {
+  if (given === undefined) return 'idle';
+  return label === key ? 'right' : label === given ? 'wrong' : 'idle';
+}
 
 interface TileProps extends Omit<TapProps, 'children'> {
   label: string;
