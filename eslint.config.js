@@ -2,16 +2,46 @@ const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 
 /** Each folder imports only from those after it. */
-const LAYERS = ['app', 'components', 'hooks', 'store', 'services', 'lib', 'domain', 'constants', 'types'];
-const OUTSIDE_THE_APP = ['server', 'scripts', 'e2e', 'testing', 'content/pipeline', 'content/checks'];
+const LAYERS = [
+  'app',
+  'components',
+  'hooks',
+  'store',
+  'services',
+  'lib',
+  'domain',
+  'constants',
+  'types',
+];
+const OUTSIDE_THE_APP = [
+  'server',
+  'scripts',
+  'e2e',
+  'testing',
+  'content/pipeline',
+  'content/checks',
+];
 const TESTS = ['**/*.test.ts', '**/*.test.tsx', 'testing/**', 'e2e/**'];
 
 /** @type {(target: string, from: string[]) => { target: string, from: string[] }} */
-const zone = (target, from) => ({ target: `./${target}`, from: from.map((folder) => `./${folder}`) });
+const zone = (target, from) => ({
+  target: `./${target}`,
+  from: from.map((folder) => `./${folder}`),
+});
 const aboveDomain = LAYERS.slice(0, LAYERS.indexOf('domain'));
 
 module.exports = defineConfig([
-  { ignores: ['**/dist', '.cache', '**/.expo', 'content/bundled', 'test-results', 'playwright-report', 'expo-env.d.ts'] },
+  {
+    ignores: [
+      '**/dist',
+      '.cache',
+      '**/.expo',
+      'content/bundled',
+      'test-results',
+      'playwright-report',
+      'expo-env.d.ts',
+    ],
+  },
   expo,
   { settings: { 'import/resolver': { typescript: true } } },
   { files: ['**/*.js', '**/*.mjs'], languageOptions: { globals: { __dirname: 'readonly' } } },
@@ -38,8 +68,15 @@ module.exports = defineConfig([
     files: ['domain/**/*.ts'],
     ignores: TESTS,
     rules: {
-      'no-restricted-imports': ['error', { patterns: ['react', 'react-native*', 'expo*', '@react-native*', 'zustand', 'node:*'] }],
-      'no-restricted-properties': ['error', { object: 'Date', property: 'now' }, { object: 'Math', property: 'random' }],
+      'no-restricted-imports': [
+        'error',
+        { patterns: ['react', 'react-native*', 'expo*', '@react-native*', 'zustand', 'node:*'] },
+      ],
+      'no-restricted-properties': [
+        'error',
+        { object: 'Date', property: 'now' },
+        { object: 'Math', property: 'random' },
+      ],
     },
   },
 ]);

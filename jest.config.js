@@ -1,4 +1,7 @@
-const shared = { moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' }, modulePathIgnorePatterns: ['<rootDir>/(dist|\\.cache)/'] };
+const shared = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  modulePathIgnorePatterns: ['<rootDir>/(dist|\\.cache)/'],
+};
 
 /** @type {import('jest').Config} */
 module.exports = {
@@ -16,8 +19,14 @@ module.exports = {
       displayName: 'app',
       preset: 'jest-expo',
       testMatch: ['<rootDir>/(components|hooks|store|services|lib)/**/*.test.ts?(x)'],
-      setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/testing/seed.ts', '<rootDir>/testing/nativeMocks.ts'],
-      transformIgnorePatterns: ['node_modules/(?!(jest-)?react-native|@react-native|expo|@expo|@react-navigation|twrnc|i18n-js|make-plural|toastify|@gorhom)'],
+      setupFiles: [
+        'react-native-gesture-handler/jestSetup',
+        '<rootDir>/testing/seed.ts',
+        '<rootDir>/testing/nativeMocks.ts',
+      ],
+      transformIgnorePatterns: [
+        'node_modules/(?!(jest-)?react-native|@react-native|expo|@expo|@react-navigation|twrnc|i18n-js|make-plural|toastify|@gorhom)',
+      ],
     },
   ],
 };

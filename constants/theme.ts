@@ -89,9 +89,30 @@ export const COLUMN_WIDTH = 620;
 
 /** Paints for the drawings (avatars, crest), the same in light and dark. */
 export const PAINTS = {
-  skin: { ivory: '#FDE7D3', peach: '#F7CBA8', honey: '#E3AC77', amber: '#C2854F', cocoa: '#96603A', ebony: '#6B4229' },
-  hair: { brown: '#4A2C1A', black: '#1F1B1D', chestnut: '#8B5A2B', blond: '#E8C15A', ginger: '#CC5B22', silver: '#C3C7CE' },
-  backdrop: { meadow: '#CDEFCB', sky: '#BFE3FF', sunset: '#FFC9A3', sea: '#9FE0E8', night: '#3B3F8F', rainbow: '#FDF0FA' },
+  skin: {
+    ivory: '#FDE7D3',
+    peach: '#F7CBA8',
+    honey: '#E3AC77',
+    amber: '#C2854F',
+    cocoa: '#96603A',
+    ebony: '#6B4229',
+  },
+  hair: {
+    brown: '#4A2C1A',
+    black: '#1F1B1D',
+    chestnut: '#8B5A2B',
+    blond: '#E8C15A',
+    ginger: '#CC5B22',
+    silver: '#C3C7CE',
+  },
+  backdrop: {
+    meadow: '#CDEFCB',
+    sky: '#BFE3FF',
+    sunset: '#FFC9A3',
+    sea: '#9FE0E8',
+    night: '#3B3F8F',
+    rainbow: '#FDF0FA',
+  },
   ...fixed,
   red: '#DC2626',
   green: '#43A047',

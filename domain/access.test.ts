@@ -7,7 +7,10 @@ import { afterTry, foldSecret, lockSecondsLeft, spellRecoveryKey } from './gate'
 import { cleanNickname, nicknameFault } from './nickname';
 
 const moment = at('2027-03-10');
-const terms = (entitlement = { plan: 'none' }) => ({ trialEndsAt: '2027-03-08T10:00:00.000Z', entitlement });
+const terms = (entitlement = { plan: 'none' }) => ({
+  trialEndsAt: '2027-03-08T10:00:00.000Z',
+  entitlement,
+});
 
 test('the trial ends seven days after the install, to the millisecond', () => {
   const end = Date.parse(trialEnd(at('2027-03-01').now));
@@ -16,14 +19,34 @@ test('the trial ends seven days after the install, to the millisecond', () => {
 
 test('an expired plan is the free tier, and the family plan never expires', () => {
   const monthly = terms({ plan: 'monthly', expiresAt: new Date(moment.now).toISOString() });
-  expect([tierOf(monthly, moment.now - 1), tierOf(monthly, moment.now), tierOf(terms({ plan: 'family' }), 8e15)]).toEqual(['monthly', 'free', 'family']);
+  expect([
+    tierOf(monthly, moment.now - 1),
+    tierOf(monthly, moment.now),
+    tierOf(terms({ plan: 'family' }), 8e15),
+  ]).toEqual(['monthly', 'free', 'family']);
 });
 
 test('at the limit, only the challenge and duels start', () => {
-  const duel = { mode: 'duel', date: moment.date, countsTowardLimit: false, attempts: [], duel: { id: 'd', questionIds: [] } };
-  const child = aChild({ days: { '2027-03-10': { counted: 10, rounds: 10, ms: 0 } }, unfinished: [duel] });
-  expect(MODES.filter((mode) => refusalOf({ mode, stage: 1, duelId: 'd' }, child, terms(), moment) === null)).toEqual(['daily', 'duel']);
-  expect([roundsLeft(child, terms(), at('2027-03-11')), roundsLeft(child, terms({ plan: 'family' }), moment)]).toEqual([10, Infinity]);
+  const duel = {
+    mode: 'duel',
+    date: moment.date,
+    countsTowardLimit: false,
+    attempts: [],
+    duel: { id: 'd', questionIds: [] },
+  };
+  const child = aChild({
+    days: { '2027-03-10': { counted: 10, rounds: 10, ms: 0 } },
+    unfinished: [duel],
+  });
+  expect(
+    MODES.filter(
+      (mode) => refusalOf({ mode, stage: 1, duelId: 'd' }, child, terms(), moment) === null,
+    ),
+  ).toEqual(['daily', 'duel']);
+  expect([
+    roundsLeft(child, terms(), at('2027-03-11')),
+    roundsLeft(child, terms({ plan: 'family' }), moment),
+  ]).toEqual([10, Infinity]);
 });
 
 test('the gate locks on exactly the third wrong try in a row, for 60 seconds', () => {
@@ -33,7 +56,9 @@ test('the gate locks on exactly the third wrong try in a row, for 60 seconds', (
       for (const right of tries) {
         gate = afterTry(gate, right, now);
         wrong = right ? 0 : wrong + 1;
-        expect([0, 59_999, 60_000].map((ms) => lockSecondsLeft(gate, now + ms))).toEqual(wrong > 0 && wrong % 3 === 0 ? [60, 1, 0] : [0, 0, 0]);
+        expect([0, 59_999, 60_000].map((ms) => lockSecondsLeft(gate, now + ms))).toEqual(
+          wrong > 0 && wrong % 3 === 0 ? [60, 1, 0] : [0, 0, 0],
+        );
         now += 60_000;
       }
     }),
@@ -63,10 +88,16 @@ test.each([
   [' \u00a0\u200b\u200d', 'blank'],
 ])('the nickname %j: %s', (nickname, fault) => expect(nicknameFault(nickname)).toBe(fault));
 
-test('a nickname loses its stray spaces and controls', () => expect(cleanNickname('  Le\u0301a \n\u202e Rose ')).toBe('Léa Rose'));
+test('a nickname loses its stray spaces and controls', () =>
+  expect(cleanNickname('  Le\u0301a \n\u202e Rose ')).toBe('Léa Rose'));
 
 test('a new grade keeps rewards and history, and resets the level', () => {
   const child = aChild({ coins: 9, xp: 300 });
   const learner = { ...child.learner, level: 5, rightRun: 3, seen: { abcde: 1 } };
-  expect(withProfile({ ...child, learner }, { nickname: 'Léa', grade: 'CP', crown: 'queen', easyReading: false })).toMatchObject({ coins: 9, xp: 300, learner: { level: 1, rightRun: 0, seen: { abcde: 1 } } });
+  expect(
+    withProfile(
+      { ...child, learner },
+      { nickname: 'Léa', grade: 'CP', crown: 'queen', easyReading: false },
+    ),
+  ).toMatchObject({ coins: 9, xp: 300, learner: { level: 1, rightRun: 0, seen: { abcde: 1 } } });
 });

@@ -13,7 +13,8 @@ export type Tier = 'free' | 'trial' | PaidPlan;
 export type Refusal = 'limit' | 'challengeDone' | 'stageLocked' | 'noDuel';
 type Terms = Pick<Device, 'trialEndsAt' | 'entitlement'>;
 
-export const trialEnd = (installedAt: number): string => addHours(installedAt, TRIAL_DAYS * 24).toISOString();
+export const trialEnd = (installedAt: number): string =>
+  addHours(installedAt, TRIAL_DAYS * 24).toISOString();
 
 function lastsUntil({ plan, expiresAt }: Entitlement): number {
   if (plan === 'family') return Infinity;
@@ -21,26 +22,37 @@ function lastsUntil({ plan, expiresAt }: Entitlement): number {
 }
 
 /** The one that lasts longer, so that neither a purchase nor a restore can shorten a plan. */
-export const longerOf = (held: Entitlement, other: Entitlement): Entitlement => (lastsUntil(other) > lastsUntil(held) ? other : held);
+export const longerOf = (held: Entitlement, other: Entitlement): Entitlement =>
+  lastsUntil(other) > lastsUntil(held) ? other : held;
 
 export function tierOf({ trialEndsAt, entitlement }: Terms, now: number): Tier {
   if (entitlement.plan !== 'none' && now < lastsUntil(entitlement)) return entitlement.plan;
   return now < Date.parse(trialEndsAt) ? 'trial' : 'free';
 }
 
-export const countsTowardLimit = (mode: Mode, terms: Terms, now: number): boolean => tierOf(terms, now) === 'free' && !MODE_RULES[mode].special;
+export const countsTowardLimit = (mode: Mode, terms: Terms, now: number): boolean =>
+  tierOf(terms, now) === 'free' && !MODE_RULES[mode].special;
 
 /** Infinity in the trial and on a plan. */
 export function roundsLeft(child: Child, terms: Terms, { now, date }: Moment): number {
-  return tierOf(terms, now) === 'free' ? Math.max(0, FREE_ROUNDS_A_DAY - (child.days[date]?.counted ?? 0)) : Infinity;
+  return tierOf(terms, now) === 'free'
+    ? Math.max(0, FREE_ROUNDS_A_DAY - (child.days[date]?.counted ?? 0))
+    : Infinity;
 }
 
 /** Why a round may not start, or null if it may. Every way into a round asks this. */
-export function refusalOf(request: RoundRequest, child: Child, terms: Terms, moment: Moment): Refusal | null {
+export function refusalOf(
+  request: RoundRequest,
+  child: Child,
+  terms: Terms,
+  moment: Moment,
+): Refusal | null {
   if (request.mode === 'daily' && isChallengeDone(child, moment.date)) return 'challengeDone';
   if (request.mode === 'duel' && !findUnfinished(child, request, moment.date)) return 'noDuel';
-  if (request.mode === 'road' && !isStageOpen(child.roadStars, request.stage ?? 0)) return 'stageLocked';
-  if (countsTowardLimit(request.mode, terms, moment.now) && roundsLeft(child, terms, moment) === 0) return 'limit';
+  if (request.mode === 'road' && !isStageOpen(child.roadStars, request.stage ?? 0))
+    return 'stageLocked';
+  if (countsTowardLimit(request.mode, terms, moment.now) && roundsLeft(child, terms, moment) === 0)
+    return 'limit';
   return null;
 }
 
@@ -52,6 +64,10 @@ export interface Exit {
 }
 
 /** Whether an ad is due at this exit. Every way out of Results asks this, once. */
-export function isAdDue({ fromResults, online, inForeground }: Exit, terms: Terms, now: number): boolean {
+export function isAdDue(
+  { fromResults, online, inForeground }: Exit,
+  terms: Terms,
+  now: number,
+): boolean {
   return fromResults && online && inForeground && tierOf(terms, now) === 'free';
 }

@@ -4,18 +4,29 @@ import type { Child } from './save';
 
 export const itemsOf = (slot: Slot): Item[] => Object.keys(WARDROBE[slot]) as Item[];
 
-export const priceOf = (slot: Slot, item: Item): number => (WARDROBE[slot] as Record<string, number>)[item];
+export const priceOf = (slot: Slot, item: Item): number =>
+  (WARDROBE[slot] as Record<string, number>)[item];
 
-export const owns = (child: Child, slot: Slot, item: Item): boolean => priceOf(slot, item) === 0 || child.avatarItems.includes(item);
+export const owns = (child: Child, slot: Slot, item: Item): boolean =>
+  priceOf(slot, item) === 0 || child.avatarItems.includes(item);
 
 /** Fills every slot, with the default where the item is missing or unknown to this release. */
 export function lookOf(equipped: Record<string, string>): Look {
-  return Object.fromEntries(SLOTS.map((slot) => [slot, itemsOf(slot).find((item) => item === equipped[slot]) ?? itemsOf(slot)[0]])) as Look;
+  return Object.fromEntries(
+    SLOTS.map((slot) => [
+      slot,
+      itemsOf(slot).find((item) => item === equipped[slot]) ?? itemsOf(slot)[0],
+    ]),
+  ) as Look;
 }
 
 /** The hair colour follows the id, so that siblings seldom start alike. */
 export function defaultLook(id: string, crown: Child['crown']): Look {
-  return lookOf({ skin: 'honey', hair: crown === 'queen' ? 'long' : 'short', hairColor: itemsOf('hairColor')[hashText(id) % 5] });
+  return lookOf({
+    skin: 'honey',
+    hair: crown === 'queen' ? 'long' : 'short',
+    hairColor: itemsOf('hairColor')[hashText(id) % 5],
+  });
 }
 
 /** Puts an item on, buying it first if need be. A child who cannot afford it is left unchanged. */
@@ -23,5 +34,7 @@ export function wear(child: Child, slot: Slot, item: Item): Child {
   const equipped = { ...child.equipped, [slot]: item };
   if (owns(child, slot, item)) return { ...child, equipped };
   const coins = child.coins - priceOf(slot, item);
-  return coins >= 0 ? { ...child, equipped, coins, avatarItems: [...child.avatarItems, item] } : child;
+  return coins >= 0
+    ? { ...child, equipped, coins, avatarItems: [...child.avatarItems, item] }
+    : child;
 }

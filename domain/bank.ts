@@ -12,9 +12,24 @@ export interface Bank {
 
 export function openBank({ grade, notions, exercises }: BankFile): Bank {
   const notionById = new Map(notions.map((notion) => [notion.id, notion]));
-  const questions = exercises.flatMap(({ id: exerciseId, notionId, difficulty, questions: bodies }) => {
-    const { subject } = notionById.get(notionId)!;
-    return bodies.map((body): Question => ({ ...body, exerciseId, notionId, grade, subject, difficulty }));
-  });
-  return { grade, notions, questions, notionById, questionById: new Map(questions.map((question) => [question.id, question])) };
+  const questions = exercises.flatMap(
+    ({ id: exerciseId, notionId, difficulty, questions: bodies }) => {
+      const { subject } = notionById.get(notionId)!;
+      return bodies.map((body): Question => ({
+        ...body,
+        exerciseId,
+        notionId,
+        grade,
+        subject,
+        difficulty,
+      }));
+    },
+  );
+  return {
+    grade,
+    notions,
+    questions,
+    notionById,
+    questionById: new Map(questions.map((question) => [question.id, question])),
+  };
 }

@@ -3,6 +3,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 /** Days since 1970 of a `YYYY-MM-DD` date. Dates carry no time zone, so a clock change cannot shift them. */
 export const dayNumber = (date: string): number => Date.parse(date) / millisecondsInDay;
 
-export const dateOfDay = (day: number): string => new Date(day * millisecondsInDay).toISOString().slice(0, 10);
+export const dateOfDay = (day: number): string =>
+  new Date(day * millisecondsInDay).toISOString().slice(0, 10);
 
 export const daysBetween = (from: string, to: string): number => dayNumber(to) - dayNumber(from);

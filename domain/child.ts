@@ -33,5 +33,9 @@ export function newChild(id: string, profile: Profile, now: number): Child {
 export function withProfile(child: Child, profile: Profile): Child {
   const edited = { ...child, ...profile, nickname: cleanNickname(profile.nickname) };
   if (profile.grade === child.grade) return edited;
-  return { ...edited, learner: { ...child.learner, ...startingLevel(profile.grade) }, unfinished: [] };
+  return {
+    ...edited,
+    learner: { ...child.learner, ...startingLevel(profile.grade) },
+    unfinished: [],
+  };
 }

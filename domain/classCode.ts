@@ -4,4 +4,8 @@ import { CLEAR_ALPHABET } from './text';
 export const CLASS_CODE_LENGTH = 6;
 export const CLASS_SIZE = 40;
 
-export const drawClassCode = (random: Random): string => Array.from({ length: CLASS_CODE_LENGTH }, () => CLEAR_ALPHABET[Math.floor(random() * CLEAR_ALPHABET.length)]).join('');
+export const drawClassCode = (random: Random): string =>
+  Array.from(
+    { length: CLASS_CODE_LENGTH },
+    () => CLEAR_ALPHABET[Math.floor(random() * CLEAR_ALPHABET.length)],
+  ).join('');

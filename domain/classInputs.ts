@@ -15,11 +15,22 @@ const as = (fault: Fault): { error: Fault } => ({ error: fault });
 
 const id = z.uuid().check(z.toLowerCase());
 
-export const emailInput = z.string(as('badEmail')).check(z.trim(), z.toLowerCase(), z.maxLength(EMAIL_LIMIT, { ...as('badEmail'), abort: true }), z.email(as('badEmail')));
+export const emailInput = z
+  .string(as('badEmail'))
+  .check(
+    z.trim(),
+    z.toLowerCase(),
+    z.maxLength(EMAIL_LIMIT, { ...as('badEmail'), abort: true }),
+    z.email(as('badEmail')),
+  );
 
 export const passwordInput = z
   .string(as('badPassword'))
-  .check(z.normalize('NFC'), z.minLength(PASSWORD_LENGTH.least, as('badPassword')), z.maxLength(PASSWORD_LENGTH.most, as('badPassword')));
+  .check(
+    z.normalize('NFC'),
+    z.minLength(PASSWORD_LENGTH.least, as('badPassword')),
+    z.maxLength(PASSWORD_LENGTH.most, as('badPassword')),
+  );
 
 export const classCodeInput = z.string(as('badCode')).check(
   z.overwrite((typed: string) => typed.replace(/\s/g, '').toUpperCase()),
@@ -37,22 +48,40 @@ function isFromWardrobe(equipped: Record<string, string>): boolean {
   return Object.entries(equipped).every(([slot, item]) => look[slot] === item);
 }
 
-const avatar = z.record(z.string(), z.string(as('badAvatar')), as('badAvatar')).check(z.refine(isFromWardrobe, as('badAvatar')));
+const avatar = z
+  .record(z.string(), z.string(as('badAvatar')), as('badAvatar'))
+  .check(z.refine(isFromWardrobe, as('badAvatar')));
 
 const questionIds = z
-  .array(z.string(as('badQuestions')).check(z.regex(/^[a-z0-9]{5}$/, as('badQuestions'))), as('badQuestions'))
-  .check(z.refine((ids) => ids.length === DUEL_LENGTH && new Set(ids).size === DUEL_LENGTH, as('badQuestions')));
+  .array(
+    z.string(as('badQuestions')).check(z.regex(/^[a-z0-9]{5}$/, as('badQuestions'))),
+    as('badQuestions'),
+  )
+  .check(
+    z.refine(
+      (ids) => ids.length === DUEL_LENGTH && new Set(ids).size === DUEL_LENGTH,
+      as('badQuestions'),
+    ),
+  );
 
-const score = z.int(as('badScore')).check(z.gte(0, as('badScore')), z.lte(DUEL_LENGTH, as('badScore')));
+const score = z
+  .int(as('badScore'))
+  .check(z.gte(0, as('badScore')), z.lte(DUEL_LENGTH, as('badScore')));
 
 export const noInput = z.optional(z.strictObject({}));
 export const credentialsInput = z.strictObject({ email: emailInput, password: passwordInput });
-export const memberCardInput = z.strictObject({ memberId: id, nickname: nicknameInput, avatarEquipped: avatar });
+export const memberCardInput = z.strictObject({
+  memberId: id,
+  nickname: nicknameInput,
+  avatarEquipped: avatar,
+});
 export const memberInput = z.strictObject({ memberId: id });
 export const scoreInput = z.strictObject({ memberId: id, score });
 export const challengeInput = z
   .strictObject({ classCode: classCodeInput, fromMemberId: id, toMemberId: id, questionIds })
-  .check(z.refine(({ fromMemberId, toMemberId }) => fromMemberId !== toMemberId, as('selfChallenge')));
+  .check(
+    z.refine(({ fromMemberId, toMemberId }) => fromMemberId !== toMemberId, as('selfChallenge')),
+  );
 
 export const classPath = z.object({ code: classCodeInput });
 export const memberPath = z.object({ code: classCodeInput, memberId: id });

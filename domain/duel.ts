@@ -8,11 +8,16 @@ const DUEL_HOURS = 72;
 export const isOpen = ({ status }: Duel): boolean => status === 'pending' || status === 'accepted';
 
 /** The duel as it stands at `now`: one still open after 72 hours has expired. */
-export const duelAt = (duel: Duel, now: number): Duel => (isOpen(duel) && now >= addHours(duel.createdAt, DUEL_HOURS).getTime() ? { ...duel, status: 'expired' } : duel);
+export const duelAt = (duel: Duel, now: number): Duel =>
+  isOpen(duel) && now >= addHours(duel.createdAt, DUEL_HOURS).getTime()
+    ? { ...duel, status: 'expired' }
+    : duel;
 
-export const scoreBy = (duel: Duel, memberId: string): number | null => (memberId === duel.fromMemberId ? duel.fromScore : duel.toScore);
+export const scoreBy = (duel: Duel, memberId: string): number | null =>
+  memberId === duel.fromMemberId ? duel.fromScore : duel.toScore;
 
-export const rivalOf = (duel: Duel, memberId: string): string => (memberId === duel.fromMemberId ? duel.toMemberId : duel.fromMemberId);
+export const rivalOf = (duel: Duel, memberId: string): string =>
+  memberId === duel.fromMemberId ? duel.toMemberId : duel.fromMemberId;
 
 /** What a player's move makes of a duel, or why it is refused. */
 export type Move = Duel | 'notYours' | 'duelExpired';
@@ -29,6 +34,11 @@ export function afterScore(duel: Duel, memberId: string, score: number): Move {
   if (memberId !== duel.fromMemberId && memberId !== duel.toMemberId) return 'notYours';
   if (scoreBy(duel, memberId) !== null) return duel;
   if (duel.status === 'expired') return 'duelExpired';
-  const scored: Duel = memberId === duel.fromMemberId ? { ...duel, fromScore: score } : { ...duel, toScore: score, status: 'accepted' };
-  return scored.fromScore !== null && scored.toScore !== null ? { ...scored, status: 'done' } : scored;
+  const scored: Duel =
+    memberId === duel.fromMemberId
+      ? { ...duel, fromScore: score }
+      : { ...duel, toScore: score, status: 'accepted' };
+  return scored.fromScore !== null && scored.toScore !== null
+    ? { ...scored, status: 'done' }
+    : scored;
 }

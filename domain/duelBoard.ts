@@ -11,7 +11,8 @@ export interface ClassNews {
 }
 
 /** Where a duel stands for one child. `unsent`: played, with the score still on the device. `otherGrade`: its questions are not in the child's bank. */
-export type Standing = 'play' | 'resume' | 'unsent' | 'waiting' | 'otherGrade' | 'expired' | 'won' | 'lost' | 'drawn';
+export type Standing =
+  'play' | 'resume' | 'unsent' | 'waiting' | 'otherGrade' | 'expired' | 'won' | 'lost' | 'drawn';
 
 export interface Match {
   duel: Duel;
@@ -29,9 +30,13 @@ export interface Board {
   classmates: { member: ClassMember; engaged: boolean }[];
 }
 
-const roundOf = (child: Child, duel: Duel): Round | undefined => child.unfinished.find((round) => round.duel?.id === duel.id);
+const roundOf = (child: Child, duel: Duel): Round | undefined =>
+  child.unfinished.find((round) => round.duel?.id === duel.id);
 
-const ownScore = (child: Child, duel: Duel): number | null => scoreBy(duel, child.id) ?? child.unsentScores.find(({ duelId }) => duelId === duel.id)?.score ?? null;
+const ownScore = (child: Child, duel: Duel): number | null =>
+  scoreBy(duel, child.id) ??
+  child.unsentScores.find(({ duelId }) => duelId === duel.id)?.score ??
+  null;
 
 function standingOf(duel: Duel, child: Child, bank: Bank): Standing {
   if (duel.status === 'expired') return 'expired';
@@ -49,26 +54,46 @@ export function boardOf({ members, duels }: ClassNews, child: Child, bank: Bank)
   const matches = duels
     .flatMap((duel): Match[] => {
       const rival = members.find(({ memberId }) => memberId === rivalOf(duel, child.id));
-      return rival ? [{ duel, rival, standing: standingOf(duel, child, bank), score: ownScore(child, duel) }] : [];
+      return rival
+        ? [{ duel, rival, standing: standingOf(duel, child, bank), score: ownScore(child, duel) }]
+        : [];
     })
     .sort((a, b) => Date.parse(b.duel.createdAt) - Date.parse(a.duel.createdAt));
   const isToPlay = ({ standing }: Match): boolean => standing === 'play' || standing === 'resume';
   const classmates = members
     .filter(({ memberId }) => memberId !== child.id)
     .sort((a, b) => a.nickname.localeCompare(b.nickname, 'fr'))
-    .map((member) => ({ member, engaged: matches.some(({ duel, rival }) => rival === member && isOpen(duel)) }));
-  return { toPlay: matches.filter(isToPlay), others: matches.filter((match) => !isToPlay(match)), classmates };
+    .map((member) => ({
+      member,
+      engaged: matches.some(({ duel, rival }) => rival === member && isOpen(duel)),
+    }));
+  return {
+    toPlay: matches.filter(isToPlay),
+    others: matches.filter((match) => !isToPlay(match)),
+    classmates,
+  };
 }
 
 /** Readies the duel for the round engine. One already started keeps its answers, and one already played is never played again. */
 export function withDuelRound(child: Child, duel: Duel, date: string): Child {
   if (roundOf(child, duel) || ownScore(child, duel) !== null) return child;
-  return keepRound({ child, round: { mode: 'duel', date, countsTowardLimit: false, attempts: [], duel: { id: duel.id, questionIds: duel.questionIds } } }).child;
+  return keepRound({
+    child,
+    round: {
+      mode: 'duel',
+      date,
+      countsTowardLimit: false,
+      attempts: [],
+      duel: { id: duel.id, questionIds: duel.questionIds },
+    },
+  }).child;
 }
 
 /** Drops the rounds of duels that have ended. Only those in `asked`, the child as they were when the server was asked, can be known to have. */
 export function withoutEndedRounds(child: Child, asked: Child, duels: Duel[]): Child {
-  const hasEnded = (id: string): boolean => asked.unfinished.some((round) => round.duel?.id === id) && !duels.some((duel) => duel.id === id && isOpen(duel));
+  const hasEnded = (id: string): boolean =>
+    asked.unfinished.some((round) => round.duel?.id === id) &&
+    !duels.some((duel) => duel.id === id && isOpen(duel));
   const unfinished = child.unfinished.filter((round) => !round.duel || !hasEnded(round.duel.id));
   return unfinished.length === child.unfinished.length ? child : { ...child, unfinished };
 }

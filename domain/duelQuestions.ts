@@ -15,8 +15,12 @@ export function pickDuelQuestions(bank: Bank, random: Random): string[] {
   const picked: Question[] = [];
   while (picked.length < DUEL_LENGTH && pool.length > 0) {
     const level = EASIEST + Math.floor((picked.length * (HARDEST - EASIEST + 1)) / DUEL_LENGTH);
-    const sharing = (question: Question, trait: 'subject' | 'type' | 'notionId'): number => picked.filter((other) => other[trait] === question[trait]).length;
-    const cost = (question: Question): number => 2 * (sharing(question, 'subject') + sharing(question, 'type')) + sharing(question, 'notionId') + Math.abs(question.difficulty - level);
+    const sharing = (question: Question, trait: 'subject' | 'type' | 'notionId'): number =>
+      picked.filter((other) => other[trait] === question[trait]).length;
+    const cost = (question: Question): number =>
+      2 * (sharing(question, 'subject') + sharing(question, 'type')) +
+      sharing(question, 'notionId') +
+      Math.abs(question.difficulty - level);
     const costs = pool.map(cost);
     picked.push(...pool.splice(costs.indexOf(costs.reduce((a, b) => Math.min(a, b))), 1));
   }

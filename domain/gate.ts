@@ -19,14 +19,22 @@ export const triesLeft = (gate: Gate): number => TRIES_BEFORE_LOCK - gate.wrongT
 
 export function afterTry(gate: Gate, right: boolean, now: number): Gate {
   if (right) return { wrongTries: 0 };
-  return triesLeft(gate) > 1 ? { wrongTries: gate.wrongTries + 1 } : { wrongTries: 0, lockedAt: new Date(now).toISOString() };
+  return triesLeft(gate) > 1
+    ? { wrongTries: gate.wrongTries + 1 }
+    : { wrongTries: 0, lockedAt: new Date(now).toISOString() };
 }
 
 /** Spells random bytes as `ABCD-EFGH-JKMN`. */
 export function spellRecoveryKey(bytes: Uint8Array): string {
-  const letters = Array.from(bytes, (byte) => CLEAR_ALPHABET[byte % CLEAR_ALPHABET.length]).join('');
+  const letters = Array.from(bytes, (byte) => CLEAR_ALPHABET[byte % CLEAR_ALPHABET.length]).join(
+    '',
+  );
   return letters.replace(/(.{4})(?=.)/g, '$1-');
 }
 
 /** A code or key as typed, without regard to case, spaces or dashes. */
-export const foldSecret = (typed: string): string => typed.normalize('NFKC').toUpperCase().replace(/[^\p{L}\d]/gu, '');
+export const foldSecret = (typed: string): string =>
+  typed
+    .normalize('NFKC')
+    .toUpperCase()
+    .replace(/[^\p{L}\d]/gu, '');

@@ -6,7 +6,8 @@ const DAYS_KEPT = 40;
 
 export const emptyHistory = (): History => ({ version: SAVE_VERSION, seen: {}, days: {} });
 
-export const needsFold = (child: Child): boolean => Object.keys(child.learner.seen).length >= SEEN_BEFORE_FOLD;
+export const needsFold = (child: Child): boolean =>
+  Object.keys(child.learner.seen).length >= SEEN_BEFORE_FOLD;
 
 /**
  * Moves old records from the child to the history. Save the history first: it only assigns values,
@@ -20,6 +21,10 @@ export function fold(child: Child, history: History): { child: Child; history: H
       seen: { ...history.seen, ...child.learner.seen },
       days: { ...history.days, ...Object.fromEntries(days.slice(0, -DAYS_KEPT)) },
     },
-    child: { ...child, learner: { ...child.learner, seen: {} }, days: Object.fromEntries(days.slice(-DAYS_KEPT)) },
+    child: {
+      ...child,
+      learner: { ...child.learner, seen: {} },
+      days: Object.fromEntries(days.slice(-DAYS_KEPT)),
+    },
   };
 }

@@ -6,4 +6,5 @@ export const TYPED_LIMIT = 28;
 
 const TYPABLE = new Set([...KEY_ROWS.join(''), ' ']);
 
-export const isTypable = (text: string): boolean => [...text.toLowerCase()].every((letter) => TYPABLE.has(letter));
+export const isTypable = (text: string): boolean =>
+  [...text.toLowerCase()].every((letter) => TYPABLE.has(letter));

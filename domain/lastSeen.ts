@@ -13,13 +13,21 @@ interface Ledger {
 const ledgers = new WeakMap<Bank, Ledger>();
 
 function ledgerOf(bank: Bank): Ledger {
-  const ledger = ledgers.get(bank) ?? { placeById: new Map(bank.questions.map(({ id }, place) => [id, place])), byHistory: new WeakMap() };
+  const ledger = ledgers.get(bank) ?? {
+    placeById: new Map(bank.questions.map(({ id }, place) => [id, place])),
+    byHistory: new WeakMap(),
+  };
   ledgers.set(bank, ledger);
   return ledger;
 }
 
 /** The day on which each of the bank's questions was last answered, by index: far quicker to scan than the saved records. */
-export function lastSeenDays(bank: Bank, history: History, learner: Learner, asked: string[]): Float64Array {
+export function lastSeenDays(
+  bank: Bank,
+  history: History,
+  learner: Learner,
+  asked: string[],
+): Float64Array {
   const { placeById, byHistory } = ledgerOf(bank);
   const note = (days: Float64Array, id: string, day: number): void => {
     const place = placeById.get(id);

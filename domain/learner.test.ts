@@ -7,7 +7,8 @@ import { childSave } from './save';
 
 const bank = madeUpBank();
 const [first, second] = bank.notions.map(({ id }) => id);
-const question = (notionId = first, type = 'mcq', difficulty = 3) => bank.questionById.get(`${notionId}-${type}-${difficulty}-0`);
+const question = (notionId = first, type = 'mcq', difficulty = 3) =>
+  bank.questionById.get(`${notionId}-${type}-${difficulty}-0`);
 
 /** `answers` reads like "RRW": right, right, wrong. */
 const after = (answers, { from = newLearner('CE2'), on = question(), date = '2027-01-04' } = {}) =>
@@ -40,7 +41,9 @@ describe('mastery', () => {
   });
 
   test('follows the formula whatever the question, and can always be saved', () => {
-    const answers = fc.array(fc.tuple(fc.constantFrom(...bank.questions), fc.boolean()), { maxLength: 80 });
+    const answers = fc.array(fc.tuple(fc.constantFrom(...bank.questions), fc.boolean()), {
+      maxLength: 80,
+    });
     fc.assert(
       fc.property(answers, (played) => {
         let learner = newLearner('CE2');
@@ -57,7 +60,9 @@ describe('mastery', () => {
 
 describe('the level', () => {
   test('starts at 1 in CP and 2 elsewhere', () => {
-    expect(['CP', 'CE1', 'CE2', 'CM1', 'CM2'].map((grade) => newLearner(grade).level)).toEqual([1, 2, 2, 2, 2]);
+    expect(['CP', 'CE1', 'CE2', 'CM1', 'CM2'].map((grade) => newLearner(grade).level)).toEqual([
+      1, 2, 2, 2, 2,
+    ]);
   });
 
   test.each([
@@ -78,7 +83,10 @@ describe('the level', () => {
     fc.assert(
       fc.property(fc.stringMatching(/^[RW]{0,120}$/, { size: 'max' }), (answers) => {
         const steps = answers.match(/RRRR|WW/g) ?? [];
-        const expected = steps.reduce((level, step) => Math.min(5, Math.max(1, level + (step === 'WW' ? -1 : 1))), 2);
+        const expected = steps.reduce(
+          (level, step) => Math.min(5, Math.max(1, level + (step === 'WW' ? -1 : 1))),
+          2,
+        );
         expect(after(answers).level).toBe(expected);
       }),
     );
@@ -86,7 +94,9 @@ describe('the level', () => {
 });
 
 describe('the ability estimate', () => {
-  const move = (answer, type, difficulty) => abilityOf(after(answer, { on: question(first, type, difficulty) }).mastery[first]).level - UNKNOWN_ABILITY.level;
+  const move = (answer, type, difficulty) =>
+    abilityOf(after(answer, { on: question(first, type, difficulty) }).mastery[first]).level -
+    UNKNOWN_ABILITY.level;
 
   test('moves most on a surprise', () => {
     expect(move('R', 'type', 4)).toBeGreaterThan(move('R', 'type', 1));
@@ -103,7 +113,9 @@ describe('the ability estimate', () => {
     const on = question(first, 'type', 2);
     const behind = after('W'.repeat(200), { on });
     expect(abilityOf(behind.mastery[first]).level).toBeLessThan(1);
-    expect(abilityOf(after('R'.repeat(10), { from: behind, on }).mastery[first]).level).toBeGreaterThan(2.5);
+    expect(
+      abilityOf(after('R'.repeat(10), { from: behind, on }).mastery[first]).level,
+    ).toBeGreaterThan(2.5);
   });
 });
 
@@ -118,13 +130,23 @@ test.each([
   [0, true],
   [2, true],
   [3, false],
-])('a first flag lifted after %d other answers leaves the notion in doubt: %s', (others, inDoubt) => {
-  const flagged = after('RWW');
-  const lifted = after('R', { from: after('R'.repeat(others), { from: flagged, on: question(second) }) }).mastery[first];
-  expect([isWeak(flagged.mastery[first]), suspicion(flagged.mastery[first])]).toEqual([true, 0]);
-  expect([isWeak(lifted), suspicion(lifted) > 0]).toEqual([false, inDoubt]);
-});
+])(
+  'a first flag lifted after %d other answers leaves the notion in doubt: %s',
+  (others, inDoubt) => {
+    const flagged = after('RWW');
+    const lifted = after('R', {
+      from: after('R'.repeat(others), { from: flagged, on: question(second) }),
+    }).mastery[first];
+    expect([isWeak(flagged.mastery[first]), suspicion(flagged.mastery[first])]).toEqual([true, 0]);
+    expect([isWeak(lifted), suspicion(lifted) > 0]).toEqual([false, inDoubt]);
+  },
+);
 
 test('a child is stuck from three misses in a row until a right answer', () => {
-  expect(['WW', 'WWW', 'WWWW', 'WWWR'].map((answers) => isStuck(after(answers)))).toEqual([false, true, true, false]);
+  expect(['WW', 'WWW', 'WWWW', 'WWWR'].map((answers) => isStuck(after(answers)))).toEqual([
+    false,
+    true,
+    true,
+    false,
+  ]);
 });

@@ -7,7 +7,8 @@ import { describeSlip } from './slips';
 
 const typed = (word) => questionFrom('type 1', `Voici : [${word}].`);
 const plain = (text) => text.replace(/\u00a0/g, ' ');
-const marked = (stretches) => stretches.map(({ text, differs }) => (differs ? `[${text}]` : text)).join('');
+const marked = (stretches) =>
+  stretches.map(({ text, differs }) => (differs ? `[${text}]` : text)).join('');
 
 describe('a typed word', () => {
   test.each([
@@ -27,13 +28,21 @@ describe('a typed word', () => {
     ['ont mangé', 'ont\u00a0 mangé'],
   ])('%s is right as %j', (word, given) => expect(mark(typed(word), given).correct).toBe(true));
 
-  test.each([['école', 'ecole'], ['chantes', 'chante'], ['à', 'a'], ['sûr', 'sur'], ['dû', 'du'], ['fûmes', 'fumes'], ['forêt', 'foret'], ['chat', '']])(
-    '%s is wrong as %j',
-    (word, given) => expect(mark(typed(word), given).correct).toBe(false),
-  );
+  test.each([
+    ['école', 'ecole'],
+    ['chantes', 'chante'],
+    ['à', 'a'],
+    ['sûr', 'sur'],
+    ['dû', 'du'],
+    ['fûmes', 'fumes'],
+    ['forêt', 'foret'],
+    ['chat', ''],
+  ])('%s is wrong as %j', (word, given) => expect(mark(typed(word), given).correct).toBe(false));
 
   test('the card says that only the accent is missing, and shows sœur', () => {
-    expect(plain(mark(typed('école'), 'ecole').explanation)).toBe('Il manque seulement l’accent sur « é ». Explication.');
+    expect(plain(mark(typed('école'), 'ecole').explanation)).toBe(
+      'Il manque seulement l’accent sur « é ». Explication.',
+    );
     expect(mark(typed('sœur'), 'soeur').expected).toBe('sœur');
   });
 
@@ -44,8 +53,16 @@ describe('a typed word', () => {
   });
 
   test('a missing plural mark is named, but not the s of a singular', () => {
-    expect(plain(mark(questionFrom('type 1', 'Trois [chats]. (chat)', 'ce1.agreement.essai'), 'chat').explanation)).toContain('le « s » du pluriel');
-    expect(mark(questionFrom('type 1', 'Une [souris]. (souris)', 'ce1.agreement.essai'), 'souri').explanation).not.toContain('pluriel');
+    expect(
+      plain(
+        mark(questionFrom('type 1', 'Trois [chats]. (chat)', 'ce1.agreement.essai'), 'chat')
+          .explanation,
+      ),
+    ).toContain('le « s » du pluriel');
+    expect(
+      mark(questionFrom('type 1', 'Une [souris]. (souris)', 'ce1.agreement.essai'), 'souri')
+        .explanation,
+    ).not.toContain('pluriel');
   });
 
   test('where only letters are missing, the whole word is right too, and a slip is placed in the whole word', () => {
@@ -54,15 +71,23 @@ describe('a typed word', () => {
     expect(plain(mark(question, 'o').explanation)).toBe('Il manque « i ». Explication.');
   });
 
-  test.each([['che[val]', 'cheva', 'cheva'], ['che[val]', 'ceval', 'ceval'], ['che[val]', 'va', 'cheva'], ['p[oi]sson', 'poison', 'poison'], ['p[oi]sson', 'oua', 'pouasson']])(
-    'for %s, the card reads %s as %s',
-    (word, given, meant) => {
-      const question = questionFrom('type 1', `un ${word}`);
-      expect(compare(question, mark(question, given)).given.map(({ text }) => text).join('')).toBe(meant);
-    },
-  );
+  test.each([
+    ['che[val]', 'cheva', 'cheva'],
+    ['che[val]', 'ceval', 'ceval'],
+    ['che[val]', 'va', 'cheva'],
+    ['p[oi]sson', 'poison', 'poison'],
+    ['p[oi]sson', 'oua', 'pouasson'],
+  ])('for %s, the card reads %s as %s', (word, given, meant) => {
+    const question = questionFrom('type 1', `un ${word}`);
+    expect(
+      compare(question, mark(question, given))
+        .given.map(({ text }) => text)
+        .join(''),
+    ).toBe(meant);
+  });
 
-  test('nothing, or spaces, cannot be submitted', () => expect(['', '  ', '\u00a0', 'a'].map(canSubmitTyped)).toEqual([false, false, false, true]));
+  test('nothing, or spaces, cannot be submitted', () =>
+    expect(['', '  ', '\u00a0', 'a'].map(canSubmitTyped)).toEqual([false, false, false, true]));
 
   test('one letter more, less or changed is never right, and always explained', () => {
     const question = typed('chantent');
@@ -70,7 +95,10 @@ describe('a typed word', () => {
       fc.property(fc.nat(8), fc.nat(1), fc.constantFrom('', ...'aesté'), (at, removed, letter) => {
         const given = 'chantent'.slice(0, at) + letter + 'chantent'.slice(at + removed);
         fc.pre(given !== 'chantent');
-        expect(mark(question, given)).toMatchObject({ correct: false, explanation: expect.stringMatching(/^\S.+\. Explication\.$/) });
+        expect(mark(question, given)).toMatchObject({
+          correct: false,
+          explanation: expect.stringMatching(/^\S.+\. Explication\.$/),
+        });
       }),
     );
   });
@@ -87,46 +115,79 @@ test.each([
   ['parceque', 'parce que', 'Il faut séparer les mots.'],
   ['iver', 'hiver', 'Il manque « h » au début.'],
   ['lapin', 'voiture', null],
-])('%s for %s: %s', (given, expected, remark) => expect(describeSlip(given, expected)?.replace(/\u00a0/g, ' ') ?? null).toBe(remark));
+])('%s for %s: %s', (given, expected, remark) =>
+  expect(describeSlip(given, expected)?.replace(/\u00a0/g, ' ') ?? null).toBe(remark),
+);
 
 test('either « la » tile goes in either place, and the card names the first tile out of place', () => {
   const question = questionFrom('order 1', 'Le chat voit la souris sous la table.');
-  expect(mark(question, ['Le', 'chat', 'voit', 'la', 'souris', 'sous', 'la', 'table.']).correct).toBe(true);
+  expect(
+    mark(question, ['Le', 'chat', 'voit', 'la', 'souris', 'sous', 'la', 'table.']).correct,
+  ).toBe(true);
   const verdict = mark(question, ['Le', 'chat', 'la', 'voit', 'souris', 'sous', 'la', 'table.']);
   expect(plain(verdict.explanation)).toBe('Après « chat », place « voit ». Explication.');
-  expect(marked(compare(question, verdict).given)).toBe('Le chat [la] [voit] souris sous la table.');
-  expect([mark(question, ['Le', 'chat']).correct, mark(question, [...question.answer, 'la']).correct]).toEqual([false, false]);
+  expect(marked(compare(question, verdict).given)).toBe(
+    'Le chat [la] [voit] souris sous la table.',
+  );
+  expect([
+    mark(question, ['Le', 'chat']).correct,
+    mark(question, [...question.answer, 'la']).correct,
+  ]).toEqual([false, false]);
 });
 
 test('every listed order is right', () => {
-  const question = questionFrom('order 1', 'Il / joue / ici / souvent / seul. = Il / joue / souvent / ici / seul.');
+  const question = questionFrom(
+    'order 1',
+    'Il / joue / ici / souvent / seul. = Il / joue / souvent / ici / seul.',
+  );
   expect(mark(question, ['Il', 'joue', 'souvent', 'ici', 'seul.']).correct).toBe(true);
 });
 
 test('a sort is right only with every word in its bin, and the card speaks of the word astray', () => {
-  const question = questionFrom('sort 1', 'why: On dit {proof}.\nun [chat] | il faut [lire] | un [petit] pas');
+  const question = questionFrom(
+    'sort 1',
+    'why: On dit {proof}.\nun [chat] | il faut [lire] | un [petit] pas',
+  );
   fc.assert(
     fc.property(fc.array(fc.constantFrom('nom', 'verbe', 'adjectif'), { maxLength: 4 }), (bins) => {
       expect(mark(question, bins).correct).toBe(bins.join() === question.answer.join());
     }),
   );
-  expect(mark(question, question.answer.map((bin) => (bin === 'verbe' ? 'nom' : bin))).explanation).toBe('On dit il faut lire.');
+  expect(
+    mark(
+      question,
+      question.answer.map((bin) => (bin === 'verbe' ? 'nom' : bin)),
+    ).explanation,
+  ).toBe('On dit il faut lire.');
 });
 
 test('a hunt’s card gives the real error and its repair; a choice’s card speaks to the choice', () => {
-  expect(plain(mark(questionFrom('findError 1', 'Léa [a|à] un vélo.'), 'vélo').explanation)).toBe('« vélo » est bien écrit. Il faut « a », pas « à ». Explication.');
-  const question = questionFrom('mcq 1', 'Tu [chantes|chante=Ça va avec il.|chantent=Ça va avec ils.].');
-  expect(['chante', 'chantent'].map((choice) => mark(question, choice).explanation)).toEqual(['Ça va avec il. Explication.', 'Ça va avec ils. Explication.']);
+  expect(plain(mark(questionFrom('findError 1', 'Léa [a|à] un vélo.'), 'vélo').explanation)).toBe(
+    '« vélo » est bien écrit. Il faut « a », pas « à ». Explication.',
+  );
+  const question = questionFrom(
+    'mcq 1',
+    'Tu [chantes|chante=Ça va avec il.|chantent=Ça va avec ils.].',
+  );
+  expect(['chante', 'chantent'].map((choice) => mark(question, choice).explanation)).toEqual([
+    'Ça va avec il. Explication.',
+    'Ça va avec ils. Explication.',
+  ]);
 });
 
 test('the card marks the letters that differ, in the whole word', () => {
-  const sides = (question, given) => Object.values(compare(question, mark(question, given))).map(marked);
+  const sides = (question, given) =>
+    Object.values(compare(question, mark(question, given))).map(marked);
   expect(sides(typed('élève'), 'Eleve')).toEqual(['[E]l[e]ve', '[é]l[è]ve']);
   expect(sides(questionFrom('mcq 1', 'un [b|d]allon'), 'd')).toEqual(['[d]allon', '[b]allon']);
 });
 
 test('speech skips the word that holds the blank, and any text that the child must decode', () => {
-  expect(spokenQuestion(questionFrom('mcq 1', '🐟 Le poi[ss|s]on nage.'))).toBe('Réponds. Le … nage.');
+  expect(spokenQuestion(questionFrom('mcq 1', '🐟 Le poi[ss|s]on nage.'))).toBe(
+    'Réponds. Le … nage.',
+  );
   expect(spokenQuestion(questionFrom('findError 1', 'Le [poisson|poison] nage.'))).toBe('Réponds.');
-  expect(spokenQuestion(questionFrom('mcq 1', 'lavabo -> [3|2]', 'cp.spelling.essai'))).toBe('Réponds.');
+  expect(spokenQuestion(questionFrom('mcq 1', 'lavabo -> [3|2]', 'cp.spelling.essai'))).toBe(
+    'Réponds.',
+  );
 });

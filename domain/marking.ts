@@ -14,7 +14,8 @@ export interface Verdict {
 /** Characters in an explanation, at most. */
 export const explanationLimit = (grade: Grade): number => (grade === 'CP' ? 120 : 220);
 
-const sentences = (...parts: (string | null | undefined)[]): string => parts.filter(Boolean).join(' ');
+const sentences = (...parts: (string | null | undefined)[]): string =>
+  parts.filter(Boolean).join(' ');
 
 const right = (question: Question, form: string): Verdict => ({
   correct: true,
@@ -23,7 +24,12 @@ const right = (question: Question, form: string): Verdict => ({
   expected: form,
 });
 
-function wrong(question: Question, remark: string | null | undefined, given: string, expected: string): Verdict {
+function wrong(
+  question: Question,
+  remark: string | null | undefined,
+  given: string,
+  expected: string,
+): Verdict {
   return { correct: false, explanation: sentences(remark, question.explanation), given, expected };
 }
 
@@ -33,31 +39,48 @@ function markChoice(question: QuestionOf<'mcq'>, given: string): Verdict {
   return wrong(question, picked && question.remarks[picked], picked ?? given, question.answer);
 }
 
-function missingPlural(question: QuestionOf<'type'>, typed: string, expected: string): string | null {
+function missingPlural(
+  question: QuestionOf<'type'>,
+  typed: string,
+  expected: string,
+): string | null {
   const mark = expected.slice(typed.length);
   const fromSingular = question.hint === typed || `${question.hint}e` === typed;
-  const isPlural = question.subject === 'agreement' && fromSingular && expected.startsWith(typed) && /^[sx]$/.test(mark);
+  const isPlural =
+    question.subject === 'agreement' &&
+    fromSingular &&
+    expected.startsWith(typed) &&
+    /^[sx]$/.test(mark);
   return isPlural ? `Il manque le ${quote(mark)} du pluriel.` : null;
 }
 
 function markTyped(question: QuestionOf<'type'>, given: string): Verdict {
-  const fold = (text: string): string => (question.exactCase ? foldTyping(text) : foldTyping(text).toLowerCase());
+  const fold = (text: string): string =>
+    question.exactCase ? foldTyping(text) : foldTyping(text).toLowerCase();
   const typed = fold(given);
   const whole = (filling: string): string => fold(wordAround(question.text, filling));
   // Where only some letters are missing, a child who writes out the whole word is right too.
-  const match = question.answer.find((spelling) => fold(spelling) === typed || whole(spelling) === typed);
+  const match = question.answer.find(
+    (spelling) => fold(spelling) === typed || whole(spelling) === typed,
+  );
   if (match) return right(question, match);
 
   const likeness = (spelling: string): number => {
     const { start, end } = sharedEnds(typed, fold(spelling));
     return start + end;
   };
-  const nearest = question.answer.reduce((best, spelling) => (likeness(spelling) > likeness(best) + 1 ? spelling : best));
+  const nearest = question.answer.reduce((best, spelling) =>
+    likeness(spelling) > likeness(best) + 1 ? spelling : best,
+  );
   const foreseen = Object.keys(question.remarks).find((mistake) => fold(mistake) === typed);
   const slip = describeSlip(fold(wordMeant(question.text, typed, nearest)), whole(nearest));
   // A child who has every letter right is told so, whatever else the writer foresaw.
   const onlyMarks = slip?.startsWith('Il manque seulement') ? slip : null;
-  const remark = onlyMarks ?? (foreseen && question.remarks[foreseen]) ?? missingPlural(question, typed, fold(nearest)) ?? slip;
+  const remark =
+    onlyMarks ??
+    (foreseen && question.remarks[foreseen]) ??
+    missingPlural(question, typed, fold(nearest)) ??
+    slip;
   return wrong(question, remark, given.normalize('NFC').trim(), nearest);
 }
 
@@ -74,22 +97,38 @@ function markOrder(question: QuestionOf<'order'>, given: string[]): Verdict {
     const astray = order.findIndex((tile, i) => foldTyping(tile) !== foldTyping(given[i] ?? ''));
     return astray < 0 ? order.length : astray;
   };
-  const nearest = question.otherOrders.reduce((best, order) => (tilesInPlace(order) > tilesInPlace(best) ? order : best), question.answer);
+  const nearest = question.otherOrders.reduce(
+    (best, order) => (tilesInPlace(order) > tilesInPlace(best) ? order : best),
+    question.answer,
+  );
   const at = tilesInPlace(nearest);
   const expected = nearest.join(question.separator);
   if (at === nearest.length && given.length === at) return right(question, expected);
   const tile = nearest[at] && quote(nearest[at].replace(/[.,]$/, ''));
-  const remark = tile && (at === 0 ? `Commence par ${tile}.` : `Après ${quote(nearest[at - 1].replace(/,$/, ''))}, place ${tile}.`);
+  const remark =
+    tile &&
+    (at === 0
+      ? `Commence par ${tile}.`
+      : `Après ${quote(nearest[at - 1].replace(/,$/, ''))}, place ${tile}.`);
   return wrong(question, remark, given.join(question.separator), expected);
 }
 
 function markSort(question: QuestionOf<'sort'>, given: string[]): Verdict {
   const astray = question.answer.flatMap((bin, i) => (bin === given[i] ? [] : [i]));
-  if (astray.length === 0) return { ...right(question, question.solution), correct: given.length === question.answer.length };
+  if (astray.length === 0)
+    return {
+      ...right(question, question.solution),
+      correct: given.length === question.answer.length,
+    };
   const explanation = astray
     .map((i) => question.reasons[i])
-    .reduce((text, reason) => (sentences(text, reason).length <= explanationLimit(question.grade) ? sentences(text, reason) : text));
-  const placed = (bins: string[]): string => astray.map((i) => `${question.choices[i]} → ${bins[i] ?? '?'}`).join('\n');
+    .reduce((text, reason) =>
+      sentences(text, reason).length <= explanationLimit(question.grade)
+        ? sentences(text, reason)
+        : text,
+    );
+  const placed = (bins: string[]): string =>
+    astray.map((i) => `${question.choices[i]} → ${bins[i] ?? '?'}`).join('\n');
   return { correct: false, explanation, given: placed(given), expected: placed(question.answer) };
 }
 
@@ -114,4 +153,5 @@ export function mark(question: Question, given: Given): Verdict {
 export const canSubmitTyped = (typed: string): boolean => typed.trim() !== '';
 
 /** An answer that `mark` accepts. */
-export const keyOf = (question: Question): Given => (question.type === 'type' ? question.answer[0] : question.answer);
+export const keyOf = (question: Question): Given =>
+  question.type === 'type' ? question.answer[0] : question.answer;

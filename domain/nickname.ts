@@ -6,7 +6,12 @@ export type NicknameFault = 'blank' | 'tooLong';
 
 /** Removes stray spaces, control characters and direction overrides. */
 export const cleanNickname = (typed: string): string =>
-  typed.normalize('NFC').replace(/\s+/g, ' ').replace(/[\p{Cc}\u200b\u202a-\u202e\u2066-\u2069]/gu, '').replace(/ +/g, ' ').trim();
+  typed
+    .normalize('NFC')
+    .replace(/\s+/g, ' ')
+    .replace(/[\p{Cc}\u200b\u202a-\u202e\u2066-\u2069]/gu, '')
+    .replace(/ +/g, ' ')
+    .trim();
 
 export function nicknameFault(typed: string): NicknameFault | null {
   const nickname = cleanNickname(typed);

@@ -41,7 +41,13 @@ const NOTION_COSTS = {
 };
 
 /** How much the single-type modes depend on each type. No mode is made of typed questions. */
-const DEMAND: Record<QuestionType, number> = { findError: 1.5, order: 1.2, sort: 1.2, mcq: 1, type: 0 };
+const DEMAND: Record<QuestionType, number> = {
+  findError: 1.5,
+  order: 1.2,
+  sort: 1.2,
+  mcq: 1,
+  type: 0,
+};
 
 /** A weak notion must supply two questions in five even if they are repeats, so every notion keeps some in hand. */
 const AMPLE_RESERVE = 60;
@@ -53,9 +59,16 @@ const BEGINNER_ANSWERS = 16;
 const scarcity = (left: number, ample: number): number => Math.max(0, 1 - left / ample);
 
 /** A notion in doubt is checked with inputs that are hard to guess. Choices go to known notions and to a child who is stuck. */
-function inputCost({ type, guess }: Shelf, mastery: Mastery | undefined, { learner }: Scene): number {
+function inputCost(
+  { type, guess }: Shelf,
+  mastery: Mastery | undefined,
+  { learner }: Scene,
+): number {
   if (isStuck(learner)) return type === 'mcq' ? 0 : SHELF_COSTS.noChoicesWhenStuck;
-  return guess * (SHELF_COSTS.guessable + SHELF_COSTS.guessableSuspect * suspicion(mastery)) + (0.5 - guess) * SHELF_COSTS.unguessableKnown * confidence(mastery);
+  return (
+    guess * (SHELF_COSTS.guessable + SHELF_COSTS.guessableSuspect * suspicion(mastery)) +
+    (0.5 - guess) * SHELF_COSTS.unguessableKnown * confidence(mastery)
+  );
 }
 
 function shelfCost(shelf: Shelf, notion: Notion, { reserve }: Shortlist, scene: Scene): number {
@@ -66,7 +79,9 @@ function shelfCost(shelf: Shelf, notion: Notion, { reserve }: Shortlist, scene: 
   return (
     inputCost(shelf, mastery, scene) +
     (isBeginner && type === 'type' ? SHELF_COSTS.typingForBeginner : 0) +
-    (difficulty > learner.level && abilityOf(mastery).level < learner.level ? SHELF_COSTS.stepUpWhenBehind : 0) +
+    (difficulty > learner.level && abilityOf(mastery).level < learner.level
+      ? SHELF_COSTS.stepUpWhenBehind
+      : 0) +
     (types[types.length - 1] === type ? SHELF_COSTS.typeJustAsked : 0) +
     SHELF_COSTS.typeInRound * countOf(types, type) +
     SHELF_COSTS.scarce * DEMAND[type] * scarcity(reserve[type], AMPLE_RESERVE_IN_MIXED)
@@ -84,7 +99,19 @@ export function offerOf({ notion }: Pool, list: Shortlist, scene: Scene): Offer 
   const costs = list.shelves.map((shelf) => shelfCost(shelf, notion, list, scene));
   const shelf = list.shelves[costs.indexOf(Math.min(...costs))];
   const left = list.reserve[shelf.type];
-  const sparing = scene.mixed ? NOTION_COSTS.scarceInMixed * DEMAND[shelf.type] * scarcity(left, AMPLE_RESERVE_IN_MIXED) : NOTION_COSTS.scarce * scarcity(left, AMPLE_RESERVE);
-  const guessing = scene.mixed && !isStuck(scene.learner) ? NOTION_COSTS.guessableSuspect * shelf.guess * suspicion(scene.learner.mastery[notion.id]) : 0;
-  return { shelf, cost: NOTION_COSTS.offLevel * list.distance ** 2 + guessing + repeatCost(list.seenOn, scene.today) + sparing };
+  const sparing = scene.mixed
+    ? NOTION_COSTS.scarceInMixed * DEMAND[shelf.type] * scarcity(left, AMPLE_RESERVE_IN_MIXED)
+    : NOTION_COSTS.scarce * scarcity(left, AMPLE_RESERVE);
+  const guessing =
+    scene.mixed && !isStuck(scene.learner)
+      ? NOTION_COSTS.guessableSuspect * shelf.guess * suspicion(scene.learner.mastery[notion.id])
+      : 0;
+  return {
+    shelf,
+    cost:
+      NOTION_COSTS.offLevel * list.distance ** 2 +
+      guessing +
+      repeatCost(list.seenOn, scene.today) +
+      sparing,
+  };
 }

@@ -22,10 +22,18 @@ export interface Outcome {
 
 function notionNews({ child, round }: Play): Pick<Outcome, 'improved' | 'toReview'> {
   const score = (id: string): number => scoreOf(child.learner, id);
-  const gain = (id: string): number => score(id) - round.attempts.find((attempt) => attempt.notionId === id)!.scoreBefore;
-  const missed = round.attempts.filter((attempt) => !attempt.correct).map((attempt) => attempt.notionId);
-  const clean = round.attempts.map((attempt) => attempt.notionId).filter((id) => !missed.includes(id));
-  return { improved: clean.sort((a, b) => gain(b) - gain(a))[0], toReview: missed.sort((a, b) => score(a) - score(b))[0] };
+  const gain = (id: string): number =>
+    score(id) - round.attempts.find((attempt) => attempt.notionId === id)!.scoreBefore;
+  const missed = round.attempts
+    .filter((attempt) => !attempt.correct)
+    .map((attempt) => attempt.notionId);
+  const clean = round.attempts
+    .map((attempt) => attempt.notionId)
+    .filter((id) => !missed.includes(id));
+  return {
+    improved: clean.sort((a, b) => gain(b) - gain(a))[0],
+    toReview: missed.sort((a, b) => score(a) - score(b))[0],
+  };
 }
 
 /** Gives a round's rewards. The child that it returns is saved in one write, so they are never lost or given twice. */
@@ -36,14 +44,28 @@ export function finishRound(play: Play): { child: Child; outcome: Outcome } {
   const stars = starsFor(correct, total);
   const coins = coinsFor(correct, stars);
 
-  let child: Child = { ...withoutRound(before, round), coins: before.coins + coins, xp: before.xp + coins, stars: before.stars + stars };
+  let child: Child = {
+    ...withoutRound(before, round),
+    coins: before.coins + coins,
+    xp: before.xp + coins,
+    stars: before.stars + stars,
+  };
   if (total > 0) child = addToDay(child, round.date, { rounds: 1 });
   if (round.mode === 'daily') child = afterChallenge(child, round.date, correct);
-  if (round.stage) child = { ...child, roadStars: withBestStars(child.roadStars, round.stage, stars) };
-  if (round.duel) child = { ...child, unsentScores: [...child.unsentScores, { duelId: round.duel.id, score: correct }] };
+  if (round.stage)
+    child = { ...child, roadStars: withBestStars(child.roadStars, round.stage, stars) };
+  if (round.duel)
+    child = {
+      ...child,
+      unsentScores: [...child.unsentScores, { duelId: round.duel.id, score: correct }],
+    };
 
   const newRank = rankOf(child.xp) > rankOf(before.xp) ? rankOf(child.xp) : undefined;
   const newStreak = round.mode === 'daily' && correct >= PASS_MARK ? child.streak : undefined;
-  const endsRoad = clearedStages(child.roadStars) === STAGES && clearedStages(before.roadStars) < STAGES;
-  return { child, outcome: { correct, total, stars, coins, newRank, newStreak, endsRoad, ...notionNews(play) } };
+  const endsRoad =
+    clearedStages(child.roadStars) === STAGES && clearedStages(before.roadStars) < STAGES;
+  return {
+    child,
+    outcome: { correct, total, stars, coins, newRank, newStreak, endsRoad, ...notionNews(play) },
+  };
 }

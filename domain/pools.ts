@@ -35,7 +35,12 @@ function shelve({ questions, shelves }: Pool, question: Question, place: number)
 }
 
 function indexMode(bank: Bank, mode: Mode): Pool[] {
-  const pools = new Map(bank.notions.map((notion, position): [string, Pool] => [notion.id, { notion, position, questions: [], shelves: [] }]));
+  const pools = new Map(
+    bank.notions.map((notion, position): [string, Pool] => [
+      notion.id,
+      { notion, position, questions: [], shelves: [] },
+    ]),
+  );
   bank.questions.forEach((question, place) => {
     if (MODE_RULES[mode].accepts(question)) shelve(pools.get(question.notionId)!, question, place);
   });

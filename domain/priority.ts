@@ -48,7 +48,8 @@ const LONGEST_OVERDUE = 5;
 /** Other questions before a notion should come back. */
 const SHORTEST_GAP = 2;
 
-export const countOf = <T>(items: T[], item: T): number => items.reduce((total, other) => total + Number(other === item), 0);
+export const countOf = <T>(items: T[], item: T): number =>
+  items.reduce((total, other) => total + Number(other === item), 0);
 
 /** Every notion comes back in the end, the well known ones later, and each when the child's level suits it. */
 function practice(mastery: Mastery, { learner, today }: Scene): number {
@@ -65,7 +66,10 @@ function practice(mastery: Mastery, { learner, today }: Scene): number {
 }
 
 /** One right answer just after the explanation would often lift the flag before Results could show it. */
-const isFirstFlaggedInRound = ({ firstWeakAt = -Infinity }: Mastery, { learner, subjects }: Scene): boolean => learner.answered - firstWeakAt < subjects.length;
+const isFirstFlaggedInRound = (
+  { firstWeakAt = -Infinity }: Mastery,
+  { learner, subjects }: Scene,
+): boolean => learner.answered - firstWeakAt < subjects.length;
 
 /** Hard questions bring a weak notion to light, but they would also flag one that the child knows. */
 function diagnosis(mastery: Mastery, scene: Scene): number {
@@ -84,7 +88,9 @@ function diagnosis(mastery: Mastery, scene: Scene): number {
 export function urgency({ notion, position }: Pool, scene: Scene): number {
   const { learner, subjects } = scene;
   const mastery: Mastery | undefined = learner.mastery[notion.id];
-  const need = mastery ? practice(mastery, scene) + diagnosis(mastery, scene) : POINTS.untried + position * (notion.grade === 'CP' ? POINTS.laterInCP : POINTS.later);
+  const need = mastery
+    ? practice(mastery, scene) + diagnosis(mastery, scene)
+    : POINTS.untried + position * (notion.grade === 'CP' ? POINTS.laterInCP : POINTS.later);
   return (
     need +
     (isStuck(learner) ? POINTS.relief * abilityOf(mastery).level : 0) +

@@ -3,7 +3,11 @@ import { BLANK_WORD, wordsOf } from './text';
 
 /** Drops what a voice would name or spell out. */
 export const speakable = (text: string): string =>
-  text.replace(/\p{Extended_Pictographic}|\p{Emoji_Modifier}|[\ufe0f\u200d*]/gu, '').replace(/→/g, ',').replace(/\s+/g, ' ').trim();
+  text
+    .replace(/\p{Extended_Pictographic}|\p{Emoji_Modifier}|[\ufe0f\u200d*]/gu, '')
+    .replace(/→/g, ',')
+    .replace(/\s+/g, ' ')
+    .trim();
 
 /** True when sounding the text out is the very task, so that hearing it would give the answer. */
 function mustDecode({ grade, subject, type, notionId, text }: Question): boolean {
@@ -15,5 +19,7 @@ function mustDecode({ grade, subject, type, notionId, text }: Question): boolean
 export function spokenQuestion(question: Question): string {
   if (mustDecode(question)) return speakable(question.prompt);
   const sentence = question.text.replace(BLANK_WORD, '…');
-  return speakable([question.prompt, sentence, question.hint && `(${question.hint})`].filter(Boolean).join(' '));
+  return speakable(
+    [question.prompt, sentence, question.hint && `(${question.hint})`].filter(Boolean).join(' '),
+  );
 }

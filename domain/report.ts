@@ -15,7 +15,8 @@ export interface Activity {
 }
 
 /** To the nearest minute, except that any play at all is one. */
-export const wholeMinutes = (ms: number): number => (ms > 0 ? Math.max(1, Math.round(ms / 60_000)) : 0);
+export const wholeMinutes = (ms: number): number =>
+  ms > 0 ? Math.max(1, Math.round(ms / 60_000)) : 0;
 
 export function activityOver(child: Child, today: string, length: number): Activity {
   const days = Array.from({ length }, (_, i) => {
@@ -23,30 +24,44 @@ export function activityOver(child: Child, today: string, length: number): Activ
     return { date, ms: child.days[date]?.ms ?? 0, rounds: child.days[date]?.rounds ?? 0 };
   });
   const ms = days.reduce((sum, day) => sum + day.ms, 0);
-  return { days, minutes: wholeMinutes(ms), rounds: days.reduce((sum, day) => sum + day.rounds, 0) };
+  return {
+    days,
+    minutes: wholeMinutes(ms),
+    rounds: days.reduce((sum, day) => sum + day.rounds, 0),
+  };
 }
 
 /** `absent`: the grade does not have the subject. */
 export type SubjectMastery = { subject: Subject; mastery: number | 'absent' | 'unpractised' };
 
-const practised = (child: Child, notions: Notion[]): Notion[] => notions.filter(({ id }) => id in child.learner.mastery);
+const practised = (child: Child, notions: Notion[]): Notion[] =>
+  notions.filter(({ id }) => id in child.learner.mastery);
 
 export function masteryBySubject(child: Child, notions: Notion[]): SubjectMastery[] {
   return SUBJECTS.map((subject) => {
     const own = notions.filter((notion) => notion.subject === subject);
     const scores = practised(child, own).map(({ id }) => scoreOf(child.learner, id));
     if (!own.length) return { subject, mastery: 'absent' };
-    return { subject, mastery: scores.length ? scores.reduce((sum, score) => sum + score) / scores.length : 'unpractised' };
+    return {
+      subject,
+      mastery: scores.length
+        ? scores.reduce((sum, score) => sum + score) / scores.length
+        : 'unpractised',
+    };
   });
 }
 
-export const weakestNotions = (child: Child, notions: Notion[]): Notion[] => weakNotions(child.learner, notions).slice(0, WEAKEST_SHOWN);
+export const weakestNotions = (child: Child, notions: Notion[]): Notion[] =>
+  weakNotions(child.learner, notions).slice(0, WEAKEST_SHOWN);
 
-export type Advice = { kind: 'review' | 'strengthen' | 'discover'; notion: Notion } | { kind: 'start' | 'keepUp' };
+export type Advice =
+  { kind: 'review' | 'strengthen' | 'discover'; notion: Notion } | { kind: 'start' | 'keepUp' };
 
 export function adviceFor(child: Child, notions: Notion[]): Advice {
   const [weakest] = weakestNotions(child, notions);
-  const [lowest] = practised(child, notions).sort((a, b) => scoreOf(child.learner, a.id) - scoreOf(child.learner, b.id));
+  const [lowest] = practised(child, notions).sort(
+    (a, b) => scoreOf(child.learner, a.id) - scoreOf(child.learner, b.id),
+  );
   const untried = notions.find(({ id }) => !(id in child.learner.mastery));
   if (weakest) return { kind: 'review', notion: weakest };
   if (!lowest) return { kind: 'start' };

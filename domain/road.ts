@@ -5,7 +5,8 @@ const BOSS_EVERY = 5;
 
 export const isBoss = (stage: number): boolean => stage % BOSS_EVERY === 0;
 
-export const bossOf = (stage: number): (typeof BOSSES)[number] | undefined => BOSSES[stage / BOSS_EVERY - 1];
+export const bossOf = (stage: number): (typeof BOSSES)[number] | undefined =>
+  BOSSES[stage / BOSS_EVERY - 1];
 
 export const starsToClear = (stage: number): number => (isBoss(stage) ? 2 : 1);
 
@@ -15,9 +16,11 @@ export function clearedStages(roadStars: number[]): number {
   return blocked < 0 ? roadStars.length : blocked;
 }
 
-export const currentStage = (roadStars: number[]): number => Math.min(STAGES, clearedStages(roadStars) + 1);
+export const currentStage = (roadStars: number[]): number =>
+  Math.min(STAGES, clearedStages(roadStars) + 1);
 
-export const isStageOpen = (roadStars: number[], stage: number): boolean => Number.isInteger(stage) && stage >= 1 && stage <= currentStage(roadStars);
+export const isStageOpen = (roadStars: number[], stage: number): boolean =>
+  Number.isInteger(stage) && stage >= 1 && stage <= currentStage(roadStars);
 
 export function withBestStars(roadStars: number[], stage: number, stars: number): number[] {
   const updated = [...roadStars];

@@ -1,20 +1,36 @@
 import { hasRudeWord, isRudeWord } from './rudeWords';
 
-const FIRST_NAMES = `Fanny Constance Véronique Hercule Dominique Baptiste Monique Angélique Frédérique Conrad Connor Concepción Constantin Ursule
+const FIRST_NAMES =
+  `Fanny Constance Véronique Hercule Dominique Baptiste Monique Angélique Frédérique Conrad Connor Concepción Constantin Ursule
   Cassandre Pénélope Salomé Sixtine Sextus Jean-Baptiste Marie-Ange Loïc Maëlys Gwenaël Nolwenn Fiona Fionn Siobhán Anis Anas Anass Anouk
   Anaïs Analia Nazim Nazih Assia Yassine Oussama Aïcha Chaïma Zoubir Zoubida Fatoumata Mamadou Moussa Aïssatou N’Golo Konan Bintou Kofi
   Chinedu Titouan Pedro Peppe João Inês Nicolás Nikita Nikos Niki Dickson Kshitij Harshit Pooja Anusha Shital Phúc Bích Dũng Cúc Mei Xuân
-  Yoshito Takeshi Haruto Ji-woo Ufuk Çağla Şeyma Merdan Małgorzata Bogdan Негина Саша Νίκος محمد נועה 美玲 Teiva Moana`.split(/\s+/);
+  Yoshito Takeshi Haruto Ji-woo Ufuk Çağla Şeyma Merdan Małgorzata Bogdan Негина Саша Νίκος محمد נועה 美玲 Teiva Moana`.split(
+    /\s+/,
+  );
 
 describe('the nickname filter', () => {
-  it.each([...FIRST_NAMES, 'Léa B.', 'Ana L.', 'T.G.', 'Léa P. D.', 'Tom 2', 'Lucas13', 'SuperZoé', 'McConnell'])('passes %s', (name) => {
+  it.each([
+    ...FIRST_NAMES,
+    'Léa B.',
+    'Ana L.',
+    'T.G.',
+    'Léa P. D.',
+    'Tom 2',
+    'Lucas13',
+    'SuperZoé',
+    'McConnell',
+  ])('passes %s', (name) => {
     expect(hasRudeWord(name)).toBe(false);
   });
 
   it.each([
     ['plain', ['connard', 'Gros con', 'Marie-Pute', 'les cons', 'fuck', 'Tom idiot']],
     ['in capitals or with accents', ['CONNARD', 'CoNnArD', 'Enculé', 'mérdé', 'GrosConnard']],
-    ['with digits and signs', ['c0nnard', 'm3rd3', 'sa1ope', 'b1te', '$alope', 'c0nnard75', 'pute2', 'c0n!']],
+    [
+      'with digits and signs',
+      ['c0nnard', 'm3rd3', 'sa1ope', 'b1te', '$alope', 'c0nnard75', 'pute2', 'c0n!'],
+    ],
     ['spelt out', ['c.o.n', 'p u t e', 'Léa c o n', 'ta gueule', 'fils de pute', 'con nard']],
     ['stretched', ['cooooon', 'pissssse', 'merdeeee']],
     ['with hidden or foreign letters', ['con\u200bnard', 'pu\ufe0fte', 'ｃｏｎ', 'с\u043ennard']],
@@ -23,6 +39,8 @@ describe('the nickname filter', () => {
   });
 
   it('leaves to lessons the words that are only unkind as a name', () => {
-    expect(['retard', 'bouffon', 'ordures'].map((word) => [isRudeWord(word), hasRudeWord(word)])).toEqual(Array(3).fill([false, true]));
+    expect(
+      ['retard', 'bouffon', 'ordures'].map((word) => [isRudeWord(word), hasRudeWord(word)]),
+    ).toEqual(Array(3).fill([false, true]));
   });
 });

@@ -137,10 +137,14 @@ export type DayTotal = z.infer<typeof dayTotal>;
 export type SaveFault = 'unreadable' | 'newer';
 export type SaveSchema<T> = z.ZodMiniType<T>;
 
-export function readSave<T>(schema: SaveSchema<T>, text: string): { value: T } | { fault: SaveFault } {
+export function readSave<T>(
+  schema: SaveSchema<T>,
+  text: string,
+): { value: T } | { fault: SaveFault } {
   try {
     const stored: { version?: unknown } = JSON.parse(text);
-    if (typeof stored.version === 'number' && stored.version > SAVE_VERSION) return { fault: 'newer' };
+    if (typeof stored.version === 'number' && stored.version > SAVE_VERSION)
+      return { fault: 'newer' };
     return { value: schema.parse(stored) };
   } catch {
     return { fault: 'unreadable' };

@@ -38,8 +38,15 @@ export interface Pick {
 export type Picker = (situation: Situation) => Pick | undefined;
 
 /** The index of the question to ask. Freshness comes first, so points only decide between the notions of the best tier. */
-function bestPlace(pools: Pool[], standing: Standing, scene: Scene, random: Random): number | undefined {
-  const ranked = pools.map((pool) => ({ pool, points: urgency(pool, scene) + JITTER * random() })).sort((a, b) => b.points - a.points);
+function bestPlace(
+  pools: Pool[],
+  standing: Standing,
+  scene: Scene,
+  random: Random,
+): number | undefined {
+  const ranked = pools
+    .map((pool) => ({ pool, points: urgency(pool, scene) + JITTER * random() }))
+    .sort((a, b) => b.points - a.points);
   let best: { shelf: Shelf; list: Shortlist; worth: number } | undefined;
   for (const { pool, points } of ranked) {
     // An offer only takes points off, so no later notion can win.
@@ -48,22 +55,41 @@ function bestPlace(pools: Pool[], standing: Standing, scene: Scene, random: Rand
     if (!list) continue;
     const { shelf, cost } = offerOf(pool, list, scene);
     const worth = points - cost;
-    if (!best || (best.list.tier - list.tier || worth - best.worth) > 0) best = { shelf, list, worth };
+    if (!best || (best.list.tier - list.tier || worth - best.worth) > 0)
+      best = { shelf, list, worth };
   }
   const ties = best?.shelf.places.filter((place) => standing.lastSeen[place] === best.list.seenOn);
   return ties?.[Math.floor(random() * ties.length)];
 }
 
 /** The next question, or nothing when the mode has none left for this round. */
-export function pickQuestion({ bank, learner, history, mode, asked, today, random }: Situation): Pick | undefined {
+export function pickQuestion({
+  bank,
+  learner,
+  history,
+  mode,
+  asked,
+  today,
+  random,
+}: Situation): Pick | undefined {
   const lastSeen = lastSeenDays(bank, history, learner, asked);
-  const pools = poolsOf(bank, mode).filter(({ shelves }) => shelves.some(({ places }) => places.some((place) => lastSeen[place] !== IN_THIS_ROUND)));
+  const pools = poolsOf(bank, mode).filter(({ shelves }) =>
+    shelves.some(({ places }) => places.some((place) => lastSeen[place] !== IN_THIS_ROUND)),
+  );
   const weak = pools.filter(({ notion }) => isWeak(learner.mastery[notion.id]));
   const others = pools.filter((pool) => !weak.includes(pool));
   const side = (weak.length && WEAK_CYCLE[learner.weakTurn]) || !others.length ? weak : others;
 
   const earlier = asked.flatMap((id) => bank.questionById.get(id) ?? []);
-  const scene: Scene = { learner, today, mixed: MIXED_MODES.includes(mode), subjects: earlier.map(({ subject }) => subject), types: earlier.map(({ type }) => type) };
+  const scene: Scene = {
+    learner,
+    today,
+    mixed: MIXED_MODES.includes(mode),
+    subjects: earlier.map(({ subject }) => subject),
+    types: earlier.map(({ type }) => type),
+  };
   const place = bestPlace(side, { level: learner.level, today, lastSeen }, scene, random);
-  return place === undefined ? undefined : { question: bank.questions[place], inWeakCycle: weak.length > 0 };
+  return place === undefined
+    ? undefined
+    : { question: bank.questions[place], inWeakCycle: weak.length > 0 };
 }

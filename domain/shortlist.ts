@@ -25,7 +25,10 @@ export interface Shortlist {
 }
 
 /** Unseen for 60 days, then nearest difficulty, then longest unseen. Gives nothing when the round has asked them all. */
-export function shortlist({ shelves }: Pool, { level, today, lastSeen }: Standing): Shortlist | undefined {
+export function shortlist(
+  { shelves }: Pool,
+  { level, today, lastSeen }: Standing,
+): Shortlist | undefined {
   const reserve = { mcq: 0, order: 0, findError: 0, sort: 0, type: 0 };
   let best: Shortlist | undefined;
   for (const shelf of shelves) {
@@ -40,7 +43,11 @@ export function shortlist({ shelves }: Pool, { level, today, lastSeen }: Standin
     const tier = shelf.difficulty > level + 1 ? TIERS.outOfReach : fresh ? TIERS.fresh : TIERS.old;
     const distance = Math.abs(shelf.difficulty - level);
     if (tier === TIERS.fresh) reserve[shelf.type] += fresh;
-    const lead = best ? best.tier - tier || best.distance - distance || (best.seenOn === seenOn ? 0 : best.seenOn - seenOn) : 1;
+    const lead = best
+      ? best.tier - tier ||
+        best.distance - distance ||
+        (best.seenOn === seenOn ? 0 : best.seenOn - seenOn)
+      : 1;
     if (lead > 0) best = { shelves: [shelf], seenOn, tier, distance, reserve };
     else if (lead === 0) best?.shelves.push(shelf);
   }

@@ -6,6 +6,10 @@ export interface Stopwatch {
 
 export const STOPPED: Stopwatch = { banked: 0, since: null };
 
-export const elapsed = ({ banked, since }: Stopwatch, tick: number): number => banked + (since === null ? 0 : tick - since);
+export const elapsed = ({ banked, since }: Stopwatch, tick: number): number =>
+  banked + (since === null ? 0 : tick - since);
 
-export const setRunning = (watch: Stopwatch, running: boolean, tick: number): Stopwatch => ({ banked: elapsed(watch, tick), since: running ? tick : null });
+export const setRunning = (watch: Stopwatch, running: boolean, tick: number): Stopwatch => ({
+  banked: elapsed(watch, tick),
+  since: running ? tick : null,
+});

@@ -17,7 +17,8 @@ export const streakOn = ({ streak, lastChallengeDate }: Child, today: string): n
 export function afterChallenge(child: Child, date: string, correct: number): Child {
   const tried = { ...child, lastChallengeTry: date };
   if (correct < PASS_MARK) return tried;
-  const follows = child.lastChallengeDate !== undefined && daysBetween(child.lastChallengeDate, date) === 1;
+  const follows =
+    child.lastChallengeDate !== undefined && daysBetween(child.lastChallengeDate, date) === 1;
   return { ...tried, streak: follows ? child.streak + 1 : 1, lastChallengeDate: date };
 }
 

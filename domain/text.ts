@@ -6,7 +6,8 @@ export const CLEAR_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
 
 export const quote = (text: string): string => `«${NBSP}${text}${NBSP}»`;
 
-export const stripAccents = (text: string): string => text.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
+export const stripAccents = (text: string): string =>
+  text.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
 
 export const curlApostrophes = (text: string): string => text.replace(/['‘ʼʹ′`´＇]/g, '’');
 
@@ -38,11 +39,17 @@ export interface Token {
 
 /** Cuts a sentence into words, each with the punctuation around it. An elided « l’ » stays with its word. */
 export function tokenize(sentence: string): Token[] {
-  const pattern = /([«(—\u00a0]*)([\p{L}\p{N}](?:[\p{L}\p{N}’-]*[\p{L}\p{N}’])?)([^\p{L}\p{N} ]*)/gu;
-  return Array.from(sentence.matchAll(pattern), ([, before, word, after]) => ({ before, word, after }));
+  const pattern =
+    /([«(—\u00a0]*)([\p{L}\p{N}](?:[\p{L}\p{N}’-]*[\p{L}\p{N}’])?)([^\p{L}\p{N} ]*)/gu;
+  return Array.from(sentence.matchAll(pattern), ([, before, word, after]) => ({
+    before,
+    word,
+    after,
+  }));
 }
 
-export const wordsOf = (sentence: string): string[] => tokenize(sentence).map((token) => token.word);
+export const wordsOf = (sentence: string): string[] =>
+  tokenize(sentence).map((token) => token.word);
 
 /** The word that a child meant in a blank: they may have typed the missing letters, or the whole word. */
 export function wordMeant(text: string, typed: string, filling: string): string {
@@ -52,7 +59,9 @@ export function wordMeant(text: string, typed: string, filling: string): string 
     return word.length + right.length - 2 * (start + end);
   };
   const inPlace = wordAround(text, typed);
-  return typed.length > filling.length && lettersApart(typed) < lettersApart(inPlace) ? typed : inPlace;
+  return typed.length > filling.length && lettersApart(typed) < lettersApart(inPlace)
+    ? typed
+    : inPlace;
 }
 
 /** Lengths of the start and of the end that two strings share, without overlap. */

@@ -1,10 +1,37 @@
 import { expect, test } from '@playwright/test';
 import { accepted, PASSWORD } from '@/server/testing/client';
-import { anEmail, back, challengeFrom, classesToDuels, classesToHome, classWith, duelsToPicker, enrolDevice, fillAccount, join, pickerToClasses, reopenDuels } from './duelsSupport';
-import { answerAndGoOn, button, byId, child, launch, parisDate, playRound, questionOn, storedChild, text } from './support';
+import {
+  anEmail,
+  back,
+  challengeFrom,
+  classesToDuels,
+  classesToHome,
+  classWith,
+  duelsToPicker,
+  enrolDevice,
+  fillAccount,
+  join,
+  pickerToClasses,
+  reopenDuels,
+} from './duelsSupport';
+import {
+  answerAndGoOn,
+  button,
+  byId,
+  child,
+  launch,
+  parisDate,
+  playRound,
+  questionOn,
+  storedChild,
+  text,
+} from './support';
 
 const lea = child();
-const expectNoTextField = (page) => expect(page.locator('input, textarea, [contenteditable]').filter({ visible: true })).toHaveCount(0);
+const expectNoTextField = (page) =>
+  expect(page.locator('input, textarea, [contenteditable]').filter({ visible: true })).toHaveCount(
+    0,
+  );
 
 async function playAndLeave(page, isRight?) {
   const asked = await playRound(page, isRight);
@@ -12,7 +39,10 @@ async function playAndLeave(page, isRight?) {
   return asked.map(({ id }) => id);
 }
 
-test('acceptance 10: A challenges B, both play, and both see the scores and "done", with no text field', async ({ page: a, browser }) => {
+test('acceptance 10: A challenges B, both play, and both see the scores and "done", with no text field', async ({
+  page: a,
+  browser,
+}) => {
   const b = await (await browser.newContext()).newPage();
   await launch(a, { path: '/', language: 'en' });
   await pickerToClasses(a);
@@ -20,7 +50,10 @@ test('acceptance 10: A challenges B, both play, and both see the scores and "don
   await button(a, 'Create a code').tap();
   const code = await byId(a, 'class-code').innerText();
   await join(a, code);
-  await enrolDevice(b, ` ${code.toLowerCase()} `, { children: [child({ n: 2, nickname: 'Tom' })], language: 'en' });
+  await enrolDevice(b, ` ${code.toLowerCase()} `, {
+    children: [child({ n: 2, nickname: 'Tom' })],
+    language: 'en',
+  });
 
   await classesToDuels(a);
   await expect(byId(a, 'classmate')).toHaveText(['TomChallenge']);
@@ -44,9 +77,16 @@ test('acceptance 10: A challenges B, both play, and both see the scores and "don
   await b.context().close();
 });
 
-test('acceptance 11: offline, Duels shows "No connection" and the Sentence puzzle works', async ({ page, context }) => {
+test('acceptance 11: offline, Duels shows "No connection" and the Sentence puzzle works', async ({
+  page,
+  context,
+}) => {
   // A phone has these files from its install. A browser fetches them after the first paint.
-  const fetched = Promise.all(['screens', 'ce2'].map((file) => page.waitForEvent('requestfinished', (request) => request.url().includes(`/${file}-`))));
+  const fetched = Promise.all(
+    ['screens', 'ce2'].map((file) =>
+      page.waitForEvent('requestfinished', (request) => request.url().includes(`/${file}-`)),
+    ),
+  );
   await launch(page, { language: 'en' });
   await fetched;
   await context.setOffline(true);
@@ -61,16 +101,27 @@ test('acceptance 11: offline, Duels shows "No connection" and the Sentence puzzl
   await expect(text(page, 'Ask a parent to join a class')).toBeVisible();
 });
 
-test('only credentials, ids, nickname, avatar, question ids and scores leave the device, and nothing before sign-in', async ({ page, context, baseURL }) => {
+test('only credentials, ids, nickname, avatar, question ids and scores leave the device, and nothing before sign-in', async ({
+  page,
+  context,
+  baseURL,
+}) => {
   const { code } = await classWith('Tom');
   const requests = [];
   const sockets = [];
   context.on('request', (request) => requests.push(request));
   page.on('websocket', (socket) => sockets.push(socket.url()));
-  const isOwnFile = (request) => request.method() === 'GET' && /^\/(metadata\.json|favicon\.ico|(_expo|assets)\/[^?]*)?$/.test(request.url().replace(baseURL, ''));
+  const isOwnFile = (request) =>
+    request.method() === 'GET' &&
+    /^\/(metadata\.json|favicon\.ico|(_expo|assets)\/[^?]*)?$/.test(
+      request.url().replace(baseURL, ''),
+    );
   const calls = () => requests.filter((request) => !isOwnFile(request));
 
-  await launch(page, { path: '/', unsentRemovals: [{ classCode: code, memberId: child({ n: 9 }).id }] });
+  await launch(page, {
+    path: '/',
+    unsentRemovals: [{ classCode: code, memberId: child({ n: 9 }).id }],
+  });
   await byId(page, 'profile').tap();
   await byId(page, 'mode-daily').tap();
   await playAndLeave(page, (index) => index % 2 === 0);
@@ -89,11 +140,20 @@ test('only credentials, ids, nickname, avatar, question ids and scores leave the
   await expect(byId(page, 'duel')).toContainText('à son tour');
 
   const id = expect.stringMatching(/^[0-9a-f-]{36}$/);
-  const line = (request) => `${request.method()} ${request.url().replace(baseURL, '').replace(/[0-9a-f-]{36}/, '{id}').replace(code, '{code}')}`;
+  const line = (request) =>
+    `${request.method()} ${request
+      .url()
+      .replace(baseURL, '')
+      .replace(/[0-9a-f-]{36}/, '{id}')
+      .replace(code, '{code}')}`;
   const allowed = {
     'POST /auth/signup': { email, password: PASSWORD },
     'DELETE /classes/{code}/members/{id}': null,
-    'POST /classes/{code}/join': { memberId: lea.id, nickname: 'Léa', avatarEquipped: lea.equipped },
+    'POST /classes/{code}/join': {
+      memberId: lea.id,
+      nickname: 'Léa',
+      avatarEquipped: lea.equipped,
+    },
     'GET /classes/{code}/members': null,
     'GET /duels?memberId={id}': null,
     'POST /duels': { classCode: code, fromMemberId: lea.id, toMemberId: id, questionIds },
@@ -101,17 +161,34 @@ test('only credentials, ids, nickname, avatar, question ids and scores leave the
   };
   expect([...new Set(calls().map(line))].sort()).toEqual(Object.keys(allowed).sort());
   for (const request of calls()) expect(request.postDataJSON()).toEqual(allowed[line(request)]);
-  const headers = (await Promise.all(calls().map((request) => request.allHeaders()))).flatMap(Object.keys);
-  expect(headers.filter((name) => !/^(accept.*|authorization|connection|content-(length|type)|host|origin|referer|sec-.*|user-agent)$/.test(name))).toEqual([]);
+  const headers = (await Promise.all(calls().map((request) => request.allHeaders()))).flatMap(
+    Object.keys,
+  );
+  expect(
+    headers.filter(
+      (name) =>
+        !/^(accept.*|authorization|connection|content-(length|type)|host|origin|referer|sec-.*|user-agent)$/.test(
+          name,
+        ),
+    ),
+  ).toEqual([]);
   expect(sockets).toEqual([]);
 
   const token = calls().at(-1).headers().authorization.replace('Bearer ', '');
-  const kept = await page.evaluate(() => JSON.stringify([localStorage, sessionStorage, document.cookie]));
+  const kept = await page.evaluate(() =>
+    JSON.stringify([localStorage, sessionStorage, document.cookie]),
+  );
   expect([token, email, PASSWORD].filter((secret) => kept.includes(secret))).toEqual([]);
 });
 
-test('a score that could not be sent survives a restart and goes when Duels opens', async ({ page, context }) => {
-  const { code, rivals: [tom] } = await classWith('Tom');
+test('a score that could not be sent survives a restart and goes when Duels opens', async ({
+  page,
+  context,
+}) => {
+  const {
+    code,
+    rivals: [tom],
+  } = await classWith('Tom');
   const email = await enrolDevice(page, code);
   await accepted(tom.score(await challengeFrom(tom, lea), 8));
   await classesToDuels(page);
@@ -135,7 +212,10 @@ test('a score that could not be sent survives a restart and goes when Duels open
 
 test('a duel is played at the daily limit, and resumes where it stopped', async ({ page }) => {
   const { code } = await classWith('Tom');
-  await enrolDevice(page, code, { age: 9, children: [child({ days: { [parisDate()]: { counted: 10, rounds: 10, ms: 1 } } })] });
+  await enrolDevice(page, code, {
+    age: 9,
+    children: [child({ days: { [parisDate()]: { counted: 10, rounds: 10, ms: 1 } } })],
+  });
   await classesToHome(page);
   await expect(byId(page, 'mode-duel')).toBeDisabled();
   await button(page, 'Voir mes duels').tap();
@@ -147,11 +227,16 @@ test('a duel is played at the daily limit, and resumes where it stopped', async 
   await button(page, 'Finir le duel contre Tom').tap();
   const rest = await playRound(page);
   expect([rest.length, rest[0].id]).toEqual([5, fourth.id]);
-  await expect.poll(async () => (await storedChild(page)).days[parisDate()]).toMatchObject({ counted: 10, rounds: 11 });
+  await expect
+    .poll(async () => (await storedChild(page)).days[parisDate()])
+    .toMatchObject({ counted: 10, rounds: 11 });
 });
 
 test('a challenge from another grade says why it cannot be played', async ({ page }) => {
-  const { code, rivals: [tom] } = await classWith('Tom');
+  const {
+    code,
+    rivals: [tom],
+  } = await classWith('Tom');
   await enrolDevice(page, code);
   await challengeFrom(tom, lea, 'CM2');
   await classesToDuels(page);
@@ -160,7 +245,10 @@ test('a challenge from another grade says why it cannot be played', async ({ pag
 });
 
 test('a challenge that crosses the rival’s shows theirs instead', async ({ page }) => {
-  const { code, rivals: [tom] } = await classWith('Tom');
+  const {
+    code,
+    rivals: [tom],
+  } = await classWith('Tom');
   await enrolDevice(page, code);
   await classesToDuels(page);
   await page.route('**/duels', (route) => challengeFrom(tom, lea).then(() => route.continue()));
@@ -169,14 +257,18 @@ test('a challenge that crosses the rival’s shows theirs instead', async ({ pag
   await expect(button(page, 'Jouer contre Tom')).toBeVisible();
 });
 
-test('a silent server shows a spinner, then "No connection", and a broken one says so', async ({ page }) => {
+test('a silent server shows a spinner, then "No connection", and a broken one says so', async ({
+  page,
+}) => {
   const { code } = await classWith('Tom');
   await enrolDevice(page, code);
   await page.route('**/duels?*', () => undefined);
   await classesToDuels(page);
   await expect(byId(page, 'duels').getByRole('progressbar')).toBeVisible();
   await expect(text(page, 'Pas de connexion')).toBeVisible({ timeout: 60_000 });
-  await page.route('**/duels?*', (route) => route.fulfill({ contentType: 'text/html', body: '<h1>Portail Wi-Fi</h1>' }));
+  await page.route('**/duels?*', (route) =>
+    route.fulfill({ contentType: 'text/html', body: '<h1>Portail Wi-Fi</h1>' }),
+  );
   await button(page, 'Réessayer').tap();
   await expect(text(page, 'Les duels sont en panne')).toBeVisible();
   await page.unrouteAll({ behavior: 'ignoreErrors' });

@@ -1,6 +1,18 @@
 import { expect, test } from '@playwright/test';
 import { signUp } from '@/server/testing/client';
-import { anEmail, back, classesToDuels, classWith, duelsToPicker, enrolDevice, fillAccount, join, pickerToClasses, send, typeClassCode } from './duelsSupport';
+import {
+  anEmail,
+  back,
+  classesToDuels,
+  classWith,
+  duelsToPicker,
+  enrolDevice,
+  fillAccount,
+  join,
+  pickerToClasses,
+  send,
+  typeClassCode,
+} from './duelsSupport';
 import { button, byId, child, enterCode, launch, stored, storedChild, text } from './support';
 
 const nicknames = async (members) => (await members()).map(({ nickname }) => nickname);
@@ -8,7 +20,10 @@ const nicknames = async (members) => (await members()).map(({ nickname }) => nic
 /** Gives the function that reads the token of the page's latest call. */
 function watchToken(page) {
   let token;
-  page.on('request', (request) => (token = request.headers().authorization?.replace('Bearer ', '') ?? token));
+  page.on(
+    'request',
+    (request) => (token = request.headers().authorization?.replace('Bearer ', '') ?? token),
+  );
   return () => token;
 }
 
@@ -16,10 +31,17 @@ test('the forms name each mistake and keep what was typed', async ({ page }) => 
   const email = anEmail();
   await signUp(send, email);
   const { code } = await classWith();
-  await launch(page, { children: [child({ nickname: 'c0nnard' }), child({ n: 2 })], path: '/', language: 'en' });
+  await launch(page, {
+    children: [child({ nickname: 'c0nnard' }), child({ n: 2 })],
+    path: '/',
+    language: 'en',
+  });
   await pickerToClasses(page);
   await fillAccount(page, 'marie', 'short');
-  await expect(page.getByRole('alert')).toHaveText(['Enter a valid email address.', 'A password has 8 to 128 characters.']);
+  await expect(page.getByRole('alert')).toHaveText([
+    'Enter a valid email address.',
+    'A password has 8 to 128 characters.',
+  ]);
   await fillAccount(page, email, 'not the password');
   await expect(page.getByRole('alert')).toContainText('already has an account');
   await page.getByRole('radio', { name: 'Existing account' }).tap();
@@ -42,7 +64,11 @@ test('a 401 clears the token and asks the parent to sign in again', async ({ pag
   const { code } = await classWith('Tom');
   const token = watchToken(page);
   const email = await enrolDevice(page, code);
-  await page.route('**/duels?*', (route) => send('POST', '/auth/logout', { token: token() }).then(() => route.continue()), { times: 1 });
+  await page.route(
+    '**/duels?*',
+    (route) => send('POST', '/auth/logout', { token: token() }).then(() => route.continue()),
+    { times: 1 },
+  );
   await classesToDuels(page);
   await expect(text(page, 'Demande à un parent de se reconnecter')).toBeVisible();
   await duelsToPicker(page);
@@ -53,12 +79,16 @@ test('a 401 clears the token and asks the parent to sign in again', async ({ pag
   await expect(button(page, 'Défier Tom')).toBeVisible();
 });
 
-test('signing out revokes the token, and another account is told that the child is not its member', async ({ page }) => {
+test('signing out revokes the token, and another account is told that the child is not its member', async ({
+  page,
+}) => {
   const { code, members } = await classWith('Tom');
   const token = watchToken(page);
   await enrolDevice(page, code);
   await button(page, 'Me déconnecter').tap();
-  await expect.poll(async () => (await send('GET', `/classes/${code}/members`, { token: token() })).status).toBe(401);
+  await expect
+    .poll(async () => (await send('GET', `/classes/${code}/members`, { token: token() })).status)
+    .toBe(401);
   await fillAccount(page, anEmail());
   await expect(text(page, 'Cet enfant n’est pas inscrit')).toBeVisible();
   await classesToDuels(page);
@@ -66,7 +96,9 @@ test('signing out revokes the token, and another account is told that the child 
   expect(await nicknames(members)).toEqual(['Tom', 'Léa']);
 });
 
-test('leaving the class, and deleting the account, each remove the child from it', async ({ page }) => {
+test('leaving the class, and deleting the account, each remove the child from it', async ({
+  page,
+}) => {
   const { code, members } = await classWith('Tom');
   const email = await enrolDevice(page, code);
   await button(page, 'Quitter la classe').tap();
@@ -98,9 +130,14 @@ test('a new nickname reaches the class when Duels opens', async ({ page }) => {
 });
 
 for (const offline of [false, true]) {
-  test(`deleting a child ${offline ? 'offline' : 'online'} removes their membership`, async ({ page, context }) => {
+  test(`deleting a child ${offline ? 'offline' : 'online'} removes their membership`, async ({
+    page,
+    context,
+  }) => {
     const { code, members } = await classWith('Tom');
-    const email = await enrolDevice(page, code, { children: [child(), child({ n: 2, nickname: 'Noé' })] });
+    const email = await enrolDevice(page, code, {
+      children: [child(), child({ n: 2, nickname: 'Noé' })],
+    });
     const queued = async () => (await stored(page, 'royaume.device')).unsentRemovals;
     await back(page);
     await context.setOffline(offline);
@@ -110,7 +147,10 @@ for (const offline of [false, true]) {
     await expect.poll(() => storedChild(page)).toBeNull();
 
     if (offline) {
-      expect([await queued(), await nicknames(members)]).toEqual([[{ classCode: code, memberId: child().id }], ['Tom', 'Léa']]);
+      expect([await queued(), await nicknames(members)]).toEqual([
+        [{ classCode: code, memberId: child().id }],
+        ['Tom', 'Léa'],
+      ]);
       await context.setOffline(false);
       await page.goto('/');
       await pickerToClasses(page);

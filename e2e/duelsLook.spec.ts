@@ -1,18 +1,45 @@
 import { expect, test } from '@playwright/test';
 import { accepted, PASSWORD, parentWith, pupilWith } from '@/server/testing/client';
-import { anEmail, challengeFrom, classesToDuels, classWith, fillAccount, join, pickerToClasses, send } from './duelsSupport';
+import {
+  anEmail,
+  challengeFrom,
+  classesToDuels,
+  classWith,
+  fillAccount,
+  join,
+  pickerToClasses,
+  send,
+} from './duelsSupport';
 import { doubleText, expectAccessible, expectLargeTargets, expectNothingClipped } from './layout';
 import { button, byId, child, launch, text } from './support';
 
 const CLASSMATES = [
-  { nickname: 'Maximilien-Alexandre', avatarEquipped: { skin: 'cocoa', hair: 'curly', hairColor: 'black', hat: 'wizard', backdrop: 'night' } },
-  { nickname: 'Inès', avatarEquipped: { skin: 'amber', hair: 'bun', pet: 'cat', backdrop: 'sunset' } },
-  { nickname: 'Tom', avatarEquipped: { hairColor: 'ginger', face: 'glasses', outfit: 'sailor', backdrop: 'sky' } },
+  {
+    nickname: 'Maximilien-Alexandre',
+    avatarEquipped: {
+      skin: 'cocoa',
+      hair: 'curly',
+      hairColor: 'black',
+      hat: 'wizard',
+      backdrop: 'night',
+    },
+  },
+  {
+    nickname: 'Inès',
+    avatarEquipped: { skin: 'amber', hair: 'bun', pet: 'cat', backdrop: 'sunset' },
+  },
+  {
+    nickname: 'Tom',
+    avatarEquipped: { hairColor: 'ginger', face: 'glasses', outfit: 'sailor', backdrop: 'sky' },
+  },
   'Zoé',
   'Noam',
 ];
 
-for (const [colorScheme, language] of [['light', 'fr'], ['dark', 'en']]) {
+for (const [colorScheme, language] of [
+  ['light', 'fr'],
+  ['dark', 'en'],
+]) {
   test.describe(`classes and duels on a small phone, ${colorScheme}`, () => {
     test.use({ viewport: { width: 360, height: 640 }, colorScheme });
 
@@ -25,9 +52,16 @@ for (const [colorScheme, language] of [['light', 'fr'], ['dark', 'en']]) {
     }
 
     test('nothing is clipped, small or inaccessible', async ({ page, context }) => {
-      const { code, rivals: [max, ines, tom, zoe] } = await classWith(...CLASSMATES);
+      const {
+        code,
+        rivals: [max, ines, tom, zoe],
+      } = await classWith(...CLASSMATES);
       const email = anEmail();
-      await launch(page, { children: [child(), child({ n: 2, nickname: 'Noé', grade: 'CP', crown: 'king' })], path: '/', language });
+      await launch(page, {
+        children: [child(), child({ n: 2, nickname: 'Noé', grade: 'CP', crown: 'king' })],
+        path: '/',
+        language,
+      });
       await pickerToClasses(page);
       await look(page, '1-sign-up');
       await fillAccount(page, email);
@@ -38,10 +72,20 @@ for (const [colorScheme, language] of [['light', 'fr'], ['dark', 'en']]) {
       await button(page, /Supprimer mon compte|Delete my account/).scrollIntoViewIfNeeded();
       await look(page, '3-new-class');
 
-      const lea = pupilWith(parentWith(send, await accepted(send('POST', '/auth/login', { body: { email, password: PASSWORD } }))), code, child().id);
+      const lea = pupilWith(
+        parentWith(
+          send,
+          await accepted(send('POST', '/auth/login', { body: { email, password: PASSWORD } })),
+        ),
+        code,
+        child().id,
+      );
       await challengeFrom(zoe, child(), 'CM2');
       await accepted(lea.score(await challengeFrom(tom, child()), 5));
-      for (const [rival, score] of [[max, 8], [ines, 3]]) {
+      for (const [rival, score] of [
+        [max, 8],
+        [ines, 3],
+      ]) {
         const duel = await challengeFrom(rival, child());
         await Promise.all([accepted(rival.score(duel, score)), accepted(lea.score(duel, 6))]);
       }

@@ -10,8 +10,15 @@ export const anEmail = () => `${randomUUID()}@example.org`;
 
 /** Calls the real server as another family's phone would. */
 export async function send(method, url, { token, body } = {}) {
-  const headers = { ...(token && { authorization: `Bearer ${token}` }), ...(body && { 'content-type': 'application/json' }) };
-  const response = await fetch(test.info().project.use.baseURL + url, { method, headers, body: JSON.stringify(body) });
+  const headers = {
+    ...(token && { authorization: `Bearer ${token}` }),
+    ...(body && { 'content-type': 'application/json' }),
+  };
+  const response = await fetch(test.info().project.use.baseURL + url, {
+    method,
+    headers,
+    body: JSON.stringify(body),
+  });
   return { status: response.status, body: await response.json().catch(() => undefined) };
 }
 
@@ -20,11 +27,20 @@ export async function classWith(...cards) {
   const parent = await signUp(send);
   const code = await parent.newClass();
   const rivals = [];
-  for (const card of cards) rivals.push(await enrol(parent, code, aCard(typeof card === 'string' ? { nickname: card } : card)));
+  for (const card of cards)
+    rivals.push(
+      await enrol(parent, code, aCard(typeof card === 'string' ? { nickname: card } : card)),
+    );
   return { code, rivals, members: () => accepted(parent.members(code)) };
 }
 
-export const challengeFrom = (rival, { id }, grade = 'CE2') => accepted(rival.challenge({ memberId: id }, { questionIds: pickDuelQuestions(banks[grade], Math.random) }));
+export const challengeFrom = (rival, { id }, grade = 'CE2') =>
+  accepted(
+    rival.challenge(
+      { memberId: id },
+      { questionIds: pickDuelQuestions(banks[grade], Math.random) },
+    ),
+  );
 
 export const back = (page) => button(page, /^(Retour|Back)$/).tap();
 
@@ -45,8 +61,13 @@ export async function fillAccount(page, email, password = PASSWORD) {
 }
 
 export async function typeClassCode(page, code) {
-  await page.getByLabel(/Code de la classe|Class code/).first().fill(code);
-  await button(page, /Rejoindre la classe|Join the class/).first().tap();
+  await page
+    .getByLabel(/Code de la classe|Class code/)
+    .first()
+    .fill(code);
+  await button(page, /Rejoindre la classe|Join the class/)
+    .first()
+    .tap();
 }
 
 export async function join(page, code) {

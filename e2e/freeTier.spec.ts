@@ -1,8 +1,24 @@
 import { expect, test } from '@playwright/test';
-import { answerAndGoOn, banks, button, byId, child, enterCode, launch, openParent, openQuestion, playRound, setVisible, stored, storedChild, text } from './support';
+import {
+  answerAndGoOn,
+  banks,
+  button,
+  byId,
+  child,
+  enterCode,
+  launch,
+  openParent,
+  openQuestion,
+  playRound,
+  setVisible,
+  stored,
+  storedChild,
+  text,
+} from './support';
 
 const NOW = '2027-03-10T10:00:00+01:00';
-const played = (counted, rest = {}) => child({ days: { '2027-03-10': { counted, rounds: counted, ms: 60_000 } }, ...rest });
+const played = (counted, rest = {}) =>
+  child({ days: { '2027-03-10': { counted, rounds: counted, ms: 60_000 } }, ...rest });
 const FREE = { now: NOW, age: 30 };
 
 /** The shortest whole round: one answer against the clock. */
@@ -34,9 +50,12 @@ async function sitThroughAd(page) {
   return poster.replace(/\d|Fermer/g, '');
 }
 
-test('acceptance 2: after 10 rounds the modes are disabled and the daily challenge still plays', async ({ page }) => {
+test('acceptance 2: after 10 rounds the modes are disabled and the daily challenge still plays', async ({
+  page,
+}) => {
   await launch(page, { ...FREE, children: [played(10)] });
-  for (const mode of ['road', 'timed', 'puzzle', 'sort', 'hunt', 'quiz', 'duel']) await expect(byId(page, `mode-${mode}`)).toBeDisabled();
+  for (const mode of ['road', 'timed', 'puzzle', 'sort', 'hunt', 'quiz', 'duel'])
+    await expect(byId(page, `mode-${mode}`)).toBeDisabled();
   await expect(text(page, 'Les jeux reviennent demain')).toBeVisible();
   await expect(byId(page, 'home')).not.toContainText(/€|achet|abonn|parent/i);
   await byId(page, 'mode-daily').tap();
@@ -57,7 +76,9 @@ const EXITS = {
 };
 
 for (const [name, leave] of Object.entries(EXITS)) {
-  test(`acceptance 3: leaving Results by ${name} shows one ad, and the next round starts without one`, async ({ page }) => {
+  test(`acceptance 3: leaving Results by ${name} shows one ad, and the next round starts without one`, async ({
+    page,
+  }) => {
     await launch(page, FREE);
     await expectNoAd(page);
     await byId(page, 'mode-hunt').tap();
@@ -88,7 +109,9 @@ test('acceptance 4: on day 3 of the trial, 12 rounds meet no limit and no ad', a
   expect((await stored(page, 'royaume.device')).lastAdAt).toBeUndefined();
 });
 
-test('the ad counts three seconds before it can be closed, and differs from the last one after a restart', async ({ page }) => {
+test('the ad counts three seconds before it can be closed, and differs from the last one after a restart', async ({
+  page,
+}) => {
   await reachResults(page, FREE);
   await byId(page, 'leave').tap();
   await expect(page.getByRole('timer')).toBeVisible();
@@ -100,7 +123,9 @@ test('the ad counts three seconds before it can be closed, and differs from the 
   expect(await sitThroughAd(page)).not.toBe(first);
 });
 
-test('the tenth round offers no Play again, and midnight lifts the limit while the app is open', async ({ page }) => {
+test('the tenth round offers no Play again, and midnight lifts the limit while the app is open', async ({
+  page,
+}) => {
   await reachResults(page, { ...FREE, children: [played(9)] });
   await expect(byId(page, 'results')).toContainText('Les jeux reviennent demain');
   await expect(byId(page, 'again')).toHaveCount(0);
@@ -141,7 +166,9 @@ test('an ad is gone when the child comes back to the app', async ({ page }) => {
   await expectNoAd(page);
 });
 
-test('a purchase asks for the code again and lifts the limit and the ads at once; restore brings it back', async ({ page }) => {
+test('a purchase asks for the code again and lifts the limit and the ads at once; restore brings it back', async ({
+  page,
+}) => {
   await launch(page, { ...FREE, children: [played(10)] });
   await openParent(page, '/parent/plans');
   await expect(text(page, 'aucun paiement n’est prélevé')).toBeVisible();

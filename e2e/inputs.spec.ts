@@ -3,19 +3,43 @@ import { mistakesOf } from '@/content/checks/mistakes';
 import { keyOf, mark } from '@/domain/marking';
 import { QUESTION_TYPES } from '@/types/content';
 import { doubleText, expectAccessible, expectLargeTargets, expectNothingClipped } from './layout';
-import { answer, banks, button, byId, enter, labelled, openQuestion, playRound, readCard, typeOnKeys } from './support';
+import {
+  answer,
+  banks,
+  button,
+  byId,
+  enter,
+  labelled,
+  openQuestion,
+  playRound,
+  readCard,
+  typeOnKeys,
+} from './support';
 
 const everything = Object.values(banks).flatMap((bank) => bank.questions);
-const shown = (question) => [question.prompt, question.text, question.hint ?? '', ...(question.choices ?? question.answer)].join(' ');
-const most = (questions, size) => questions.reduce((best, question) => (size(question) > size(best) ? question : best));
+const shown = (question) =>
+  [
+    question.prompt,
+    question.text,
+    question.hint ?? '',
+    ...(question.choices ?? question.answer),
+  ].join(' ');
+const most = (questions, size) =>
+  questions.reduce((best, question) => (size(question) > size(best) ? question : best));
 
 /** Of one type: the longest question, the one with the longest word, and the one with the longest card. */
 function longest(type) {
   const questions = everything.filter((question) => question.type === type);
   const sizes = [
     (question) => shown(question).length,
-    (question) => Math.max(...shown(question).split(' ').map((word) => word.length)),
-    (question) => mark(question, mistakesOf(question)[0]).explanation.length + question.solution.length,
+    (question) =>
+      Math.max(
+        ...shown(question)
+          .split(' ')
+          .map((word) => word.length),
+      ),
+    (question) =>
+      mark(question, mistakesOf(question)[0]).explanation.length + question.solution.length,
   ];
   return [...new Set(sizes.map((size) => most(questions, size)))];
 }
@@ -31,7 +55,15 @@ async function dragByTouch(page, from, to) {
   const [start, end] = [await centre(from), await centre(to)];
   await touch.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [start] });
   for (let step = 1; step <= 8; step++) {
-    await touch.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [{ x: start.x + ((end.x - start.x) * step) / 8, y: start.y + ((end.y - start.y) * step) / 8 }] });
+    await touch.send('Input.dispatchTouchEvent', {
+      type: 'touchMove',
+      touchPoints: [
+        {
+          x: start.x + ((end.x - start.x) * step) / 8,
+          y: start.y + ((end.y - start.y) * step) / 8,
+        },
+      ],
+    });
   }
   // A finger that lifts at full speed is a fling, and the browser spends the next tap on stopping it.
   await page.waitForTimeout(150);
@@ -69,22 +101,35 @@ async function playLongest(page, type, options, prepare = async () => {}) {
   }
 }
 
-for (const viewport of [{ width: 320, height: 568 }, { width: 390, height: 844 }, { width: 820, height: 1180 }]) {
+for (const viewport of [
+  { width: 320, height: 568 },
+  { width: 390, height: 844 },
+  { width: 820, height: 1180 },
+]) {
   test.describe(`at ${viewport.width}×${viewport.height}`, () => {
     test.use({ viewport });
-    for (const type of QUESTION_TYPES) test(`the longest ${type} questions fit and play by touch`, ({ page }) => playLongest(page, type));
+    for (const type of QUESTION_TYPES)
+      test(`the longest ${type} questions fit and play by touch`, ({ page }) =>
+        playLongest(page, type));
   });
 }
 
 test.describe('with easy reading and 200% text', () => {
   test.use({ viewport: { width: 360, height: 640 } });
   for (const type of QUESTION_TYPES) {
-    test(`the longest ${type} questions stay playable`, ({ page }) => playLongest(page, type, { profile: { easyReading: true } }, () => doubleText(page, '[data-testid=board], [data-testid=explanation-card]')));
+    test(`the longest ${type} questions stay playable`, ({ page }) =>
+      playLongest(page, type, { profile: { easyReading: true } }, () =>
+        doubleText(page, '[data-testid=board], [data-testid=explanation-card]'),
+      ));
   }
 });
 
 test('easy reading widens letters, words and lines together', async ({ page }) => {
-  await openQuestion(page, everything.find(({ type, text }) => type === 'mcq' && text.length > 30), { profile: { easyReading: true } });
+  await openQuestion(
+    page,
+    everything.find(({ type, text }) => type === 'mcq' && text.length > 30),
+    { profile: { easyReading: true } },
+  );
   await expect(byId(page, 'sentence')).toHaveCSS('letter-spacing', '2.4px');
   await expect(byId(page, 'sentence')).toHaveCSS('word-spacing', '6px');
   await expect(byId(page, 'sentence')).toHaveCSS('line-height', '41px');
@@ -93,8 +138,13 @@ test('easy reading widens letters, words and lines together', async ({ page }) =
 test('words are dragged into bins, and from one bin to another', async ({ page }) => {
   const question = banks.CE1.questions.find(({ type }) => type === 'sort');
   await openQuestion(page, question);
-  await dragByTouch(page, labelled(page, 'card', question.choices[0]), byId(page, `bin-${mistakesOf(question)[0][0]}`));
-  for (const [i, word] of question.choices.entries()) await dragByTouch(page, labelled(page, 'card', word), byId(page, `bin-${question.answer[i]}`));
+  await dragByTouch(
+    page,
+    labelled(page, 'card', question.choices[0]),
+    byId(page, `bin-${mistakesOf(question)[0][0]}`),
+  );
+  for (const [i, word] of question.choices.entries())
+    await dragByTouch(page, labelled(page, 'card', word), byId(page, `bin-${question.answer[i]}`));
   await expect(byId(page, 'card')).toHaveCount(question.choices.length);
   await byId(page, 'submit').tap();
   await expect(byId(page, 'flash-right')).toBeVisible();
@@ -112,8 +162,12 @@ test('a tile is taken back any number of times without doubling', async ({ page 
   await expect(byId(page, 'submit')).toBeDisabled();
 });
 
-test('the letter keys and a hardware keyboard, dead keys included, write in the same field', async ({ page }) => {
-  const question = everything.find(({ type, answer: spellings }) => type === 'type' && spellings[0] === 'êtes');
+test('the letter keys and a hardware keyboard, dead keys included, write in the same field', async ({
+  page,
+}) => {
+  const question = everything.find(
+    ({ type, answer: spellings }) => type === 'type' && spellings[0] === 'êtes',
+  );
   await openQuestion(page, question);
   await typeOnKeys(page, '  ');
   await expect(byId(page, 'submit')).toBeDisabled();
@@ -130,7 +184,9 @@ test('the letter keys and a hardware keyboard, dead keys included, write in the 
   await expect(byId(page, 'flash-right')).toBeVisible();
 });
 
-test('the verdict is announced, and Results has no confetti with reduced motion', async ({ page }) => {
+test('the verdict is announced, and Results has no confetti with reduced motion', async ({
+  page,
+}) => {
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await openQuestion(page, banks.CE2.questions[0], { done: 6 });
   await answer(page, false);

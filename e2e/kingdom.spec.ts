@@ -20,8 +20,13 @@ test('acceptance 12: one star on the boss of stage 5 leaves stage 6 locked', asy
   }
 });
 
-test('the road opens on the current stage, leads on to the next, and ends with a celebration and the crown', async ({ page }) => {
-  await launch(page, { children: [child({ roadStars: Array(98).fill(2), xp: 4950 })], path: '/road' });
+test('the road opens on the current stage, leads on to the next, and ends with a celebration and the crown', async ({
+  page,
+}) => {
+  await launch(page, {
+    children: [child({ roadStars: Array(98).fill(2), xp: 4950 })],
+    path: '/road',
+  });
   await expect(byId(page, 'stage-99')).toBeInViewport();
   await byId(page, 'stage-99').tap();
   await playRound(page);
@@ -34,7 +39,9 @@ test('the road opens on the current stage, leads on to the next, and ends with a
   expect((await storedChild(page)).roadStars.slice(97)).toEqual([2, 3, 3]);
 });
 
-test('the shop takes its price once, never goes below zero, and owned items are equipped', async ({ page }) => {
+test('the shop takes its price once, never goes below zero, and owned items are equipped', async ({
+  page,
+}) => {
   await launch(page, { children: [child({ coins: 90 })], path: '/avatar' });
   await byId(page, 'item-ebony').tap();
   await page.getByRole('radio', { name: 'Chapeaux' }).tap();
@@ -47,5 +54,7 @@ test('the shop takes its price once, never goes below zero, and owned items are 
   await button(page, 'Retour').tap();
   await byId(page, 'item-noHat').tap();
   await byId(page, 'item-cap').tap();
-  await expect.poll(() => storedChild(page)).toMatchObject({ coins: 50, avatarItems: ['cap'], equipped: { hat: 'cap', skin: 'ebony' } });
+  await expect
+    .poll(() => storedChild(page))
+    .toMatchObject({ coins: 50, avatarItems: ['cap'], equipped: { hat: 'cap', skin: 'ebony' } });
 });

@@ -5,12 +5,25 @@ import path from 'node:path';
 import { expect, test } from '@playwright/test';
 import { text } from './support';
 
-test('the files of the npm package, under a node_modules folder, serve the app and its API', async ({ page, request }) => {
-  const [{ files }] = JSON.parse(execFileSync('npm', ['pack', '--dry-run', '--json', '--ignore-scripts', '--foreground-scripts=false'], { encoding: 'utf8' }));
+test('the files of the npm package, under a node_modules folder, serve the app and its API', async ({
+  page,
+  request,
+}) => {
+  const [{ files }] = JSON.parse(
+    execFileSync(
+      'npm',
+      ['pack', '--dry-run', '--json', '--ignore-scripts', '--foreground-scripts=false'],
+      { encoding: 'utf8' },
+    ),
+  );
   const folder = path.resolve(mkdtempSync('test-results/installed-'));
   const installed = path.join(folder, 'node_modules/royaume-des-mots');
   for (const file of files) cpSync(file.path, path.join(installed, file.path));
-  const server = spawn(process.execPath, [path.join(installed, 'scripts/web/cli.js')], { cwd: folder, env: { PORT: '0' }, stdio: ['ignore', 'pipe', 'inherit'] });
+  const server = spawn(process.execPath, [path.join(installed, 'scripts/web/cli.js')], {
+    cwd: folder,
+    env: { PORT: '0' },
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
   let output = '';
   server.stdout.on('data', (chunk) => (output += chunk));
   try {
@@ -18,7 +31,9 @@ test('the files of the npm package, under a node_modules folder, serve the app a
     const [, address] = output.match(/API are at (\S+)/);
     await page.goto(address);
     await expect(text(page, 'Choisissez un code parent')).toBeVisible();
-    const signUp = await request.post(`${address}/auth/signup`, { data: { email: 'parent@example.org', password: 'un long mot de passe' } });
+    const signUp = await request.post(`${address}/auth/signup`, {
+      data: { email: 'parent@example.org', password: 'un long mot de passe' },
+    });
     expect(await signUp.json()).toEqual({ token: expect.any(String), userId: expect.any(String) });
   } finally {
     await page.close();

@@ -1,16 +1,45 @@
 import { expect, test } from '@playwright/test';
-import { answer, banks, button, byId, child, enterCode, launch, openParent, openQuestion, parisDate, challengeAt, RECOVERY_KEY, setVisible, storedChild, text } from './support';
+import {
+  answer,
+  banks,
+  button,
+  byId,
+  child,
+  enterCode,
+  launch,
+  openParent,
+  openQuestion,
+  parisDate,
+  challengeAt,
+  RECOVERY_KEY,
+  setVisible,
+  storedChild,
+  text,
+} from './support';
 
-const family = [child(), child({ n: 2, nickname: 'Noé', grade: 'CP', coins: 7 }), child({ n: 3, nickname: 'Inès' })];
+const family = [
+  child(),
+  child({ n: 2, nickname: 'Noé', grade: 'CP', coins: 7 }),
+  child({ n: 3, nickname: 'Inès' }),
+];
 
-test('acceptance 6: a notion missed three times is badged in Lessons and listed in the parent area', async ({ page }) => {
+test('acceptance 6: a notion missed three times is badged in Lessons and listed in the parent area', async ({
+  page,
+}) => {
   const { id, title } = banks.CE2.notionById.get('ce2.homophones.a-a');
-  const [first, ...others] = banks.CE2.questions.filter((question) => question.notionId === id && question.type === 'mcq').slice(0, 3);
+  const [first, ...others] = banks.CE2.questions
+    .filter((question) => question.notionId === id && question.type === 'mcq')
+    .slice(0, 3);
   await openQuestion(page, first);
   await answer(page, false);
   for (const [i, question] of others.entries()) {
     await expect.poll(async () => (await storedChild(page)).learner.answered).toBe(i + 1);
-    await launch(page, { children: [{ ...(await storedChild(page)), unfinished: [challengeAt(question, parisDate())] }], path: '/lessons' });
+    await launch(page, {
+      children: [
+        { ...(await storedChild(page)), unfinished: [challengeAt(question, parisDate())] },
+      ],
+      path: '/lessons',
+    });
     await expect(byId(page, `notion-${id}`)).not.toContainText('À revoir');
     await page.getByRole('tab', { name: 'Accueil' }).tap();
     await byId(page, 'mode-daily').tap();
@@ -45,7 +74,9 @@ test('acceptance 8: a fourth child is refused with a message', async ({ page }) 
   await expect(byId(page, 'edit-child')).toHaveCount(3);
 });
 
-test('acceptance 9: three wrong codes lock the gate for 60 seconds, across restarts', async ({ page }) => {
+test('acceptance 9: three wrong codes lock the gate for 60 seconds, across restarts', async ({
+  page,
+}) => {
   await launch(page, { now: '2027-03-10T10:00:00+01:00', path: '/parent' });
   await enterCode(page, '0000');
   await expect(text(page, 'Encore 2 essais')).toBeVisible();
@@ -90,13 +121,24 @@ test('the gate holds against links, reload, back, forward and backgrounding', as
   await expect(page.getByLabel('Prénom ou surnom')).toHaveValue('Léonie');
   await page.reload();
   await expectClosed();
-  for (const path of ['plans', 'classes', 'code', 'key', 'privacy', 'child/new', `child/${child().id}`, 'lesson/ce2.homophones.a-a']) {
+  for (const path of [
+    'plans',
+    'classes',
+    'code',
+    'key',
+    'privacy',
+    'child/new',
+    `child/${child().id}`,
+    'lesson/ce2.homophones.a-a',
+  ]) {
     await page.goto(`/parent/${path}`);
     await expectClosed();
   }
 });
 
-test('the recovery key, typed loosely, resets the code; a renewed key replaces it', async ({ page }) => {
+test('the recovery key, typed loosely, resets the code; a renewed key replaces it', async ({
+  page,
+}) => {
   async function recover(key) {
     await page.goto('/parent');
     await button(page, 'Code oublié').tap();
@@ -127,9 +169,14 @@ test('the recovery key, typed loosely, resets the code; a renewed key replaces i
   expect((await storedChild(page)).coins).toBe(40);
 });
 
-test('deleting a child asks for the code, and removes all of their records and none of the others’', async ({ page }) => {
+test('deleting a child asks for the code, and removes all of their records and none of the others’', async ({
+  page,
+}) => {
   const history = JSON.stringify({ version: 1, seen: { abcde: 20_000 }, days: {} });
-  await launch(page, { children: family, storage: Object.fromEntries(family.map(({ id }) => [`royaume.history.${id}`, history])) });
+  await launch(page, {
+    children: family,
+    storage: Object.fromEntries(family.map(({ id }) => [`royaume.history.${id}`, history])),
+  });
   await openParent(page);
   await byId(page, 'edit-child').first().tap();
   await button(page, 'Supprimer ce profil').tap();
@@ -137,12 +184,16 @@ test('deleting a child asks for the code, and removes all of their records and n
   await expect(text(page, 'Code incorrect')).toBeVisible();
   await enterCode(page);
   await expect(byId(page, 'edit-child')).toHaveCount(2);
-  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain(family[0].id);
+  await expect
+    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
+    .not.toContain(family[0].id);
   expect(await storedChild(page, family[1])).toEqual(family[1]);
   expect(await page.evaluate(() => localStorage.length)).toBe(5);
 });
 
-test('a child is edited, a subject that the grade lacks is greyed, and the language switches', async ({ page }) => {
+test('a child is edited, a subject that the grade lacks is greyed, and the language switches', async ({
+  page,
+}) => {
   await launch(page, { children: [child({ coins: 9, learner: { level: 5 } })] });
   await openParent(page);
   await expect(text(page, 'Léa n’a pas encore joué')).toBeVisible();
@@ -154,7 +205,15 @@ test('a child is edited, a subject that the grade lacks is greyed, and the langu
   await button(page, 'Continuer la saisie').tap();
   await button(page, 'Enregistrer').tap();
   await expect(byId(page, 'subject-homophones')).toContainText('À partir du CE2');
-  await expect.poll(() => storedChild(page)).toMatchObject({ nickname: 'N’Golo-李明', grade: 'CP', coins: 9, easyReading: true, learner: { level: 1 } });
+  await expect
+    .poll(() => storedChild(page))
+    .toMatchObject({
+      nickname: 'N’Golo-李明',
+      grade: 'CP',
+      coins: 9,
+      easyReading: true,
+      learner: { level: 1 },
+    });
   await page.getByRole('radio', { name: 'English' }).tap();
   await expect(text(page, 'Parent area')).toBeVisible();
 });

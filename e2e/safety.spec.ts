@@ -1,23 +1,46 @@
 import { expect, test } from '@playwright/test';
-import { answerAndGoOn, button, byId, child, enterCode, launch, openParent, storedChild, text } from './support';
+import {
+  answerAndGoOn,
+  button,
+  byId,
+  child,
+  enterCode,
+  launch,
+  openParent,
+  storedChild,
+  text,
+} from './support';
 
 const raw = (page, key) => page.evaluate((name) => localStorage.getItem(name), key);
 
-const FAULTS = { 'illisible': '{"version":1,"coins":', 'version plus récente': '{"version":2,"coins":12}' };
+const FAULTS = {
+  illisible: '{"version":1,"coins":',
+  'version plus récente': '{"version":2,"coins":12}',
+};
 
 for (const [message, save] of Object.entries(FAULTS)) {
-  test(`a child’s save that is « ${message} » is kept, the parent is told, and the others play`, async ({ page }) => {
-    await launch(page, { storage: { 'royaume.child.other': save, 'royaume.history.other': 'past' }, path: '/' });
+  test(`a child’s save that is « ${message} » is kept, the parent is told, and the others play`, async ({
+    page,
+  }) => {
+    await launch(page, {
+      storage: { 'royaume.child.other': save, 'royaume.history.other': 'past' },
+      path: '/',
+    });
     await expect(text(page, message)).toBeVisible();
     await byId(page, 'profile').tap();
     await byId(page, 'mode-quiz').tap();
     await answerAndGoOn(page, true);
     await openParent(page);
     await expect(text(page, message)).toBeVisible();
-    expect([await raw(page, 'royaume.child.other'), await raw(page, 'royaume.history.other')]).toEqual([save, 'past']);
+    expect([
+      await raw(page, 'royaume.child.other'),
+      await raw(page, 'royaume.history.other'),
+    ]).toEqual([save, 'past']);
   });
 
-  test(`a device save that is « ${message} » is kept, and a new code gives the children back`, async ({ page }) => {
+  test(`a device save that is « ${message} » is kept, and a new code gives the children back`, async ({
+    page,
+  }) => {
     await launch(page, { children: [child({ coins: 33 })], storage: { 'royaume.device': save } });
     await expect(text(page, message)).toBeVisible();
     await enterCode(page);
@@ -31,7 +54,9 @@ for (const [message, save] of Object.entries(FAULTS)) {
   });
 }
 
-test('full storage gives a message and destroys nothing; once there is room, everything is saved', async ({ page }) => {
+test('full storage gives a message and destroys nothing; once there is room, everything is saved', async ({
+  page,
+}) => {
   await launch(page);
   await byId(page, 'mode-quiz').tap();
   await page.evaluate(() => {
@@ -52,7 +77,10 @@ test('full storage gives a message and destroys nothing; once there is room, eve
   expect((await storedChild(page)).learner.answered).toBe(2);
 });
 
-test('a second tab cannot erase the first one’s progress, nor the other way round', async ({ page, context }) => {
+test('a second tab cannot erase the first one’s progress, nor the other way round', async ({
+  page,
+  context,
+}) => {
   await launch(page);
   await byId(page, 'mode-quiz').tap();
   await answerAndGoOn(page, true);
@@ -83,13 +111,22 @@ test('a screen that crashes, or does not exist, offers a way back Home', async (
   await expect(byId(page, 'home')).toBeVisible();
 });
 
-test('only the child’s grade is fetched, compressed and cached, and every mode then works offline', async ({ page, context }) => {
+test('only the child’s grade is fetched, compressed and cached, and every mode then works offline', async ({
+  page,
+  context,
+}) => {
   const scripts = [];
   page.on('response', (response) => response.url().endsWith('.js') && scripts.push(response));
   await launch(page, { path: '/' });
-  await expect.poll(() => scripts.map((script) => script.url().match(/(\w+)-\w+\.js$/)[1]).sort()).toEqual(['ce2', 'entry', 'screens']);
+  await expect
+    .poll(() => scripts.map((script) => script.url().match(/(\w+)-\w+\.js$/)[1]).sort())
+    .toEqual(['ce2', 'entry', 'screens']);
   await page.waitForLoadState('networkidle');
-  for (const script of scripts) expect(script.headers()).toMatchObject({ 'content-encoding': 'br', 'cache-control': expect.stringContaining('immutable') });
+  for (const script of scripts)
+    expect(script.headers()).toMatchObject({
+      'content-encoding': 'br',
+      'cache-control': expect.stringContaining('immutable'),
+    });
   await context.setOffline(true);
   await byId(page, 'profile').tap();
   for (const mode of ['daily', 'timed', 'puzzle', 'sort', 'hunt', 'quiz']) {

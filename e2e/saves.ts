@@ -11,7 +11,11 @@ export const childId = (n) => `00000000-0000-4000-8000-${String(n).padStart(12, 
 
 /** A child's save. Give each child of one device its own `n`. */
 export function child({ n = 1, nickname = 'Léa', grade = 'CE2', learner = {}, ...rest } = {}) {
-  const fresh = newChild(childId(n), { nickname, grade, crown: 'queen', easyReading: false }, Date.parse('2026-01-01') + n);
+  const fresh = newChild(
+    childId(n),
+    { nickname, grade, crown: 'queen', easyReading: false },
+    Date.parse('2026-01-01') + n,
+  );
   return { ...fresh, learner: { ...fresh.learner, ...learner }, ...rest };
 }
 
@@ -35,6 +39,9 @@ export function device({ now = Date.now(), age = 0, ...rest } = {}) {
 
 /** The storage's keys and values for a device and its children, the first of whom is playing. */
 export function storageOf(deviceSave, children) {
-  const records = [['royaume.device', { activeChildId: children[0]?.id, ...deviceSave }], ...children.map((save) => [`royaume.child.${save.id}`, save])];
+  const records = [
+    ['royaume.device', { activeChildId: children[0]?.id, ...deviceSave }],
+    ...children.map((save) => [`royaume.child.${save.id}`, save]),
+  ];
   return Object.fromEntries(records.map(([key, value]) => [key, JSON.stringify(value)]));
 }

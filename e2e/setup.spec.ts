@@ -1,7 +1,19 @@
 import { expect, test } from '@playwright/test';
-import { answerAndGoOn, button, byId, child, CODE, enterCode, launch, stored, text } from './support';
+import {
+  answerAndGoOn,
+  button,
+  byId,
+  child,
+  CODE,
+  enterCode,
+  launch,
+  stored,
+  text,
+} from './support';
 
-test('acceptance 1: a fresh install asks for the code, shows no ad, creates the first child and opens Home', async ({ page }) => {
+test('acceptance 1: a fresh install asks for the code, shows no ad, creates the first child and opens Home', async ({
+  page,
+}) => {
   await page.goto('/');
   await expect(text(page, 'Choisissez un code parent')).toBeVisible();
   await enterCode(page, '1111');
@@ -37,7 +49,10 @@ test('acceptance 1: a fresh install asks for the code, shows no ad, creates the 
 });
 
 test('the picker opens the Home of the child who is tapped', async ({ page }) => {
-  await launch(page, { children: [child(), child({ n: 2, nickname: 'Noé', coins: 12 })], path: '/' });
+  await launch(page, {
+    children: [child(), child({ n: 2, nickname: 'Noé', coins: 12 })],
+    path: '/',
+  });
   await button(page, /Noé/).tap();
   await expect(text(page, 'Bonjour, Noé !')).toBeVisible();
   await expect(byId(page, 'coins')).toHaveAccessibleName('12 pièces');

@@ -15,27 +15,39 @@ const installVoices = (page, voices) =>
   }, voices);
 
 const voice = (voiceURI, lang, localService) => ({ voiceURI, name: voiceURI, lang, localService });
-const FRENCH = [voice('english', 'en-GB', true), voice('remote', 'fr-FR', false), voice('device', 'fr-FR', true)];
+const FRENCH = [
+  voice('english', 'en-GB', true),
+  voice('remote', 'fr-FR', false),
+  voice('device', 'fr-FR', true),
+];
 const heard = (page) => page.evaluate(() => window.heard);
 const spoken = async (page) => (await heard(page)).filter((entry) => entry !== 'stop');
 
-test('in CP the instruction is read unasked, by the on-device voice, and the word to decode never is', async ({ page }) => {
+test('in CP the instruction is read unasked, by the on-device voice, and the word to decode never is', async ({
+  page,
+}) => {
   await installVoices(page, FRENCH);
-  const question = banks.CP.questions.find(({ subject, type }) => subject === 'spelling' && type === 'findError');
+  const question = banks.CP.questions.find(
+    ({ subject, type }) => subject === 'spelling' && type === 'findError',
+  );
   await openQuestion(page, question);
   await button(page, 'Écouter').tap();
   const instruction = { text: question.prompt.replace(/\s/g, ' '), voice: 'device' };
   await expect.poll(() => spoken(page)).toEqual([instruction, instruction]);
 });
 
-test('the speaker reads the sentence without its answer, then the explanation, and stops when the screen changes', async ({ page }) => {
+test('the speaker reads the sentence without its answer, then the explanation, and stops when the screen changes', async ({
+  page,
+}) => {
   await installVoices(page, FRENCH);
   const question = banks.CE2.questions.find(({ text }) => text === 'Léa ___ un vélo.');
   await openQuestion(page, question, { profile: { nickname: 'Zéphyrine' } });
   await button(page, 'Écouter').tap();
   await answer(page, false);
   await byId(page, 'explanation-card').getByRole('button', { name: 'Écouter' }).tap();
-  await expect.poll(async () => (await spoken(page)).map(({ text }) => text)).toEqual(['Choisis le bon mot. Léa … un vélo.', expect.stringContaining('Léa avait un vélo')]);
+  await expect
+    .poll(async () => (await spoken(page)).map(({ text }) => text))
+    .toEqual(['Choisis le bon mot. Léa … un vélo.', expect.stringContaining('Léa avait un vélo')]);
   await byId(page, 'lesson-link').tap();
   await expect.poll(async () => (await heard(page)).at(-1)).toBe('stop');
   expect(JSON.stringify(await heard(page))).not.toContain('Zéphyrine');

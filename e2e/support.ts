@@ -8,21 +8,33 @@ import { child, CODE, device, storageOf } from './saves';
 
 export * from './saves';
 
-export const banks = Object.fromEntries(GRADES.map((grade) => [grade, openBank(JSON.parse(readFileSync(`content/bundled/${grade.toLowerCase()}.json`, 'utf8')))]));
+export const banks = Object.fromEntries(
+  GRADES.map((grade) => [
+    grade,
+    openBank(JSON.parse(readFileSync(`content/bundled/${grade.toLowerCase()}.json`, 'utf8'))),
+  ]),
+);
 
 /**
  * Opens the app on a device that is already set up. `now` starts the browser's clock there, and it then runs.
  * `storage` adds raw entries; any other option goes to `device()`.
  */
-export async function launch(page, { children = [child()], path = '/home', now = undefined, storage = {}, ...settings } = {}) {
+export async function launch(
+  page,
+  { children = [child()], path = '/home', now = undefined, storage = {}, ...settings } = {},
+) {
   if (now) await page.clock.install({ time: new Date(now) });
   await page.goto('/metadata.json');
   const entries = { ...storageOf(device({ now, ...settings }), children), ...storage };
-  await page.evaluate((all) => Object.entries(all).forEach(([key, value]) => localStorage.setItem(key, value)), entries);
+  await page.evaluate(
+    (all) => Object.entries(all).forEach(([key, value]) => localStorage.setItem(key, value)),
+    entries,
+  );
   await page.goto(path);
 }
 
-export const stored = (page, key) => page.evaluate((name) => JSON.parse(localStorage.getItem(name)), key);
+export const stored = (page, key) =>
+  page.evaluate((name) => JSON.parse(localStorage.getItem(name)), key);
 export const storedChild = (page, { id } = child()) => stored(page, `royaume.child.${id}`);
 
 /** Covered screens stay in the page, so only what is visible counts. */
@@ -30,7 +42,11 @@ export const byId = (page, testId) => page.getByTestId(testId).filter({ visible:
 export const text = (page, words) => page.getByText(words).filter({ visible: true });
 export const button = (page, name) => page.getByRole('button', { name });
 
-export const enterCode = (page, code = CODE) => page.getByLabel(/^(Code parent|Parent code)$/).filter({ visible: true }).fill(code);
+export const enterCode = (page, code = CODE) =>
+  page
+    .getByLabel(/^(Code parent|Parent code)$/)
+    .filter({ visible: true })
+    .fill(code);
 
 /** Opens a parent screen by its address, through the gate. */
 export async function openParent(page, path = '/parent') {
@@ -40,17 +56,30 @@ export async function openParent(page, path = '/parent') {
 }
 
 export const setVisible = (page, visible) =>
-  page.evaluate((state) => {
-    Object.defineProperty(document, 'visibilityState', { value: state, configurable: true });
-    document.dispatchEvent(new Event('visibilitychange'));
-  }, visible ? 'visible' : 'hidden');
+  page.evaluate(
+    (state) => {
+      Object.defineProperty(document, 'visibilityState', { value: state, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    },
+    visible ? 'visible' : 'hidden',
+  );
 
 export async function questionOn(page) {
   const id = (await byId(page, /^question-/).getAttribute('data-testid')).slice('question-'.length);
-  return Object.values(banks).map((bank) => bank.questionById.get(id)).find(Boolean);
+  return Object.values(banks)
+    .map((bank) => bank.questionById.get(id))
+    .find(Boolean);
 }
 
-export const labelled = (page, testId, label) => byId(page, testId).filter({ has: page.getByText(label, { exact: true }) }).filter({ hasText: new RegExp(`^${label.replace(/[.*+?^${}()|[\]\\]/g, '\\$&').replace(/\s/g, '\\s')}$`) }).first();
+export const labelled = (page, testId, label) =>
+  byId(page, testId)
+    .filter({ has: page.getByText(label, { exact: true }) })
+    .filter({
+      hasText: new RegExp(
+        `^${label.replace(/[.*+?^${}()|[\]\\]/g, '\\$&').replace(/\s/g, '\\s')}$`,
+      ),
+    })
+    .first();
 
 const KEY_NAMES = { ' ': 'espace', '’': 'apostrophe', '-': 'trait d’union' };
 
@@ -104,22 +133,47 @@ export async function answerAndGoOn(page, right) {
 export async function playRound(page, isRight = (_index) => true) {
   const asked = [];
   await expect(byId(page, 'round')).toBeVisible();
-  while (!(await byId(page, 'results').isVisible())) asked.push(await answerAndGoOn(page, isRight(asked.length)));
+  while (!(await byId(page, 'results').isVisible()))
+    asked.push(await answerAndGoOn(page, isRight(asked.length)));
   return asked;
 }
 
 /** A daily challenge saved with `question` on screen, after `done` right answers. */
 export function challengeAt(question, date, done = 0) {
-  const earlier = banks[question.grade].questions.filter(({ id }) => id !== question.id).slice(0, done);
-  const attempts = earlier.map((past) => ({ questionId: past.id, notionId: past.notionId, correct: true, given: keyOf(past), scoreBefore: 0.5 }));
-  return { mode: 'daily', date, countsTowardLimit: false, attempts, current: { questionId: question.id, inWeakCycle: false } };
+  const earlier = banks[question.grade].questions
+    .filter(({ id }) => id !== question.id)
+    .slice(0, done);
+  const attempts = earlier.map((past) => ({
+    questionId: past.id,
+    notionId: past.notionId,
+    correct: true,
+    given: keyOf(past),
+    scoreBefore: 0.5,
+  }));
+  return {
+    mode: 'daily',
+    date,
+    countsTowardLimit: false,
+    attempts,
+    current: { questionId: question.id, inWeakCycle: false },
+  };
 }
 
-export const parisDate = (when = Date.now()) => new Date(when).toLocaleDateString('sv', { timeZone: 'Europe/Paris' });
+export const parisDate = (when = Date.now()) =>
+  new Date(when).toLocaleDateString('sv', { timeZone: 'Europe/Paris' });
 
 /** Opens a round on one chosen question. */
 export async function openQuestion(page, question, { done = 0, profile = {}, ...options } = {}) {
-  await launch(page, { children: [child({ grade: question.grade, unfinished: [challengeAt(question, parisDate(options.now), done)], ...profile })], ...options });
+  await launch(page, {
+    children: [
+      child({
+        grade: question.grade,
+        unfinished: [challengeAt(question, parisDate(options.now), done)],
+        ...profile,
+      }),
+    ],
+    ...options,
+  });
   await byId(page, 'mode-daily').tap();
   await expect(byId(page, `question-${question.id}`)).toBeVisible();
 }

@@ -1,14 +1,46 @@
 import { expect, test } from '@playwright/test';
 import { expectAccessible, expectLargeTargets, expectNothingClipped } from './layout';
-import { answer, banks, button, byId, child, enter, enterCode, launch, openParent, openQuestion, parisDate, playRound, text } from './support';
+import {
+  answer,
+  banks,
+  button,
+  byId,
+  child,
+  enter,
+  enterCode,
+  launch,
+  openParent,
+  openQuestion,
+  parisDate,
+  playRound,
+  text,
+} from './support';
 import { mistakesOf } from '@/content/checks/mistakes';
 
 const LOOKS = [
-  { name: 'small-light-fr', viewport: { width: 360, height: 640 }, colorScheme: 'light', language: 'fr', grade: 'CP' },
-  { name: 'large-dark-en', viewport: { width: 390, height: 844 }, colorScheme: 'dark', language: 'en', grade: 'CM1' },
+  {
+    name: 'small-light-fr',
+    viewport: { width: 360, height: 640 },
+    colorScheme: 'light',
+    language: 'fr',
+    grade: 'CP',
+  },
+  {
+    name: 'large-dark-en',
+    viewport: { width: 390, height: 844 },
+    colorScheme: 'dark',
+    language: 'en',
+    grade: 'CM1',
+  },
 ];
 
-const mastery = (score) => ({ score, attempts: 6, lastSeen: new Date().toISOString(), run: 0, askedAt: 1 });
+const mastery = (score) => ({
+  score,
+  attempts: 6,
+  lastSeen: new Date().toISOString(),
+  run: 0,
+  askedAt: 1,
+});
 
 function seasoned(grade) {
   const ago = (days) => parisDate(Date.now() - days * 86_400_000);
@@ -20,8 +52,20 @@ function seasoned(grade) {
     streak: 3,
     lastChallengeDate: ago(1),
     roadStars: [3, 2, 1, 3, 2, 1],
-    days: Object.fromEntries([0, 1, 2, 3, 5, 9].map((days) => [ago(days), { counted: 0, rounds: 2 + (days % 3), ms: (5 + days) * 60_000 }])),
-    learner: { answered: 90, mastery: Object.fromEntries(banks[grade].notions.filter((_, i) => i % 2).map(({ id }, i) => [id, mastery(i % 5 ? 0.85 : 0.3)])) },
+    days: Object.fromEntries(
+      [0, 1, 2, 3, 5, 9].map((days) => [
+        ago(days),
+        { counted: 0, rounds: 2 + (days % 3), ms: (5 + days) * 60_000 },
+      ]),
+    ),
+    learner: {
+      answered: 90,
+      mastery: Object.fromEntries(
+        banks[grade].notions
+          .filter((_, i) => i % 2)
+          .map(({ id }, i) => [id, mastery(i % 5 ? 0.85 : 0.3)]),
+      ),
+    },
   };
 }
 
@@ -54,12 +98,39 @@ for (const { name, viewport, colorScheme, language, grade } of LOOKS) {
     });
 
     test('the child’s screens', async ({ page }) => {
-      const sibling = child({ n: 2, nickname: 'Maximilien-Alexandre', crown: 'king', equipped: { skin: 'cocoa', hair: 'curly', hairColor: 'black', hat: 'wizard', pet: 'owl', backdrop: 'night', outfit: 'hero', face: 'glasses' } });
-      await launch(page, { children: [child(seasoned(grade)), sibling], path: '/', language, age: 9 });
+      const sibling = child({
+        n: 2,
+        nickname: 'Maximilien-Alexandre',
+        crown: 'king',
+        equipped: {
+          skin: 'cocoa',
+          hair: 'curly',
+          hairColor: 'black',
+          hat: 'wizard',
+          pet: 'owl',
+          backdrop: 'night',
+          outfit: 'hero',
+          face: 'glasses',
+        },
+      });
+      await launch(page, {
+        children: [child(seasoned(grade)), sibling],
+        path: '/',
+        language,
+        age: 9,
+      });
       await look(page, 'picker');
       await byId(page, 'profile').first().tap();
       await look(page, 'home');
-      for (const path of ['lessons', `lesson/${banks[grade].notions[11].id}`, 'road', 'play/timed', 'play/road?stage=50', 'classmates', 'avatar']) {
+      for (const path of [
+        'lessons',
+        `lesson/${banks[grade].notions[11].id}`,
+        'road',
+        'play/timed',
+        'play/road?stage=50',
+        'classmates',
+        'avatar',
+      ]) {
         await page.goto(`/${path}`);
         await expect(page.getByRole('heading').first()).toBeVisible();
         await look(page, path.replace(/\W/g, '-'));
@@ -71,7 +142,9 @@ for (const { name, viewport, colorScheme, language, grade } of LOOKS) {
 
     for (const type of ['mcq', 'order', 'findError', 'sort', 'type']) {
       test(`a ${type} question and its card`, async ({ page }) => {
-        const question = banks[grade].questions.filter((candidate) => candidate.type === type && candidate.difficulty === 4)[33];
+        const question = banks[grade].questions.filter(
+          (candidate) => candidate.type === type && candidate.difficulty === 4,
+        )[33];
         await openQuestion(page, question, { language, done: 3 });
         await look(page, `${type}-asked`);
         if (type === 'order' || type === 'sort' || type === 'type') {
@@ -97,7 +170,12 @@ for (const { name, viewport, colorScheme, language, grade } of LOOKS) {
     });
 
     test('the parent’s screens', async ({ page }) => {
-      await launch(page, { children: [child(seasoned(grade)), child({ n: 2, nickname: 'Noé' })], path: '/parent', language, age: 2 });
+      await launch(page, {
+        children: [child(seasoned(grade)), child({ n: 2, nickname: 'Noé' })],
+        path: '/parent',
+        language,
+        age: 2,
+      });
       await expect(byId(page, 'gate')).toBeVisible();
       await look(page, 'gate');
       await enterCode(page);

@@ -28,9 +28,17 @@ export interface Action<Input, Result = void> {
   clear: () => void;
 }
 
-export function useAction<Input = void, Result = void>(work: (input: Input) => Promise<Result>): Action<Input, Result> {
+export function useAction<Input = void, Result = void>(
+  work: (input: Input) => Promise<Result>,
+): Action<Input, Result> {
   const { mutate, isPending, data, error, reset } = useMutation({ mutationFn: work, gcTime: 0 });
-  return { run: (input) => isPending || mutate(input), busy: isPending, result: data, failure: error ? failureOf(error) : undefined, clear: () => error && reset() };
+  return {
+    run: (input) => isPending || mutate(input),
+    busy: isPending,
+    result: data,
+    failure: error ? failureOf(error) : undefined,
+    clear: () => error && reset(),
+  };
 }
 
 export function useSignIn(door: Door): Action<Credentials> {

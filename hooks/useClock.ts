@@ -8,7 +8,9 @@ function everyHalfSecond(onTick: () => void): () => void {
 }
 
 /** Follows a value that depends on the time, and renders again only when it changes. */
-export function useClock<T extends string | number | boolean | null>(read: (moment: Moment) => T): T {
+export function useClock<T extends string | number | boolean | null>(
+  read: (moment: Moment) => T,
+): T {
   return useSyncExternalStore(everyHalfSecond, () => read(currentMoment()));
 }
 

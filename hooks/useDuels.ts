@@ -42,7 +42,8 @@ export interface DuelControls {
 function useScoreUpload(childId: string): void {
   const client = useQueryClient();
   useEffect(() => {
-    const waiting = (children: Child[]): number => children.find(({ id }) => id === childId)?.unsentScores.length ?? 0;
+    const waiting = (children: Child[]): number =>
+      children.find(({ id }) => id === childId)?.unsentScores.length ?? 0;
     return useFamily.subscribe((now, before) => {
       if (waiting(now.children) <= waiting(before.children)) return;
       void client.resetQueries();
@@ -52,10 +53,23 @@ function useScoreUpload(childId: string): void {
 }
 
 /** The board is fetched whenever the screen comes into view, and kept fresh while it stays there. */
-export function useDuels(child: Child, classCode: string, onRefused: (failure: Failure) => void): DuelControls {
+export function useDuels(
+  child: Child,
+  classCode: string,
+  onRefused: (failure: Failure) => void,
+): DuelControls {
   const bank = useBank(child.grade);
-  const news = useQuery({ queryKey: ['news', child.id, classCode], queryFn: () => fetchClassNews(child.id, classCode), enabled: useIsFocused(), refetchInterval: REFRESH_MS, gcTime: 0 });
-  const move = useMutation({ mutationFn: (choice: Choice) => ('nickname' in choice ? challenge(child.id, choice, bank!) : takeUp(child.id, choice)) });
+  const news = useQuery({
+    queryKey: ['news', child.id, classCode],
+    queryFn: () => fetchClassNews(child.id, classCode),
+    enabled: useIsFocused(),
+    refetchInterval: REFRESH_MS,
+    gcTime: 0,
+  });
+  const move = useMutation({
+    mutationFn: (choice: Choice) =>
+      'nickname' in choice ? challenge(child.id, choice, bank!) : takeUp(child.id, choice),
+  });
   useScoreUpload(child.id);
   useEffect(() => void sendRemovals(), []);
 

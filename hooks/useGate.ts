@@ -23,6 +23,15 @@ export function useGate(name: SecretName, onPass: () => void): Gate {
     else setMissed(true);
   }
 
-  const wrong = missed && gate.wrongTries > 0 ? t(name === 'parentCodeHash' ? 'parent.wrongCode' : 'parent.wrongKey', { count: triesLeft(gate) }) : undefined;
-  return { locked: seconds > 0, message: seconds > 0 ? t('parent.locked', { count: seconds }) : wrong, attempt };
+  const wrong =
+    missed && gate.wrongTries > 0
+      ? t(name === 'parentCodeHash' ? 'parent.wrongCode' : 'parent.wrongKey', {
+          count: triesLeft(gate),
+        })
+      : undefined;
+  return {
+    locked: seconds > 0,
+    message: seconds > 0 ? t('parent.locked', { count: seconds }) : wrong,
+    attempt,
+  };
 }

@@ -21,7 +21,8 @@ export interface RoundControls {
 }
 
 /** The timed mode's clock waits for the child, and a boss is introduced. */
-const startsAtOnce = ({ mode, stage }: RoundRequest): boolean => mode !== 'timed' && !(stage && isBoss(stage));
+const startsAtOnce = ({ mode, stage }: RoundRequest): boolean =>
+  mode !== 'timed' && !(stage && isBoss(stage));
 
 /** Joins the play screen to the round engine. However the screen is left, the round is left with it. */
 export function useRound({ mode, stage, duelId }: RoundRequest): RoundControls {
@@ -32,7 +33,9 @@ export function useRound({ mode, stage, duelId }: RoundRequest): RoundControls {
   const ready = useLibrary(({ banks, histories }) => !!banks[child.grade] && !!histories[child.id]);
   const refusal = useClock((moment) => refusalOf({ mode, stage, duelId }, child, device, moment));
   // A reload or a direct link always waits on the start card.
-  const [wanted, setWanted] = useState(() => navigation.canGoBack() && startsAtOnce({ mode, stage }));
+  const [wanted, setWanted] = useState(
+    () => navigation.canGoBack() && startsAtOnce({ mode, stage }),
+  );
   const [leaving, setLeaving] = useState(false);
 
   useLoad(ready, () => loadForPlay(child));

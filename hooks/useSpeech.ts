@@ -7,7 +7,10 @@ import { findFrenchVoice, hush, speak } from '@/lib/speech';
 /** The French voice's identifier, once one is found. */
 export const useVoice = create<string | undefined>(() => undefined);
 
-findFrenchVoice().then((voice) => useVoice.setState(voice, true), () => undefined);
+findFrenchVoice().then(
+  (voice) => useVoice.setState(voice, true),
+  () => undefined,
+);
 
 /** Gives the function that reads `text` aloud, or nothing without a French voice. Speech stops when the text or the screen changes. */
 export function useSpeech(text: string, unasked?: string): (() => void) | undefined {

@@ -10,4 +10,5 @@ const FILES: Record<Grade, () => Promise<{ default: BankFile }>> = {
 };
 
 /** Each grade is a file of its own, read only when a child needs it. */
-export const readBank = async (grade: Grade): Promise<Bank> => openBank((await FILES[grade]()).default);
+export const readBank = async (grade: Grade): Promise<Bank> =>
+  openBank((await FILES[grade]()).default);

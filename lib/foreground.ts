@@ -1,11 +1,15 @@
 import { AppState } from 'react-native';
 
 /** iOS is `inactive` under a call or a system sheet, which is as good as away. */
-export const isInForeground = (): boolean => AppState.currentState !== 'background' && AppState.currentState !== 'inactive';
+export const isInForeground = (): boolean =>
+  AppState.currentState !== 'background' && AppState.currentState !== 'inactive';
 
 /** Unlike `onForegroundChange`, it ignores a system sheet, such as Face ID filling in a password. */
 export function onBackground(listener: () => void): () => void {
-  const subscription = AppState.addEventListener('change', (state) => state === 'background' && listener());
+  const subscription = AppState.addEventListener(
+    'change',
+    (state) => state === 'background' && listener(),
+  );
   return () => subscription?.remove();
 }
 

@@ -17,12 +17,22 @@ export class CallError extends Error {
   }
 }
 
-export const failureOf = (error: unknown): Failure => (error instanceof CallError ? error.failure : 'serverError');
+export const failureOf = (error: unknown): Failure =>
+  error instanceof CallError ? error.failure : 'serverError';
 
-const address = serverAddress(process.env.EXPO_PUBLIC_API_URL, Platform.OS === 'web' ? globalThis.location?.origin : undefined, __DEV__);
+const address = serverAddress(
+  process.env.EXPO_PUBLIC_API_URL,
+  Platform.OS === 'web' ? globalThis.location?.origin : undefined,
+  __DEV__,
+);
 
 // A page that is not JSON, such as a Wi-Fi portal's, is a failure and not an answer.
-export const http = create({ baseURL: address ?? undefined, timeout: TIMEOUT_MS, responseType: 'json', transitional: { silentJSONParsing: false } });
+export const http = create({
+  baseURL: address ?? undefined,
+  timeout: TIMEOUT_MS,
+  responseType: 'json',
+  transitional: { silentJSONParsing: false },
+});
 
 function failureIn(error: unknown): Failure {
   if (!isAxiosError<FaultBody | undefined>(error)) return 'serverError';
@@ -33,11 +43,23 @@ function failureIn(error: unknown): Failure {
 }
 
 /** The app's only way onto the network. Rejects with a `CallError`. */
-export async function call<T>(method: Method, url: string, token?: string, data?: object): Promise<T> {
+export async function call<T>(
+  method: Method,
+  url: string,
+  token?: string,
+  data?: object,
+): Promise<T> {
   if (!address) throw new CallError('noServer');
   if (!(await isOnline())) throw new CallError('unreachable');
   try {
-    return (await http.request<T>({ method, url, data, headers: token ? { Authorization: `Bearer ${token}` } : {} })).data;
+    return (
+      await http.request<T>({
+        method,
+        url,
+        data,
+        headers: token ? { Authorization: `Bearer ${token}` } : {},
+      })
+    ).data;
   } catch (error) {
     throw new CallError(failureIn(error));
   }

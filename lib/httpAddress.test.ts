@@ -8,6 +8,9 @@ it.each([
   ['http://192.168.1.20:3000', undefined, false, null],
   ['http://localhost.example.org', 'https://app.example.org', false, null],
   [undefined, undefined, true, null],
-])('with the setting %s, the page %s and development %s, calls go to %s', (setting, origin, development, expected) => {
-  expect(serverAddress(setting, origin, development)).toBe(expected);
-});
+])(
+  'with the setting %s, the page %s and development %s, calls go to %s',
+  (setting, origin, development, expected) => {
+    expect(serverAddress(setting, origin, development)).toBe(expected);
+  },
+);

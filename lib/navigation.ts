@@ -8,4 +8,5 @@ export function goBack(fallback: Href): void {
 
 export const goHome = (): void => router.dismissTo('/home');
 
-export const openLesson = (id: string): void => router.navigate({ pathname: '/lesson/[id]', params: { id } });
+export const openLesson = (id: string): void =>
+  router.navigate({ pathname: '/lesson/[id]', params: { id } });

@@ -2,13 +2,17 @@ import * as Speech from 'expo-speech';
 
 type Voice = Speech.Voice & { localService?: boolean };
 
-const needsNetwork = (voice: Voice): boolean => voice.localService === false || /network/i.test(voice.identifier);
+const needsNetwork = (voice: Voice): boolean =>
+  voice.localService === false || /network/i.test(voice.identifier);
 
 /** The best French voice: on the device before all, then from France. With no voice installed, this may never resolve. */
 export async function findFrenchVoice(): Promise<string | undefined> {
   const voices: Voice[] = await Speech.getAvailableVoicesAsync();
-  const merit = (voice: Voice): number => (needsNetwork(voice) ? 0 : 2) + (/^fr[-_]FR/i.test(voice.language) ? 1 : 0);
-  return voices.filter((voice) => /^fra?\b|^fr_/i.test(voice.language)).sort((a, b) => merit(b) - merit(a))[0]?.identifier;
+  const merit = (voice: Voice): number =>
+    (needsNetwork(voice) ? 0 : 2) + (/^fr[-_]FR/i.test(voice.language) ? 1 : 0);
+  return voices
+    .filter((voice) => /^fra?\b|^fr_/i.test(voice.language))
+    .sort((a, b) => merit(b) - merit(a))[0]?.identifier;
 }
 
 export function hush(): void {

@@ -13,7 +13,11 @@ const themes: Partial<Record<keyof typeof PALETTES, Theme>> = {};
 
 function themeFor(scheme: keyof typeof PALETTES): Theme {
   const colors = PALETTES[scheme];
-  themes[scheme] ??= { colors, dark: scheme === 'dark', tw: create({ theme: { colors: { ...colors, transparent: 'transparent' } } }) };
+  themes[scheme] ??= {
+    colors,
+    dark: scheme === 'dark',
+    tw: create({ theme: { colors: { ...colors, transparent: 'transparent' } } }),
+  };
   return themes[scheme];
 }
 

@@ -7,12 +7,25 @@ export type Translate = (key: WordingKey, values?: Record<string, string | numbe
 const i18n = new I18n({ fr: wordingIn('fr'), en: wordingIn('en') });
 i18n.pluralization.register('fr', (_, count) => [count < 2 ? 'one' : 'other']);
 // One pass, so that a nickname is never read as a placeholder.
-i18n.interpolate = (_, message, values) => message.replace(/%\{(\w+)\}/g, (__, name: string) => String(values[name]));
+i18n.interpolate = (_, message, values) =>
+  message.replace(/%\{(\w+)\}/g, (__, name: string) => String(values[name]));
 
-const translator = (locale: Language): Translate => (key, values) => i18n.t(key, { ...values, locale }).replace(/ (?=[?!:;»])|(?<=«) /g, NBSP);
+const translator =
+  (locale: Language): Translate =>
+  (key, values) =>
+    i18n.t(key, { ...values, locale }).replace(/ (?=[?!:;»])|(?<=«) /g, NBSP);
 
-export const TRANSLATORS: Record<Language, Translate> = { fr: translator('fr'), en: translator('en') };
+export const TRANSLATORS: Record<Language, Translate> = {
+  fr: translator('fr'),
+  en: translator('en'),
+};
 
 /** A date in words. French writes the first of the month as « 1er ». */
-export const spellDate = (date: Date, language: Language, options: Intl.DateTimeFormatOptions): string =>
-  date.toLocaleDateString(language, { day: 'numeric', month: 'long', ...options }).replace(/^1(?=\s)/, '1er');
+export const spellDate = (
+  date: Date,
+  language: Language,
+  options: Intl.DateTimeFormatOptions,
+): string =>
+  date
+    .toLocaleDateString(language, { day: 'numeric', month: 'long', ...options })
+    .replace(/^1(?=\s)/, '1er');

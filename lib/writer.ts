@@ -19,7 +19,9 @@ export function createWriter(onResult: (saved: boolean) => void): Writer {
   let closed = false;
 
   async function write(key: string, record: object | null): Promise<void> {
-    await (record ? AsyncStorage.setItem(key, JSON.stringify(record)) : AsyncStorage.removeItem(key));
+    await (record
+      ? AsyncStorage.setItem(key, JSON.stringify(record))
+      : AsyncStorage.removeItem(key));
     if (queue.get(key) === record) queue.delete(key);
   }
 

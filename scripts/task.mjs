@@ -38,6 +38,7 @@ const TASKS = {
     buildContent();
     // Writes the route types that `tsc` checks links against.
     run('expo', ['customize', 'tsconfig.json']);
+    run('prettier', ['--check', '--log-level=warn', '.']);
     run('npm', ['run', '-s', 'lint']);
     run('tsc', ['--noEmit']);
     run('npm', ['run', '-s', 'content:check']);

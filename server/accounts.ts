@@ -17,9 +17,16 @@ const ARGON2 = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };
 /** A token is 256 random bits, so a fast hash is enough to make a stolen table useless. */
 const digest = (token: string): string => createHash('sha256').update(token).digest('hex');
 
-export async function openSession({ db, now }: Records, userId: string, token = randomBytes(32).toString('base64url')): Promise<SignedIn> {
+export async function openSession(
+  { db, now }: Records,
+  userId: string,
+  token = randomBytes(32).toString('base64url'),
+): Promise<SignedIn> {
   await db.delete(sessions).where(and(eq(sessions.userId, userId), lte(sessions.expiresAt, now())));
-  await db.insert(sessions).values({ tokenHash: digest(token), userId, expiresAt: addDays(now(), SESSION_DAYS) }).onConflictDoNothing();
+  await db
+    .insert(sessions)
+    .values({ tokenHash: digest(token), userId, expiresAt: addDays(now(), SESSION_DAYS) })
+    .onConflictDoNothing();
   return { token, userId };
 }
 
@@ -32,7 +39,11 @@ export interface Doors {
 export const passwordDoors: Doors = {
   async signUp(records, { email, password }) {
     const passwordHash = await hash(password, ARGON2);
-    const [user] = await records.db.insert(users).values({ email, passwordHash, createdAt: records.now() }).onConflictDoNothing().returning({ id: users.id });
+    const [user] = await records.db
+      .insert(users)
+      .values({ email, passwordHash, createdAt: records.now() })
+      .onConflictDoNothing()
+      .returning({ id: users.id });
     if (!user) throw new Refusal('emailTaken', { field: 'email' });
     return openSession(records, user.id);
   },
@@ -40,14 +51,19 @@ export const passwordDoors: Doors = {
   async logIn(records, { email, password }) {
     const [user] = await records.db.select().from(users).where(eq(users.email, email));
     // An unknown email takes as long as a wrong password.
-    const right = user ? await verify(user.passwordHash, password) : await hash(password, ARGON2).then(() => false);
+    const right = user
+      ? await verify(user.passwordHash, password)
+      : await hash(password, ARGON2).then(() => false);
     if (!right) throw new Refusal('wrongCredentials');
     return openSession(records, user.id);
   },
 };
 
 export async function ownerOfToken({ db, now }: Records, token: string): Promise<string> {
-  const [session] = await db.select({ userId: sessions.userId }).from(sessions).where(and(eq(sessions.tokenHash, digest(token)), gt(sessions.expiresAt, now())));
+  const [session] = await db
+    .select({ userId: sessions.userId })
+    .from(sessions)
+    .where(and(eq(sessions.tokenHash, digest(token)), gt(sessions.expiresAt, now())));
   if (!session) throw new Refusal('signedOut');
   return session.userId;
 }

@@ -22,7 +22,12 @@ export interface ServerParts {
 }
 
 /** The API's hooks and error handler live in a scope of their own, so routes added to the result are free of them. */
-export async function buildServer({ settings, database, now = () => new Date(), log }: ServerParts): Promise<FastifyInstance> {
+export async function buildServer({
+  settings,
+  database,
+  now = () => new Date(),
+  log,
+}: ServerParts): Promise<FastifyInstance> {
   const server = Fastify({
     logger: { level: settings.LOG_LEVEL, stream: log },
     // Fastify's own lines hold the client's address and the URL, with its class code.
@@ -38,13 +43,29 @@ export async function buildServer({ settings, database, now = () => new Date(), 
     api.removeContentTypeParser('text/plain');
     api.addHook('onRequest', async (_, reply) => void reply.header('cache-control', 'no-store'));
     api.addHook('onResponse', async (request, reply) => {
-      request.log.info({ method: request.method, route: request.routeOptions.url, status: reply.statusCode, ms: Math.round(reply.elapsedTime) }, 'answered');
+      request.log.info(
+        {
+          method: request.method,
+          route: request.routeOptions.url,
+          status: reply.statusCode,
+          ms: Math.round(reply.elapsedTime),
+        },
+        'answered',
+      );
     });
-    if (settings.CORS_ORIGINS) await api.register(cors, { origin: settings.CORS_ORIGINS, methods: ['GET', 'POST', 'DELETE'] });
+    if (settings.CORS_ORIGINS)
+      await api.register(cors, {
+        origin: settings.CORS_ORIGINS,
+        methods: ['GET', 'POST', 'DELETE'],
+      });
     await api.register(rateLimit, { global: false });
     if (settings.STAND_IN) addFailureSwitch(api);
 
-    const parts = { records: { db: database.db, now }, limiter: createLimiter(api), doors: settings.STAND_IN ? standInDoors : passwordDoors };
+    const parts = {
+      records: { db: database.db, now },
+      limiter: createLimiter(api),
+      doors: settings.STAND_IN ? standInDoors : passwordDoors,
+    };
     await api.register(openRoutes, parts);
     await api.register(signedInRoutes, parts);
   });

@@ -66,7 +66,8 @@ export async function transact<T>(db: Db, work: (tx: Db) => Promise<T>, tries = 
   try {
     return await db.transaction(work);
   } catch (error) {
-    if (tries > 1 && LOST_RACE.includes(sqlStateOf(error) ?? '')) return transact(db, work, tries - 1);
+    if (tries > 1 && LOST_RACE.includes(sqlStateOf(error) ?? ''))
+      return transact(db, work, tries - 1);
     throw error;
   }
 }

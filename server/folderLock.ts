@@ -23,7 +23,8 @@ export function lockFolder(folder: string): () => void {
     if (codeOf(error) !== 'EEXIST') throw error;
     const pid = Number(readFileSync(file, 'utf8'));
     // A restarted container gives the new server the id of the one that was killed.
-    if (pid === process.pid ? heldHere.has(file) : isRunning(pid)) throw new Error(`${folder} is in use by process ${pid}. Stop it, or set another DATA_DIR.`);
+    if (pid === process.pid ? heldHere.has(file) : isRunning(pid))
+      throw new Error(`${folder} is in use by process ${pid}. Stop it, or set another DATA_DIR.`);
     rmSync(file, { force: true });
     return lockFolder(folder);
   }

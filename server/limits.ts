@@ -29,12 +29,22 @@ export interface Limiter {
   /** Counts the request, and refuses it past the limit. */
   count: (name: LimitName, request: FastifyRequest) => Promise<void>;
   /** Counts a try before it is made, so that parallel guesses gain nothing, and gives it back unless it ends in `wrong`. */
-  guess: <T>(names: LimitName[], wrong: Fault, request: FastifyRequest, attempt: () => Promise<T>) => Promise<T>;
+  guess: <T>(
+    names: LimitName[],
+    wrong: Fault,
+    request: FastifyRequest,
+    attempt: () => Promise<T>,
+  ) => Promise<T>;
 }
 
 export function createLimiter(api: FastifyInstance): Limiter {
-  const sized = (limit: RateLimitOptions): RateLimitOptions => ({ ...limit, cache: KEYS_REMEMBERED });
-  const counters = Object.fromEntries(Object.entries(LIMITS).map(([name, limit]) => [name, api.createRateLimit(sized(limit))]));
+  const sized = (limit: RateLimitOptions): RateLimitOptions => ({
+    ...limit,
+    cache: KEYS_REMEMBERED,
+  });
+  const counters = Object.fromEntries(
+    Object.entries(LIMITS).map(([name, limit]) => [name, api.createRateLimit(sized(limit))]),
+  );
 
   const count: Limiter['count'] = async (name, request) => {
     const state = await counters[name](request);

@@ -1,8 +1,25 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import { challengeInput, classPath, credentialsInput, duelPath, memberCardInput, memberInput, memberPath, noInput, scoreInput } from '../domain/classInputs';
+import {
+  challengeInput,
+  classPath,
+  credentialsInput,
+  duelPath,
+  memberCardInput,
+  memberInput,
+  memberPath,
+  noInput,
+  scoreInput,
+} from '../domain/classInputs';
 import { afterAccept, afterScore } from '../domain/duel';
 import { deleteAccount, ownerOfToken, revokeToken, type Doors } from './accounts';
-import { createClass, hasMemberIn, joinClass, listMembers, removeMember, requireClass } from './classes';
+import {
+  createClass,
+  hasMemberIn,
+  joinClass,
+  listMembers,
+  removeMember,
+  requireClass,
+} from './classes';
 import { createDuel, listDuels, moveInDuel } from './duels';
 import type { Limiter } from './limits';
 import type { Records } from './records';
@@ -21,9 +38,13 @@ export interface RouteParts {
   doors: Doors;
 }
 
-const tokenOf = (request: FastifyRequest): string => request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1] ?? '';
+const tokenOf = (request: FastifyRequest): string =>
+  request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1] ?? '';
 
-export async function openRoutes(api: FastifyInstance, { records, limiter, doors }: RouteParts): Promise<void> {
+export async function openRoutes(
+  api: FastifyInstance,
+  { records, limiter, doors }: RouteParts,
+): Promise<void> {
   api.post('/auth/signup', async (request) => {
     const credentials = checked(credentialsInput, request.body);
     await limiter.count('signUps', request);
@@ -33,11 +54,19 @@ export async function openRoutes(api: FastifyInstance, { records, limiter, doors
   api.post('/auth/login', async (request) => {
     const credentials = checked(credentialsInput, request.body);
     await limiter.count('logIns', request);
-    return limiter.guess(['wrongPasswordsByEmail', 'wrongPasswordsByAddress'], 'wrongCredentials', request, () => doors.logIn(records, credentials));
+    return limiter.guess(
+      ['wrongPasswordsByEmail', 'wrongPasswordsByAddress'],
+      'wrongCredentials',
+      request,
+      () => doors.logIn(records, credentials),
+    );
   });
 }
 
-export async function signedInRoutes(api: FastifyInstance, { records, limiter }: RouteParts): Promise<void> {
+export async function signedInRoutes(
+  api: FastifyInstance,
+  { records, limiter }: RouteParts,
+): Promise<void> {
   api.decorateRequest('userId', '');
   api.addHook('onRequest', async (request) => {
     request.userId = await ownerOfToken(records, tokenOf(request));
@@ -48,7 +77,12 @@ export async function signedInRoutes(api: FastifyInstance, { records, limiter }:
   async function existingCode(request: FastifyRequest): Promise<string> {
     const { code } = checked(classPath, request.params);
     if (await hasMemberIn(records.db, request.userId, code)) return code;
-    await limiter.guess(['wrongCodesByAccount', 'wrongCodesByAddress'], 'codeNotFound', request, () => requireClass(records.db, code));
+    await limiter.guess(
+      ['wrongCodesByAccount', 'wrongCodesByAddress'],
+      'codeNotFound',
+      request,
+      () => requireClass(records.db, code),
+    );
     return code;
   }
 
@@ -75,7 +109,9 @@ export async function signedInRoutes(api: FastifyInstance, { records, limiter }:
     return joinClass(records, request.userId, await existingCode(request), card);
   });
 
-  api.get('/classes/:code/members', async (request) => listMembers(records, request.userId, await existingCode(request)));
+  api.get('/classes/:code/members', async (request) =>
+    listMembers(records, request.userId, await existingCode(request)),
+  );
 
   api.delete('/classes/:code/members/:memberId', async (request, reply) => {
     checked(noInput, request.body);
@@ -84,17 +120,33 @@ export async function signedInRoutes(api: FastifyInstance, { records, limiter }:
     return reply.status(204).send();
   });
 
-  api.post('/duels', async (request) => createDuel(records, request.userId, checked(challengeInput, request.body)));
+  api.post('/duels', async (request) =>
+    createDuel(records, request.userId, checked(challengeInput, request.body)),
+  );
 
-  api.get('/duels', async (request) => listDuels(records, request.userId, checked(memberInput, request.query).memberId));
+  api.get('/duels', async (request) =>
+    listDuels(records, request.userId, checked(memberInput, request.query).memberId),
+  );
 
   api.post('/duels/:id/accept', async (request) => {
     const { memberId } = checked(memberInput, request.body);
-    return moveInDuel(records, request.userId, checked(duelPath, request.params).id, memberId, (duel) => afterAccept(duel, memberId));
+    return moveInDuel(
+      records,
+      request.userId,
+      checked(duelPath, request.params).id,
+      memberId,
+      (duel) => afterAccept(duel, memberId),
+    );
   });
 
   api.post('/duels/:id/score', async (request) => {
     const { memberId, score } = checked(scoreInput, request.body);
-    return moveInDuel(records, request.userId, checked(duelPath, request.params).id, memberId, (duel) => afterScore(duel, memberId, score));
+    return moveInDuel(
+      records,
+      request.userId,
+      checked(duelPath, request.params).id,
+      memberId,
+      (duel) => afterScore(duel, memberId, score),
+    );
   });
 }

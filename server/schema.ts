@@ -1,5 +1,18 @@
 import { sql } from 'drizzle-orm';
-import { foreignKey, index, jsonb, pgEnum, pgTable, primaryKey, smallint, text, timestamp, unique, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  foreignKey,
+  index,
+  jsonb,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  smallint,
+  text,
+  timestamp,
+  unique,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { DUEL_STATUSES } from '../types/api';
 
 const instant = (name: string) => timestamp(name, { withTimezone: true, precision: 3 }).notNull();
@@ -15,7 +28,9 @@ export const sessions = pgTable(
   'sessions',
   {
     tokenHash: text('token_hash').primaryKey(),
-    userId: uuid('user_id').notNull().references(() => users.id, { onDelete: 'cascade' }),
+    userId: uuid('user_id')
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
     expiresAt: instant('expires_at'),
   },
   (table) => [index('sessions_by_user').on(table.userId)],
@@ -31,14 +46,21 @@ export const classes = pgTable('classes', {
 export const members = pgTable(
   'members',
   {
-    classCode: text('class_code').notNull().references(() => classes.code, { onDelete: 'cascade' }),
+    classCode: text('class_code')
+      .notNull()
+      .references(() => classes.code, { onDelete: 'cascade' }),
     memberId: uuid('member_id').notNull(),
-    userId: uuid('user_id').notNull().references(() => users.id, { onDelete: 'cascade' }),
+    userId: uuid('user_id')
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
     nickname: text('nickname').notNull(),
     avatarEquipped: jsonb('avatar_equipped').$type<Record<string, string>>().notNull(),
     joinedAt: instant('joined_at'),
   },
-  (table) => [primaryKey({ columns: [table.classCode, table.memberId] }), unique('one_class_per_child').on(table.userId, table.memberId)],
+  (table) => [
+    primaryKey({ columns: [table.classCode, table.memberId] }),
+    unique('one_class_per_child').on(table.userId, table.memberId),
+  ],
 );
 
 export const duelStatus = pgEnum('duel_status', DUEL_STATUSES);
@@ -57,12 +79,24 @@ export const duels = pgTable(
     createdAt: instant('created_at'),
   },
   (table) => [
-    foreignKey({ name: 'duels_from_member', columns: [table.classCode, table.fromMemberId], foreignColumns: [members.classCode, members.memberId] }).onDelete('cascade'),
-    foreignKey({ name: 'duels_to_member', columns: [table.classCode, table.toMemberId], foreignColumns: [members.classCode, members.memberId] }).onDelete('cascade'),
+    foreignKey({
+      name: 'duels_from_member',
+      columns: [table.classCode, table.fromMemberId],
+      foreignColumns: [members.classCode, members.memberId],
+    }).onDelete('cascade'),
+    foreignKey({
+      name: 'duels_to_member',
+      columns: [table.classCode, table.toMemberId],
+      foreignColumns: [members.classCode, members.memberId],
+    }).onDelete('cascade'),
     index('duels_by_challenger').on(table.classCode, table.fromMemberId),
     index('duels_by_challenged').on(table.classCode, table.toMemberId),
     uniqueIndex('one_open_duel_per_pair')
-      .on(table.classCode, sql`least(${table.fromMemberId}, ${table.toMemberId})`, sql`greatest(${table.fromMemberId}, ${table.toMemberId})`)
+      .on(
+        table.classCode,
+        sql`least(${table.fromMemberId}, ${table.toMemberId})`,
+        sql`greatest(${table.fromMemberId}, ${table.toMemberId})`,
+      )
       .where(sql`${table.status} in ('pending', 'accepted')`),
   ],
 );

@@ -14,14 +14,22 @@ const environment = z
     LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
     STAND_IN: z.stringbool().default(false),
   })
-  .refine((env) => env.NODE_ENV !== 'production' || !env.STAND_IN, 'STAND_IN cannot be turned on in production')
-  .refine((env) => env.NODE_ENV !== 'production' || env.DATABASE_URL, 'Production requires PostgreSQL: set DATABASE_URL');
+  .refine(
+    (env) => env.NODE_ENV !== 'production' || !env.STAND_IN,
+    'STAND_IN cannot be turned on in production',
+  )
+  .refine(
+    (env) => env.NODE_ENV !== 'production' || env.DATABASE_URL,
+    'Production requires PostgreSQL: set DATABASE_URL',
+  );
 
 export type Settings = z.infer<typeof environment>;
 
 /** An empty variable counts as unset. */
 export function readSettings(env: Record<string, string | undefined>): Settings {
-  const result = environment.safeParse(Object.fromEntries(Object.entries(env).filter(([, value]) => value)));
+  const result = environment.safeParse(
+    Object.fromEntries(Object.entries(env).filter(([, value]) => value)),
+  );
   if (!result.success) throw new Error(z.prettifyError(result.error));
   return result.data;
 }

@@ -3,7 +3,8 @@ import type { Challenge, ClassMember, Credentials, Duel, MemberCard, SignedIn } 
 
 export type Door = 'signup' | 'login';
 
-export const enter = (door: Door, credentials: Credentials): Promise<SignedIn> => call('POST', `/auth/${door}`, undefined, credentials);
+export const enter = (door: Door, credentials: Credentials): Promise<SignedIn> =>
+  call('POST', `/auth/${door}`, undefined, credentials);
 
 /** What a signed-in account can ask of the server. */
 export interface Backend {
@@ -29,5 +30,6 @@ export const backendFor = (token: string): Backend => ({
   challenge: (challenge) => call('POST', '/duels', token, challenge),
   duels: (memberId) => call('GET', `/duels?memberId=${memberId}`, token),
   accept: (duelId, memberId) => call('POST', `/duels/${duelId}/accept`, token, { memberId }),
-  score: (duelId, memberId, score) => call('POST', `/duels/${duelId}/score`, token, { memberId, score }),
+  score: (duelId, memberId, score) =>
+    call('POST', `/duels/${duelId}/score`, token, { memberId, score }),
 });

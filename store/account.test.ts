@@ -10,7 +10,11 @@ jest.mock('axios', () => ({ create: () => ({}) }));
 jest.mock('@/lib/http', () => ({ ...jest.requireActual('@/lib/http'), call: jest.fn() }));
 jest.mock('expo-secure-store', () => {
   const keychain = new Map();
-  return { getItemAsync: async (key) => keychain.get(key) ?? null, setItemAsync: async (key, value) => void keychain.set(key, value), deleteItemAsync: async (key) => void keychain.delete(key) };
+  return {
+    getItemAsync: async (key) => keychain.get(key) ?? null,
+    setItemAsync: async (key, value) => void keychain.set(key, value),
+    deleteItemAsync: async (key) => void keychain.delete(key),
+  };
 });
 
 const lea = aChild({ classCode: 'CLASSE' });
@@ -24,7 +28,10 @@ const failOnce = (failure) => call.mockRejectedValueOnce(new CallError(failure))
 async function launch(children, changes = {}) {
   await SecureStore.setItemAsync('royaume.token', 'kept');
   useToken.setState(undefined, true);
-  useFamily.setState({ children, device: { signedInUserId: 'parent', unsentRemovals: [], ...changes } });
+  useFamily.setState({
+    children,
+    device: { signedInUserId: 'parent', unsentRemovals: [], ...changes },
+  });
 }
 
 beforeEach(() => void call.mockReset());
@@ -51,7 +58,10 @@ describe('the token', () => {
     await launch([], { unsentRemovals: [removal] });
     failOnce('signedOut');
     await sendRemovals();
-    expect([await keychain(), device()]).toEqual([null, { signedInUserId: 'parent', unsentRemovals: [removal] }]);
+    expect([await keychain(), device()]).toEqual([
+      null,
+      { signedInUserId: 'parent', unsentRemovals: [removal] },
+    ]);
     await launch([]);
     failOnce('unreachable');
     await signOut();
@@ -70,7 +80,10 @@ describe('removals', () => {
     }
     call.mockClear();
     await Promise.all([sendRemovals(), sendRemovals()]);
-    expect([sent(), device().unsentRemovals]).toEqual([[`DELETE /classes/CLASSE/members/${lea.id}`], []]);
+    expect([sent(), device().unsentRemovals]).toEqual([
+      [`DELETE /classes/CLASSE/members/${lea.id}`],
+      [],
+    ]);
   });
 
   it('are dropped unsent when the deletion was interrupted', async () => {
@@ -93,7 +106,9 @@ describe('removals', () => {
   it('wait for an update of the member that is on its way', async () => {
     await launch([lea]);
     let answer;
-    call.mockResolvedValueOnce([{ memberId: lea.id, nickname: 'Avant', avatarEquipped: {} }]).mockReturnValueOnce(new Promise((resolve) => (answer = resolve)));
+    call
+      .mockResolvedValueOnce([{ memberId: lea.id, nickname: 'Avant', avatarEquipped: {} }])
+      .mockReturnValueOnce(new Promise((resolve) => (answer = resolve)));
     await fetchMembers(lea.id, 'CLASSE');
     await deleteChild(lea.id);
     const sending = sendRemovals();
@@ -109,7 +124,9 @@ describe('scores', () => {
   const waiting = () => findChild(lea.id).unsentScores.map(({ duelId }) => duelId);
 
   it('leave the queue when taken or refused for good, and stay after any other failure', async () => {
-    await launch([{ ...lea, unsentScores: ['a', 'b', 'c', 'd', 'e'].map((duelId) => ({ duelId, score: 4 })) }]);
+    await launch([
+      { ...lea, unsentScores: ['a', 'b', 'c', 'd', 'e'].map((duelId) => ({ duelId, score: 4 })) },
+    ]);
     ['serverError', 'duelExpired', 'tooManyTries', 'duelNotFound'].forEach(failOnce);
     await sendScores(lea.id);
     expect(waiting()).toEqual(['a', 'c']);

@@ -17,7 +17,12 @@ async function holdToken(token: string | null): Promise<void> {
 /** The iOS keychain survives a reinstall, so a token with no signed-in account in the save is erased. */
 export async function loadToken(): Promise<string | null> {
   if (useToken.getState() === undefined) {
-    const stored = useFamily.getState().device?.signedInUserId ? await readToken().catch(() => null) : await writeToken(null).then(() => null, () => null);
+    const stored = useFamily.getState().device?.signedInUserId
+      ? await readToken().catch(() => null)
+      : await writeToken(null).then(
+          () => null,
+          () => null,
+        );
     if (useToken.getState() === undefined) useToken.setState(stored, true);
   }
   return useToken.getState() ?? null;
@@ -50,5 +55,8 @@ export async function forgetAccount(): Promise<void> {
 export async function signOut(): Promise<void> {
   const token = await loadToken();
   await forgetAccount();
-  if (token) await backendFor(token).logOut().catch(() => undefined);
+  if (token)
+    await backendFor(token)
+      .logOut()
+      .catch(() => undefined);
 }

@@ -9,7 +9,8 @@ import { dropRemoval, inTurn, isQueued, queueRemoval, sendRemovals } from './out
 /** After these, the server may have done what was asked all the same. */
 const UNCERTAIN: Failure[] = ['unreachable', 'serverError'];
 
-export const createClass = async (): Promise<string> => (await asParent((backend) => backend.createClass())).code;
+export const createClass = async (): Promise<string> =>
+  (await asParent((backend) => backend.createClass())).code;
 
 /** Its own removal is queued first, so that a join whose answer is lost leaves no member that the device knows nothing of. */
 export function joinClass(child: Child, classCode: string): Promise<void> {

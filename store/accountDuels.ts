@@ -12,7 +12,10 @@ import { sendScores } from './outbox';
 export async function fetchClassNews(childId: string, classCode: string): Promise<ClassNews> {
   await sendScores(childId);
   const asked = findChild(childId);
-  const [members, duels] = await Promise.all([fetchMembers(childId, classCode), asParent((backend) => backend.duels(childId))]);
+  const [members, duels] = await Promise.all([
+    fetchMembers(childId, classCode),
+    asParent((backend) => backend.duels(childId)),
+  ]);
   if (asked) updateChild(childId, (child) => withoutEndedRounds(child, asked, duels));
   return { members, duels };
 }
@@ -22,12 +25,26 @@ function readyToPlay(childId: string, duel: Duel): Duel {
   return duel;
 }
 
-export async function challenge(childId: string, { classCode, memberId }: ClassMember, bank: Bank): Promise<Duel> {
+export async function challenge(
+  childId: string,
+  { classCode, memberId }: ClassMember,
+  bank: Bank,
+): Promise<Duel> {
   const questionIds = pickDuelQuestions(bank, Math.random);
-  return readyToPlay(childId, await asParent((backend) => backend.challenge({ classCode, fromMemberId: childId, toMemberId: memberId, questionIds })));
+  return readyToPlay(
+    childId,
+    await asParent((backend) =>
+      backend.challenge({ classCode, fromMemberId: childId, toMemberId: memberId, questionIds }),
+    ),
+  );
 }
 
 /** Starts or resumes a duel. For the challenged child, that accepts it. */
 export async function takeUp(childId: string, duel: Duel): Promise<Duel> {
-  return readyToPlay(childId, duel.toMemberId === childId ? await asParent((backend) => backend.accept(duel.id, childId)) : duel);
+  return readyToPlay(
+    childId,
+    duel.toMemberId === childId
+      ? await asParent((backend) => backend.accept(duel.id, childId))
+      : duel,
+  );
 }

@@ -22,7 +22,13 @@ interface Family {
   saveFailed: boolean;
 }
 
-export const useFamily = create<Family>(() => ({ status: 'loading', deviceKey: KEYS.device, children: [], leftAside: {}, saveFailed: false }));
+export const useFamily = create<Family>(() => ({
+  status: 'loading',
+  deviceKey: KEYS.device,
+  children: [],
+  leftAside: {},
+  saveFailed: false,
+}));
 
 export const writer = createWriter((saved) => {
   if (useFamily.getState().saveFailed === saved) useFamily.setState({ saveFailed: !saved });
@@ -30,9 +36,11 @@ export const writer = createWriter((saved) => {
 
 onForegroundChange(() => void writer.flush());
 
-export const activeChildOf = ({ children, device }: Family): Child | undefined => children.find((child) => child.id === device?.activeChildId);
+export const activeChildOf = ({ children, device }: Family): Child | undefined =>
+  children.find((child) => child.id === device?.activeChildId);
 
-export const findChild = (id: string): Child | undefined => useFamily.getState().children.find((child) => child.id === id);
+export const findChild = (id: string): Child | undefined =>
+  useFamily.getState().children.find((child) => child.id === id);
 
 export function saveDevice(device: Device): void {
   useFamily.setState({ device });
@@ -48,7 +56,9 @@ export function updateChild(id: string, change: (child: Child) => Child): void {
   const before = findChild(id);
   const after = before && change(before);
   if (!after || after === before) return;
-  useFamily.setState(({ children }) => ({ children: children.map((child) => (child === before ? after : child)) }));
+  useFamily.setState(({ children }) => ({
+    children: children.map((child) => (child === before ? after : child)),
+  }));
   writer.put(KEYS.child + id, after);
 }
 
@@ -67,7 +77,8 @@ export const chooseChild = (id: string): void => updateDevice(() => ({ activeChi
 /** A history whose child is gone is what an interrupted deletion leaves behind. */
 function removeOrphans(keys: readonly string[]): void {
   for (const key of keys.filter((name) => name.startsWith(KEYS.history))) {
-    if (!keys.includes(key.replace(KEYS.history, KEYS.child).replace(/\+*$/, ''))) writer.put(key, null);
+    if (!keys.includes(key.replace(KEYS.history, KEYS.child).replace(/\+*$/, '')))
+      writer.put(key, null);
   }
 }
 
@@ -95,13 +106,28 @@ export async function loadFamily(): Promise<void> {
     await claimSaves(stepAside);
     const keys = await storedKeys();
     const device = await openRecord(KEYS.device, deviceSave);
-    const records = await Promise.all(keys.filter((key) => key.startsWith(KEYS.child)).map((key) => readRecord(key, childSave)));
-    const children = records.flatMap(({ value }) => value ?? []).sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt));
-    const leftAside = Object.fromEntries([device, ...records].flatMap(({ key, fault }) => (fault ? [[key, fault]] : [])));
-    useFamily.setState({ status: 'ready', device: device.value, deviceKey: device.key, children, leftAside });
+    const records = await Promise.all(
+      keys.filter((key) => key.startsWith(KEYS.child)).map((key) => readRecord(key, childSave)),
+    );
+    const children = records
+      .flatMap(({ value }) => value ?? [])
+      .sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt));
+    const leftAside = Object.fromEntries(
+      [device, ...records].flatMap(({ key, fault }) => (fault ? [[key, fault]] : [])),
+    );
+    useFamily.setState({
+      status: 'ready',
+      device: device.value,
+      deviceKey: device.key,
+      children,
+      leftAside,
+    });
     removeOrphans(keys);
     const { date } = currentMoment();
-    for (const { id } of children) updateChild(id, (child) => (streakOn(child, date) === child.streak ? child : { ...child, streak: 0 }));
+    for (const { id } of children)
+      updateChild(id, (child) =>
+        streakOn(child, date) === child.streak ? child : { ...child, streak: 0 },
+      );
   } catch {
     useFamily.setState({ status: 'failed' });
   }

@@ -25,18 +25,48 @@ const SERVICES = {
 const one = (...values) => fc.constantFrom(...values);
 const step = fc.oneof(
   { weight: 3, arbitrary: fc.tuple(one('playAndLeave')) },
-  { weight: 4, arbitrary: fc.tuple(one('play'), one('timed', 'timed', 'timed', 'timed', 'daily', 'sort', 'road'), one('start', 'answer', 'finish', 'finish', 'finish')) },
+  {
+    weight: 4,
+    arbitrary: fc.tuple(
+      one('play'),
+      one('timed', 'timed', 'timed', 'timed', 'daily', 'sort', 'road'),
+      one('start', 'answer', 'finish', 'finish', 'finish'),
+    ),
+  },
   { weight: 4, arbitrary: fc.tuple(one('leave', 'leave', 'doubleTap')) },
   { weight: 4, arbitrary: fc.tuple(one('wait'), one(700, 2000, 31_000)) },
   { weight: 2, arbitrary: fc.tuple(one('service'), one(...Object.keys(SERVICES))) },
-  { weight: 2, arbitrary: fc.tuple(one('background', 'foreground', 'foreground', 'kill', 'switchChild', 'offline', 'online')) },
+  {
+    weight: 2,
+    arbitrary: fc.tuple(
+      one('background', 'foreground', 'foreground', 'kill', 'switchChild', 'offline', 'online'),
+    ),
+  },
   { weight: 1, arbitrary: fc.tuple(one('midnight', 'trialEnd', 'expiry')) },
-  { weight: 1, arbitrary: fc.oneof(fc.tuple(one('zone'), one(-4, 1, 11)), fc.tuple(one('zone'), one(-11, 1)), fc.tuple(one('purchase'), one('monthly', 'monthly', 'family'))) },
+  {
+    weight: 1,
+    arbitrary: fc.oneof(
+      fc.tuple(one('zone'), one(-4, 1, 11)),
+      fc.tuple(one('zone'), one(-11, 1)),
+      fc.tuple(one('purchase'), one('monthly', 'monthly', 'family')),
+    ),
+  },
 );
 
 /** What the spec says should happen, kept with none of the app's code. */
 function createModel(age, alreadyPlayed) {
-  const model = { trialEnd: START + (7 - age) * DAY, planEnd: 0, counted: {}, challenged: {}, service: 'prompt', round: null, gap: null, adOnScreen: false, lastAdAt: undefined, faults: [] };
+  const model = {
+    trialEnd: START + (7 - age) * DAY,
+    planEnd: 0,
+    counted: {},
+    challenged: {},
+    service: 'prompt',
+    round: null,
+    gap: null,
+    adOnScreen: false,
+    lastAdAt: undefined,
+    faults: [],
+  };
   model.counted[`${child().id} 2027-03-10`] = alreadyPlayed;
   model.isFree = () => Date.now() >= model.trialEnd && Date.now() >= model.planEnd;
   model.today = () => new Date(Date.now() + phone.utcOffsetHours * HOUR).toISOString().slice(0, 10);
@@ -73,10 +103,16 @@ function play(model, mode, howFar) {
   if (!session()) {
     const day = `${playing().id} ${model.today()}`;
     const counts = model.isFree() && mode !== 'daily';
-    const allowed = mode === 'daily' ? !(model.challenged[playing().id] >= model.today()) : !counts || (model.counted[day] ?? 0) < 10;
+    const allowed =
+      mode === 'daily'
+        ? !(model.challenged[playing().id] >= model.today())
+        : !counts || (model.counted[day] ?? 0) < 10;
     const inGap = usePlay.getState().inGap;
     startRound({ mode, stage: 1 });
-    model.check(inGap || !!session() === allowed, allowed ? 'a round was refused' : 'a round started past the limit');
+    model.check(
+      inGap || !!session() === allowed,
+      allowed ? 'a round was refused' : 'a round started past the limit',
+    );
     model.round = session() && { day, counts, mode, date: model.today() };
   }
   if (!session() || session().onResults || howFar === 'start') return;
@@ -88,13 +124,20 @@ function play(model, mode, howFar) {
     model.check(model.counted[model.round.day] <= 10, 'an eleventh round was counted');
     model.round.counts = false;
   }
-  if (model.round.mode === 'daily' && session().outcome) model.challenged[playing().id] = model.round.date;
+  if (model.round.mode === 'daily' && session().outcome)
+    model.challenged[playing().id] = model.round.date;
 }
 
 async function leave(model, taps) {
   if (session()) {
     const due = session().onResults && model.isFree() && phone.online && phone.inForeground;
-    model.gap = { due, at: Date.now(), shown: 0, cut: false, canShow: SERVICES[model.service].ready < 1000 };
+    model.gap = {
+      due,
+      at: Date.now(),
+      shown: 0,
+      cut: false,
+      canShow: SERVICES[model.service].ready < 1000,
+    };
   }
   for (let tap = 0; tap < taps; tap++) void leaveRound();
   await settle();
@@ -102,24 +145,29 @@ async function leave(model, taps) {
 
 async function take(model, [name, ...args]) {
   const until = async (instant) => (await wait(700), await wait(Math.max(0, instant - Date.now())));
-  if (name === 'background' || name === 'kill') model.gap &&= Object.assign(model.gap, { cut: true });
+  if (name === 'background' || name === 'kill')
+    model.gap &&= Object.assign(model.gap, { cut: true });
   if (name === 'play') play(model, ...args);
   if (name === 'playAndLeave') play(model, 'timed', 'finish');
-  if (name === 'playAndLeave' || name === 'leave' || name === 'doubleTap') await leave(model, name === 'doubleTap' ? 2 : 1);
+  if (name === 'playAndLeave' || name === 'leave' || name === 'doubleTap')
+    await leave(model, name === 'doubleTap' ? 2 : 1);
   if (name === 'wait') await until(Date.now() + args[0]);
   if (name === 'service') model.service = args[0];
   if (name === 'background' || name === 'foreground') setForeground(name === 'foreground');
   if (name === 'online' || name === 'offline') phone.online = name === 'online';
   if (name === 'zone') phone.utcOffsetHours = args[0];
-  if (name === 'midnight') await until(Date.parse(model.today()) + DAY - phone.utcOffsetHours * HOUR);
+  if (name === 'midnight')
+    await until(Date.parse(model.today()) + DAY - phone.utcOffsetHours * HOUR);
   if (name === 'trialEnd') await until(model.trialEnd);
   if (name === 'expiry' && model.planEnd < Infinity) await until(model.planEnd);
-  if (name === 'switchChild' && !session()) chooseChild(useFamily.getState().children.find(({ id }) => id !== playing().id).id);
+  if (name === 'switchChild' && !session())
+    chooseChild(useFamily.getState().children.find(({ id }) => id !== playing().id).id);
   if (name === 'kill') await restart(() => (model.adOnScreen = false));
   if (name === 'purchase' && !session()) {
     await buyPlan(args[0]);
     const { expiresAt } = useFamily.getState().device.entitlement;
-    model.planEnd = args[0] === 'family' || model.planEnd === Infinity ? Infinity : Date.parse(expiresAt);
+    model.planEnd =
+      args[0] === 'family' || model.planEnd === Infinity ? Infinity : Date.parse(expiresAt);
   }
   await settle();
 }
@@ -129,28 +177,45 @@ function checkState(model) {
   const age = gap ? Date.now() - gap.at : 0;
   check(!(model.adOnScreen && session()), 'an ad covers a round');
   check(!(model.adOnScreen && !phone.inForeground), 'an ad waits for the next launch');
-  check(!(gap?.due && gap.canShow && !gap.cut && age >= 700 && gap.shown === 0), 'a due ad was not shown');
-  check(!usePlay.getState().inGap || age < (gap.shown ? 31_000 : 1000), 'the child is stuck between rounds');
-  check(useFamily.getState().device.lastAdAt === model.lastAdAt, 'lastAdAt is not the last ad shown');
+  check(
+    !(gap?.due && gap.canShow && !gap.cut && age >= 700 && gap.shown === 0),
+    'a due ad was not shown',
+  );
+  check(
+    !usePlay.getState().inGap || age < (gap.shown ? 31_000 : 1000),
+    'the child is stuck between rounds',
+  );
+  check(
+    useFamily.getState().device.lastAdAt === model.lastAdAt,
+    'lastAdAt is not the last ad shown',
+  );
 }
 
 test('over 10,000 sequences, ads and the limit behave as the spec says', async () => {
   jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
   const seen = { ads: 0, limits: 0 };
   await fc.assert(
-    fc.asyncProperty(one(0, 6.9, 30, 30, 30), one(0, 8, 9, 9, 10), fc.array(step, { minLength: 8, maxLength: 20 }), async (age, alreadyPlayed, steps) => {
-      jest.setSystemTime(START);
-      const model = createModel(age, alreadyPlayed);
-      Object.assign(phone, { online: true, utcOffsetHours: 1, ads: fakeAds(model) });
-      await install(device({ now: START, age }), [child({ days: { '2027-03-10': { counted: alreadyPlayed, rounds: 0, ms: 0 } } }), child({ n: 2 })]);
-      for (const next of steps) {
-        await take(model, next);
-        checkState(model);
-        if (model.faults.length) throw new Error(model.faults[0]);
-      }
-      seen.ads += model.lastAdAt ? 1 : 0;
-      seen.limits += alreadyPlayed < 10 && Object.values(model.counted).includes(10) ? 1 : 0;
-    }),
+    fc.asyncProperty(
+      one(0, 6.9, 30, 30, 30),
+      one(0, 8, 9, 9, 10),
+      fc.array(step, { minLength: 8, maxLength: 20 }),
+      async (age, alreadyPlayed, steps) => {
+        jest.setSystemTime(START);
+        const model = createModel(age, alreadyPlayed);
+        Object.assign(phone, { online: true, utcOffsetHours: 1, ads: fakeAds(model) });
+        await install(device({ now: START, age }), [
+          child({ days: { '2027-03-10': { counted: alreadyPlayed, rounds: 0, ms: 0 } } }),
+          child({ n: 2 }),
+        ]);
+        for (const next of steps) {
+          await take(model, next);
+          checkState(model);
+          if (model.faults.length) throw new Error(model.faults[0]);
+        }
+        seen.ads += model.lastAdAt ? 1 : 0;
+        seen.limits += alreadyPlayed < 10 && Object.values(model.counted).includes(10) ? 1 : 0;
+      },
+    ),
     { numRuns: 10_000, unbiased: true },
   );
   expect(seen.ads).toBeGreaterThan(2000);

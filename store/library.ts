@@ -18,12 +18,18 @@ export const useLibrary = create<Library>(() => ({ banks: {}, histories: {} }));
 const loading = new Map<string, Promise<void>>();
 
 function loadOnce(name: string, load: () => Promise<void>): Promise<void> {
-  if (!loading.has(name)) loading.set(name, load().finally(() => loading.delete(name)));
+  if (!loading.has(name))
+    loading.set(
+      name,
+      load().finally(() => loading.delete(name)),
+    );
   return loading.get(name)!;
 }
 
 function keepHistory(childId: string, key: string, value: History): void {
-  useLibrary.setState(({ histories }) => ({ histories: { ...histories, [childId]: { key, value } } }));
+  useLibrary.setState(({ histories }) => ({
+    histories: { ...histories, [childId]: { key, value } },
+  }));
 }
 
 export async function loadBank(grade: Grade): Promise<void> {
@@ -38,7 +44,8 @@ async function loadHistory(childId: string): Promise<void> {
   if (useLibrary.getState().histories[childId]) return;
   await loadOnce(childId, async () => {
     const { key, value, fault } = await openRecord(KEYS.history + childId, historySave);
-    if (fault) useFamily.setState(({ leftAside }) => ({ leftAside: { ...leftAside, [key]: fault } }));
+    if (fault)
+      useFamily.setState(({ leftAside }) => ({ leftAside: { ...leftAside, [key]: fault } }));
     keepHistory(childId, key, value ?? emptyHistory());
   });
 }

@@ -17,21 +17,28 @@ export function inTurn<T>(change: () => Promise<T>): Promise<T> {
   return result;
 }
 
-const isSame = (a: Removal, b: Removal): boolean => a.classCode === b.classCode && a.memberId === b.memberId;
+const isSame = (a: Removal, b: Removal): boolean =>
+  a.classCode === b.classCode && a.memberId === b.memberId;
 
 const queuedRemovals = (): Removal[] => useFamily.getState().device?.unsentRemovals ?? [];
 
-export const isQueued = (removal: Removal): boolean => queuedRemovals().some((other) => isSame(other, removal));
+export const isQueued = (removal: Removal): boolean =>
+  queuedRemovals().some((other) => isSame(other, removal));
 
 export function queueRemoval(removal: Removal): void {
-  if (!isQueued(removal)) updateDevice(({ unsentRemovals }) => ({ unsentRemovals: [...unsentRemovals, removal] }));
+  if (!isQueued(removal))
+    updateDevice(({ unsentRemovals }) => ({ unsentRemovals: [...unsentRemovals, removal] }));
 }
 
-export const dropRemoval = (removal: Removal): void => updateDevice(({ unsentRemovals }) => ({ unsentRemovals: unsentRemovals.filter((other) => !isSame(other, removal)) }));
+export const dropRemoval = (removal: Removal): void =>
+  updateDevice(({ unsentRemovals }) => ({
+    unsentRemovals: unsentRemovals.filter((other) => !isSame(other, removal)),
+  }));
 
 async function sendRemoval(removal: Removal): Promise<void> {
   // A child still in that class is what an interrupted deletion leaves.
-  if (findChild(removal.memberId)?.classCode !== removal.classCode) await asParent((backend) => backend.removeMember(removal.classCode, removal.memberId));
+  if (findChild(removal.memberId)?.classCode !== removal.classCode)
+    await asParent((backend) => backend.removeMember(removal.classCode, removal.memberId));
   dropRemoval(removal);
 }
 
@@ -52,6 +59,9 @@ export async function sendScores(childId: string): Promise<void> {
       if (failureOf(error) === 'unreachable') throw error;
       if (!FINAL.includes(failureOf(error))) continue;
     }
-    updateChild(childId, (child) => ({ ...child, unsentScores: child.unsentScores.filter((unsent) => unsent.duelId !== duelId) }));
+    updateChild(childId, (child) => ({
+      ...child,
+      unsentScores: child.unsentScores.filter((unsent) => unsent.duelId !== duelId),
+    }));
   }
 }

@@ -8,9 +8,16 @@ import { saveDevice, updateDevice, useFamily, writer } from './family';
 export type SecretName = 'parentCodeHash' | 'recoveryKeyHash';
 
 /** Ends the first launch, and starts the trial. */
-export async function installDevice(code: string, recoveryKey: string, language: Device['language']): Promise<void> {
+export async function installDevice(
+  code: string,
+  recoveryKey: string,
+  language: Device['language'],
+): Promise<void> {
   const salt = randomUUID();
-  const [parentCodeHash, recoveryKeyHash] = await Promise.all([hashSecret(salt, code), hashSecret(salt, recoveryKey)]);
+  const [parentCodeHash, recoveryKeyHash] = await Promise.all([
+    hashSecret(salt, code),
+    hashSecret(salt, recoveryKey),
+  ]);
   const now = Date.now();
   saveDevice({
     version: SAVE_VERSION,

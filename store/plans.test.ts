@@ -14,7 +14,11 @@ beforeEach(async () => {
 });
 afterEach(() => jest.restoreAllMocks());
 
-test.each([['monthly', '2027-02-28'], ['yearly', '2028-01-31'], ['family', undefined]])('the %s plan lasts until %s', async (plan, end) => {
+test.each([
+  ['monthly', '2027-02-28'],
+  ['yearly', '2028-01-31'],
+  ['family', undefined],
+])('the %s plan lasts until %s', async (plan, end) => {
   expect(await buyPlan(plan)).toBe('bought');
   expect([entitlement().plan, entitlement().expiresAt?.slice(0, 10)]).toEqual([plan, end]);
 });
@@ -22,9 +26,16 @@ test.each([['monthly', '2027-02-28'], ['yearly', '2028-01-31'], ['family', undef
 test('a failure or a cancellation leaves the entitlement as it was', async () => {
   await buyPlan('monthly');
   const before = entitlement();
-  jest.spyOn(billing, 'purchase').mockRejectedValueOnce(new Error('declined')).mockResolvedValueOnce('cancelled');
+  jest
+    .spyOn(billing, 'purchase')
+    .mockRejectedValueOnce(new Error('declined'))
+    .mockResolvedValueOnce('cancelled');
   jest.spyOn(billing, 'restore').mockRejectedValueOnce(new Error('offline'));
-  expect([await buyPlan('family'), await buyPlan('family'), await restorePlan()]).toEqual(['failed', 'cancelled', 'failed']);
+  expect([await buyPlan('family'), await buyPlan('family'), await restorePlan()]).toEqual([
+    'failed',
+    'cancelled',
+    'failed',
+  ]);
   expect(entitlement()).toBe(before);
 });
 

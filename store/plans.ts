@@ -6,7 +6,8 @@ import { updateDevice, useFamily } from './family';
 
 export type BillingResult = 'bought' | 'restored' | 'cancelled' | 'nothingToRestore' | 'failed';
 
-const adopt = (found: Entitlement): void => updateDevice(({ entitlement }) => ({ entitlement: longerOf(entitlement, found) }));
+const adopt = (found: Entitlement): void =>
+  updateDevice(({ entitlement }) => ({ entitlement: longerOf(entitlement, found) }));
 
 export async function buyPlan(plan: PaidPlan): Promise<BillingResult> {
   try {
@@ -22,7 +23,8 @@ export async function buyPlan(plan: PaidPlan): Promise<BillingResult> {
 export async function restorePlan(): Promise<BillingResult> {
   try {
     const entitlement = await billing.restore();
-    if (tierOf({ ...useFamily.getState().device!, entitlement }, Date.now()) !== entitlement.plan) return 'nothingToRestore';
+    if (tierOf({ ...useFamily.getState().device!, entitlement }, Date.now()) !== entitlement.plan)
+      return 'nothingToRestore';
     adopt(entitlement);
     return 'restored';
   } catch {
@@ -32,5 +34,6 @@ export async function restorePlan(): Promise<BillingResult> {
 
 /** Picks up a subscription's renewal. A store that cannot be reached changes nothing. */
 export async function refreshSubscription(): Promise<void> {
-  if (useFamily.getState().device?.entitlement.expiresAt) await billing.getEntitlement().then(adopt, () => undefined);
+  if (useFamily.getState().device?.entitlement.expiresAt)
+    await billing.getEntitlement().then(adopt, () => undefined);
 }

@@ -64,10 +64,20 @@ const save = (child: Child): void => updateChild(child.id, () => child);
 function ask(play: Play): boolean {
   const { banks, histories } = useLibrary.getState();
   const [bank, history] = [banks[play.child.grade], histories[play.child.id]?.value];
-  const next = bank && history && askNext(play, { bank, history, moment: currentMoment(), random: Math.random });
+  const next =
+    bank &&
+    history &&
+    askNext(play, { bank, history, moment: currentMoment(), random: Math.random });
   if (!next) return false;
   save(next.child);
-  show({ childId: next.child.id, round: next.round, question: next.question, index: next.round.attempts.length, onResults: false, paused: false });
+  show({
+    childId: next.child.id,
+    round: next.round,
+    question: next.question,
+    index: next.round.attempts.length,
+    onResults: false,
+    paused: false,
+  });
   return true;
 }
 
@@ -81,7 +91,15 @@ export function startRound(request: RoundRequest): void {
   if (inGap) return;
   if (refusalOf(request, child, device, moment)) return;
   spent = countdown = STOPPED;
-  ask({ child, round: openRound(child, request, moment.date, countsTowardLimit(request.mode, device, moment.now)) });
+  ask({
+    child,
+    round: openRound(
+      child,
+      request,
+      moment.date,
+      countsTowardLimit(request.mode, device, moment.now),
+    ),
+  });
 }
 
 export function submitAnswer(given: Given): void {
@@ -89,7 +107,13 @@ export function submitAnswer(given: Given): void {
   const child = session && findChild(session.childId);
   if (!session || !child || session.answer || session.outcome) return;
   if (isOutOfTime(session)) return advance();
-  const { verdict, ...play } = answerQuestion({ child, round: session.round }, session.question, given, elapsed(spent, tick()), currentMoment());
+  const { verdict, ...play } = answerQuestion(
+    { child, round: session.round },
+    session.question,
+    given,
+    elapsed(spent, tick()),
+    currentMoment(),
+  );
   const finished = isComplete(play.round) ? finishRound(play) : undefined;
   spent = STOPPED;
   save(finished?.child ?? play.child);
@@ -124,7 +148,16 @@ export async function leaveRound(): Promise<boolean> {
   const terms = useFamily.getState().device!;
   const shown = await runAdBreak({
     service: ads,
-    isDue: async () => isAdDue({ fromResults: session.onResults, online: await isOnline(), inForeground: isInForeground() }, terms, leftAt),
+    isDue: async () =>
+      isAdDue(
+        {
+          fromResults: session.onResults,
+          online: await isOnline(),
+          inForeground: isInForeground(),
+        },
+        terms,
+        leftAt,
+      ),
     onShown: () => updateDevice(() => ({ lastAdAt: new Date().toISOString() })),
   });
   usePlay.setState({ inGap: false });

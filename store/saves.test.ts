@@ -41,14 +41,29 @@ async function playWithSaves() {
 
 test('killed at any write of a round, the child finishes it for exactly one reward, and has forgotten no question', async () => {
   const seen = Object.fromEntries(Array.from({ length: 149 }, (_, i) => [`past${i}`, 20_000]));
-  await install(device({ now: NOW }), [child({ coins: 10, streak: 4, lastChallengeDate: '2027-03-09', learner: { seen } })]);
+  await install(device({ now: NOW }), [
+    child({ coins: 10, streak: 4, lastChallengeDate: '2027-03-09', learner: { seen } }),
+  ]);
   const answeredAtRestart = [];
   const writes = await killAtEveryWrite(playWithSaves, async () => {
     answeredAtRestart.push(playing().learner.answered);
     expect(playing().coins).toBe(playing().learner.answered === 8 ? 41 : 10);
     await playWithSaves();
-    expect(playing()).toMatchObject({ coins: 41, xp: 31, stars: 3, streak: 5, unfinished: [], learner: { answered: 8 }, days: { '2027-03-10': { rounds: 1 } } });
-    expect(Object.keys({ ...useLibrary.getState().histories[playing().id].value.seen, ...playing().learner.seen })).toHaveLength(149 + 8);
+    expect(playing()).toMatchObject({
+      coins: 41,
+      xp: 31,
+      stars: 3,
+      streak: 5,
+      unfinished: [],
+      learner: { answered: 8 },
+      days: { '2027-03-10': { rounds: 1 } },
+    });
+    expect(
+      Object.keys({
+        ...useLibrary.getState().histories[playing().id].value.seen,
+        ...playing().learner.seen,
+      }),
+    ).toHaveLength(149 + 8);
   });
   expect(writes).toBeGreaterThan(8);
   expect([...new Set(answeredAtRestart)]).toEqual([0, 1, 2, 3, 4, 5, 6, 7, 8]);
@@ -61,12 +76,18 @@ test('killed at any write of a purchase, the child has either the coins or the i
     () => updateChild(playing().id, (before) => wear(before, 'hat', 'cap')),
     () => states.push([playing().coins, playing().avatarItems]),
   );
-  expect(states).toEqual([[50, []], [10, ['cap']]]);
+  expect(states).toEqual([
+    [50, []],
+    [10, ['cap']],
+  ]);
 });
 
 test('killed at any write of a deletion, the child is whole or wholly gone with the removal queued, and the sibling is untouched', async () => {
   const [leaving, sibling] = [child({ classCode: 'ABCDEF' }), child({ n: 2, coins: 5 })];
-  await install(device({ now: NOW }), [leaving, sibling], { [`royaume.history.${leaving.id}`]: history, [`royaume.history.${sibling.id}`]: history });
+  await install(device({ now: NOW }), [leaving, sibling], {
+    [`royaume.history.${leaving.id}`]: history,
+    [`royaume.history.${sibling.id}`]: history,
+  });
   const remaining = [];
   await killAtEveryWrite(
     () => deleteChild(leaving.id),
@@ -76,7 +97,8 @@ test('killed at any write of a deletion, the child is whole or wholly gone with 
       remaining.push(keys.length);
       expect(children).toEqual(keys.length ? [leaving, sibling] : [sibling]);
       expect(phone.disk.get(`royaume.history.${sibling.id}`)).toBe(history);
-      if (!keys.length) expect(after.unsentRemovals).toEqual([{ classCode: 'ABCDEF', memberId: leaving.id }]);
+      if (!keys.length)
+        expect(after.unsentRemovals).toEqual([{ classCode: 'ABCDEF', memberId: leaving.id }]);
     },
   );
   expect(remaining).toEqual([2, 2, 0, 0]);
@@ -85,7 +107,9 @@ test('killed at any write of a deletion, the child is whole or wholly gone with 
 test('an unreadable history is left untouched, and a new one is kept beside it', async () => {
   const seen = Object.fromEntries(Array.from({ length: 150 }, (_, i) => [`past${i}`, 20_000]));
   const key = `royaume.history.${child().id}`;
-  await install(device({ now: NOW }), [child({ learner: { seen } })], { [key]: '{"version":1,"seen":3}' });
+  await install(device({ now: NOW }), [child({ learner: { seen } })], {
+    [key]: '{"version":1,"seen":3}',
+  });
   await playWithSaves();
   await restart();
   expect(phone.disk.get(key)).toBe('{"version":1,"seen":3}');
@@ -96,7 +120,12 @@ test('an unreadable history is left untouched, and a new one is kept beside it',
 test('a save of format 1 opens whole', async () => {
   jest.setSystemTime(Date.parse('2026-03-01T10:00:00Z'));
   const fixture = JSON.parse(readFileSync('testing/saves/format-1.json', 'utf8'));
-  await restart(() => (phone.disk = new Map(Object.entries(fixture).map(([key, record]) => [key, JSON.stringify(record)]))));
+  await restart(
+    () =>
+      (phone.disk = new Map(
+        Object.entries(fixture).map(([key, record]) => [key, JSON.stringify(record)]),
+      )),
+  );
   const { device: opened, children, leftAside } = useFamily.getState();
   expect(leftAside).toEqual({});
   expect(opened).toEqual(fixture['royaume.device']);
@@ -104,6 +133,8 @@ test('a save of format 1 opens whole', async () => {
   expect(children).toHaveLength(2);
   for (const save of children) {
     expect(save).toEqual(fixture[`royaume.child.${save.id}`]);
-    expect(useLibrary.getState().histories[save.id].value).toEqual(fixture[`royaume.history.${save.id}`]);
+    expect(useLibrary.getState().histories[save.id].value).toEqual(
+      fixture[`royaume.history.${save.id}`],
+    );
   }
 });

@@ -8,7 +8,10 @@ export function describeAdService(name, service, screen) {
   async function request(granted) {
     const controller = new AbortController();
     const showingAtClaim = [];
-    const claim = () => (showingAtClaim.push(screen.isShowing()), granted && !controller.signal.aborted);
+    const claim = () => (
+      showingAtClaim.push(screen.isShowing()),
+      granted && !controller.signal.aborted
+    );
     const state = { settled: false, showingAtClaim, abort: () => (controller.abort(), turn()) };
     const settle = () => (state.settled = true);
     service.showInterstitial({ claim, signal: controller.signal }).then(settle, settle);

@@ -17,13 +17,17 @@ export async function restart(change = () => {}) {
   jest.clearAllTimers();
   jest.setSystemTime(now);
   Object.assign(phone, { listeners: new Set(atLaunch), inForeground: true });
-  for (const store of [useFamily, useLibrary, usePlay]) store.setState(store.getInitialState(), true);
+  for (const store of [useFamily, useLibrary, usePlay])
+    store.setState(store.getInitialState(), true);
   await loadFamily();
   await Promise.all(useFamily.getState().children.map(loadForPlay));
   await settle();
 }
 
-export const install = (device, children, more = {}) => restart(() => (phone.disk = new Map(Object.entries({ ...storageOf(device, children), ...more }))));
+export const install = (device, children, more = {}) =>
+  restart(
+    () => (phone.disk = new Map(Object.entries({ ...storageOf(device, children), ...more }))),
+  );
 
 export const playing = () => activeChildOf(useFamily.getState());
 export const session = () => usePlay.getState().session;

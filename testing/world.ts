@@ -22,14 +22,22 @@ jest.mock('@react-native-async-storage/async-storage', () => ({
 }));
 jest.mock('@/lib/network', () => ({ isOnline: async () => mockPhone.online }));
 jest.mock('@/lib/banks', () => ({ readBank: async () => mockPhone.bank }));
-jest.mock('@/services/ads', () => ({ ads: { showInterstitial: (slot) => mockPhone.ads.showInterstitial(slot) } }));
+jest.mock('@/services/ads', () => ({
+  ads: { showInterstitial: (slot) => mockPhone.ads.showInterstitial(slot) },
+}));
 jest.mock('@/lib/foreground', () => ({
   isInForeground: () => mockPhone.inForeground,
-  onForegroundChange: (listener) => (mockPhone.listeners.add(listener), () => mockPhone.listeners.delete(listener)),
+  onForegroundChange: (listener) => (
+    mockPhone.listeners.add(listener),
+    () => mockPhone.listeners.delete(listener)
+  ),
 }));
 jest.mock('@/lib/clock', () => ({
   tick: () => performance.now(),
-  currentMoment: () => ({ now: Date.now(), date: new Date(Date.now() + mockPhone.utcOffsetHours * 3_600_000).toISOString().slice(0, 10) }),
+  currentMoment: () => ({
+    now: Date.now(),
+    date: new Date(Date.now() + mockPhone.utcOffsetHours * 3_600_000).toISOString().slice(0, 10),
+  }),
 }));
 
 export function setForeground(inForeground) {

@@ -29,7 +29,8 @@ export const FAULT_STATUS = {
 
 export type Fault = keyof typeof FAULT_STATUS;
 
-export const isFault = (name: unknown): name is Fault => typeof name === 'string' && Object.keys(FAULT_STATUS).includes(name);
+export const isFault = (name: unknown): name is Fault =>
+  typeof name === 'string' && Object.keys(FAULT_STATUS).includes(name);
 
 /** The body of every refusal. */
 export interface FaultBody {

@@ -1,7 +1,14 @@
 export const GRADES = ['CP', 'CE1', 'CE2', 'CM1', 'CM2'] as const;
 export type Grade = (typeof GRADES)[number];
 
-export const SUBJECTS = ['spelling', 'grammar', 'conjugation', 'homophones', 'agreement', 'vocabulary'] as const;
+export const SUBJECTS = [
+  'spelling',
+  'grammar',
+  'conjugation',
+  'homophones',
+  'agreement',
+  'vocabulary',
+] as const;
 export type Subject = (typeof SUBJECTS)[number];
 
 export const QUESTION_TYPES = ['mcq', 'order', 'findError', 'sort', 'type'] as const;
@@ -47,7 +54,13 @@ export type QuestionBody = Shown &
     | { type: 'mcq'; choices: string[]; answer: string; remarks: Remarks }
     | { type: 'type'; answer: string[]; remarks: Remarks; exactCase?: true }
     | { type: 'findError'; choices: string[]; answer: string; repair: string }
-    | { type: 'order'; choices: string[]; answer: string[]; otherOrders: string[][]; separator: string }
+    | {
+        type: 'order';
+        choices: string[];
+        answer: string[];
+        otherOrders: string[][];
+        separator: string;
+      }
     | { type: 'sort'; choices: string[]; answer: WordClass[]; reasons: string[] }
   );
 

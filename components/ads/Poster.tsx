@@ -9,7 +9,13 @@ import { useTheme } from '@/lib/theme';
 import type { ShownAd } from '@/services/ads/bundled';
 
 const WAIT_SECONDS = 3;
-const SPARKLES = [[30, 50, 1], [232, 34, 1.3], [244, 140, 0.8], [14, 150, 0.7], [190, 8, 0.6]];
+const SPARKLES = [
+  [30, 50, 1],
+  [232, 34, 1.3],
+  [244, 140, 0.8],
+  [14, 150, 0.7],
+  [190, 8, 0.6],
+];
 
 function Artwork({ picture, cards }: BundledAd): ReactElement {
   const { tw, colors } = useTheme();
@@ -19,14 +25,31 @@ function Artwork({ picture, cards }: BundledAd): ReactElement {
         <Svg width={260} height={208} style={tw`absolute`}>
           <Circle cx={130} cy={104} r={100} fill={colors.white} opacity={0.14} />
           <Circle cx={130} cy={104} r={78} fill={colors.white} opacity={0.92} />
-          {SPARKLES.map(([x, y, scale]) => <Path key={x} d="M0-12L3-3L12 0L3 3L0 12L-3 3L-12 0L-3-3Z" fill={colors.gold} transform={`translate(${x} ${y}) scale(${scale})`} />)}
+          {SPARKLES.map(([x, y, scale]) => (
+            <Path
+              key={x}
+              d="M0-12L3-3L12 0L3 3L0 12L-3 3L-12 0L-3-3Z"
+              fill={colors.gold}
+              transform={`translate(${x} ${y}) scale(${scale})`}
+            />
+          ))}
         </Svg>
-        <View><Emoji size={88}>{picture}</Emoji></View>
+        <View>
+          <Emoji size={88}>{picture}</Emoji>
+        </View>
       </View>
       <View style={tw`-mt-6 flex-row gap-1`}>
         {cards.map((word, i) => (
-          <View key={word} style={[tw`rounded-lg bg-gold px-3 py-1`, { transform: [{ rotate: `${(1 - i) * 9}deg` }, { translateY: i === 1 ? 8 : 0 }] }]}>
-            <Txt kind="strong" color="night" allowFontScaling={false}>{word}</Txt>
+          <View
+            key={word}
+            style={[
+              tw`rounded-lg bg-gold px-3 py-1`,
+              { transform: [{ rotate: `${(1 - i) * 9}deg` }, { translateY: i === 1 ? 8 : 0 }] },
+            ]}
+          >
+            <Txt kind="strong" color="night" allowFontScaling={false}>
+              {word}
+            </Txt>
           </View>
         ))}
       </View>
@@ -40,26 +63,59 @@ export function Poster({ ad, close }: ShownAd): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   const [wait, setWait] = useState(WAIT_SECONDS);
   useEffect(() => {
-    const timers = Array.from({ length: WAIT_SECONDS }, (_, i) => setTimeout(() => setWait(WAIT_SECONDS - i - 1), (i + 1) * 1000));
+    const timers = Array.from({ length: WAIT_SECONDS }, (_, i) =>
+      setTimeout(() => setWait(WAIT_SECONDS - i - 1), (i + 1) * 1000),
+    );
     return () => timers.forEach(clearTimeout);
   }, []);
 
   return (
-    <Modal statusBarTranslucent aria-label={t('play.ad')} onRequestClose={() => wait === 0 && close()}>
-      <View testID="ad" style={[tw`flex-1 bg-${ad.color}`, { paddingTop: top + 16, paddingBottom: bottom + 16 }]}>
-        <Txt kind="heading" role="heading" color="white" style={tw`self-center rounded-lg border-2 border-white px-4 py-1`}>{t('play.ad')}</Txt>
+    <Modal
+      statusBarTranslucent
+      aria-label={t('play.ad')}
+      onRequestClose={() => wait === 0 && close()}
+    >
+      <View
+        testID="ad"
+        style={[tw`flex-1 bg-${ad.color}`, { paddingTop: top + 16, paddingBottom: bottom + 16 }]}
+      >
+        <Txt
+          kind="heading"
+          role="heading"
+          color="white"
+          style={tw`self-center rounded-lg border-2 border-white px-4 py-1`}
+        >
+          {t('play.ad')}
+        </Txt>
         <ScrollView contentContainerStyle={[COLUMN, tw`grow justify-center gap-3 px-6 py-3`]}>
           <Artwork {...ad} />
-          <Txt kind="title" color="white" centered french style={tw`mt-4`}>{ad.headline}</Txt>
-          <Txt kind="reading" color="white" centered french>{ad.body}</Txt>
+          <Txt kind="title" color="white" centered french style={tw`mt-4`}>
+            {ad.headline}
+          </Txt>
+          <Txt kind="reading" color="white" centered french>
+            {ad.body}
+          </Txt>
         </ScrollView>
         <View aria-live="polite" style={[COLUMN, tw`px-6`]}>
           {wait > 0 ? (
-            <View accessible role="timer" aria-label={t('play.adWait', { count: wait })} style={tw`h-16 w-16 items-center justify-center self-center rounded-full border-4 border-white`}>
-              <Txt kind="title" color="white" allowFontScaling={false}>{wait}</Txt>
+            <View
+              accessible
+              role="timer"
+              aria-label={t('play.adWait', { count: wait })}
+              style={tw`h-16 w-16 items-center justify-center self-center rounded-full border-4 border-white`}
+            >
+              <Txt kind="title" color="white" allowFontScaling={false}>
+                {wait}
+              </Txt>
             </View>
           ) : (
-            <Button look="gold" icon="close" label={t('play.adClose')} onPress={close} style={tw`min-h-16`} />
+            <Button
+              look="gold"
+              icon="close"
+              label={t('play.adClose')}
+              onPress={close}
+              style={tw`min-h-16`}
+            />
           )}
         </View>
       </View>

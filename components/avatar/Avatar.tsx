@@ -7,13 +7,28 @@ import { lookOf } from '@/domain/avatar';
 import { FACES, HATS, OUTFITS, PETS, SCENERY } from './clothes';
 import { HAIRS } from './hair';
 
-export const Avatar = memo(function Avatar({ equipped, size }: { equipped: Record<string, string>; size: number }): ReactElement {
+export const Avatar = memo(function Avatar({
+  equipped,
+  size,
+}: {
+  equipped: Record<string, string>;
+  size: number;
+}): ReactElement {
   const look = lookOf(equipped);
   const hair = HAIRS[look.hair];
   const hairPaint = look.hair === 'scarf' ? PAINTS.teal : PAINTS.hair[look.hairColor];
   const pet = PETS[look.pet];
   return (
-    <View aria-hidden style={{ width: size, height: size, borderRadius: size * 0.28, overflow: 'hidden', backgroundColor: PAINTS.backdrop[look.backdrop] }}>
+    <View
+      aria-hidden
+      style={{
+        width: size,
+        height: size,
+        borderRadius: size * 0.28,
+        overflow: 'hidden',
+        backgroundColor: PAINTS.backdrop[look.backdrop],
+      }}
+    >
       <Svg width={size} height={size} viewBox="0 0 100 100">
         {SCENERY[look.backdrop]}
         <G fill={hairPaint}>{hair.behind}</G>
@@ -25,12 +40,27 @@ export const Avatar = memo(function Avatar({ equipped, size }: { equipped: Recor
           <Ellipse cx={50} cy={50} rx={22} ry={23} />
         </G>
         <G fill={hairPaint}>{hair.front}</G>
-        {[41, 59].map((cx) => <G key={cx}><Circle cx={cx} cy={52} r={2.8} fill={PAINTS.night} /><Circle cx={cx + 0.9} cy={51} r={0.9} fill={PAINTS.white} /></G>)}
-        <Path d="M43 61Q50 70 57 61Z" fill={PAINTS.white} stroke={PAINTS.night} strokeWidth={1.2} strokeLinejoin="round" />
+        {[41, 59].map((cx) => (
+          <G key={cx}>
+            <Circle cx={cx} cy={52} r={2.8} fill={PAINTS.night} />
+            <Circle cx={cx + 0.9} cy={51} r={0.9} fill={PAINTS.white} />
+          </G>
+        ))}
+        <Path
+          d="M43 61Q50 70 57 61Z"
+          fill={PAINTS.white}
+          stroke={PAINTS.night}
+          strokeWidth={1.2}
+          strokeLinejoin="round"
+        />
         {FACES[look.face]}
         {HATS[look.hat]}
       </Svg>
-      {pet && <View style={{ position: 'absolute', right: size * 0.02, bottom: 0 }}><Emoji size={size * 0.3}>{pet}</Emoji></View>}
+      {pet && (
+        <View style={{ position: 'absolute', right: size * 0.02, bottom: 0 }}>
+          <Emoji size={size * 0.3}>{pet}</Emoji>
+        </View>
+      )}
     </View>
   );
 });

@@ -11,7 +11,9 @@ import { failureText } from './failureText';
 export function AccountActions(): ReactElement {
   const t = useWording();
   const [asking, setAsking] = useState(false);
-  const { run, busy, failure } = useAction(() => deleteAccount().then(() => tell('success', t('duels.account.deleted'))));
+  const { run, busy, failure } = useAction(() =>
+    deleteAccount().then(() => tell('success', t('duels.account.deleted'))),
+  );
 
   function confirm(): void {
     setAsking(false);
@@ -20,10 +22,27 @@ export function AccountActions(): ReactElement {
 
   return (
     <Section title={t('duels.account.title')}>
-      <Button look="outlined" label={t('duels.account.signOut')} disabled={busy} onPress={() => void signOut()} />
+      <Button
+        look="outlined"
+        label={t('duels.account.signOut')}
+        disabled={busy}
+        onPress={() => void signOut()}
+      />
       {failure && <Notice tone="bad">{failureText(t, failure)}</Notice>}
-      <Button look="danger" label={t('duels.account.delete')} busy={busy} onPress={() => setAsking(true)} />
-      {asking && <CodeDialog title={t('duels.account.deleteTitle')} body={t('duels.account.deleteBody')} onPass={confirm} onCancel={() => setAsking(false)} />}
+      <Button
+        look="danger"
+        label={t('duels.account.delete')}
+        busy={busy}
+        onPress={() => setAsking(true)}
+      />
+      {asking && (
+        <CodeDialog
+          title={t('duels.account.deleteTitle')}
+          body={t('duels.account.deleteBody')}
+          onPass={confirm}
+          onCancel={() => setAsking(false)}
+        />
+      )}
     </Section>
   );
 }

@@ -33,7 +33,15 @@ function JoinForm({ child }: { child: Child }): ReactElement {
 
   return (
     <>
-      <Field label={t('duels.class.code')} value={typed} onChangeText={type} onSubmitEditing={submit} autoCapitalize="characters" autoComplete="off" error={fault ? failureText(t, fault) : undefined} />
+      <Field
+        label={t('duels.class.code')}
+        value={typed}
+        onChangeText={type}
+        onSubmitEditing={submit}
+        autoCapitalize="characters"
+        autoComplete="off"
+        error={fault ? failureText(t, fault) : undefined}
+      />
       <Button label={t('duels.class.join')} busy={busy} onPress={submit} />
     </>
   );
@@ -48,7 +56,14 @@ function Membership({ child, classCode }: { child: Child; classCode: string }): 
       {lost && <Notice tone="warm">{t('duels.class.lost')}</Notice>}
       {hasRefusedNickname(child) && <Notice tone="warm">{failureText(t, 'rudeNickname')}</Notice>}
       <Button look="outlined" label={t('duels.class.leave')} onPress={() => setLeaving(true)} />
-      {leaving && <CodeDialog title={t('duels.class.leaveTitle')} body={t('duels.class.leaveBody', { name: child.nickname })} onPass={() => void leaveClass(child)} onCancel={() => setLeaving(false)} />}
+      {leaving && (
+        <CodeDialog
+          title={t('duels.class.leaveTitle')}
+          body={t('duels.class.leaveBody', { name: child.nickname })}
+          onPass={() => void leaveClass(child)}
+          onCancel={() => setLeaving(false)}
+        />
+      )}
     </>
   );
 }
@@ -64,7 +79,12 @@ export function ChildClass({ child }: { child: Child }): ReactElement {
         <Avatar equipped={child.equipped} size={48} />
         <View style={tw`flex-1`}>
           <Txt kind="heading">{child.nickname}</Txt>
-          <Txt color={classCode ? 'good' : 'soft'} aria-live="polite" selectable>{t(classCode ? 'duels.class.joined' : 'duels.class.none', { grade: child.grade, code: classCode ?? '' })}</Txt>
+          <Txt color={classCode ? 'good' : 'soft'} aria-live="polite" selectable>
+            {t(classCode ? 'duels.class.joined' : 'duels.class.none', {
+              grade: child.grade,
+              code: classCode ?? '',
+            })}
+          </Txt>
         </View>
       </View>
       {classCode ? <Membership child={child} classCode={classCode} /> : <JoinForm child={child} />}

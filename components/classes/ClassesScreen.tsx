@@ -16,7 +16,13 @@ function SignedIn(): ReactElement {
   const children = useFamily((family) => family.children);
   return (
     <>
-      {children.length > 0 && <Section title={t('parent.children')}>{children.map((child) => <ChildClass key={child.id} child={child} />)}</Section>}
+      {children.length > 0 && (
+        <Section title={t('parent.children')}>
+          {children.map((child) => (
+            <ChildClass key={child.id} child={child} />
+          ))}
+        </Section>
+      )}
       <NewClass />
       <AccountActions />
     </>
@@ -28,8 +34,18 @@ export function ClassesScreen(): ReactElement {
   const status = useAccountStatus();
   return (
     <ServerData>
-      <Screen key={status} testID="classes" header={<TopBar title={t('duels.parentTitle')} back="/parent" />}>
-        {status === 'unknown' ? <Waiting /> : status === 'signedIn' ? <SignedIn /> : <SignInForm lapsed={status === 'lapsed'} />}
+      <Screen
+        key={status}
+        testID="classes"
+        header={<TopBar title={t('duels.parentTitle')} back="/parent" />}
+      >
+        {status === 'unknown' ? (
+          <Waiting />
+        ) : status === 'signedIn' ? (
+          <SignedIn />
+        ) : (
+          <SignInForm lapsed={status === 'lapsed'} />
+        )}
       </Screen>
     </ServerData>
   );

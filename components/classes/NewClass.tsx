@@ -15,12 +15,28 @@ export function NewClass(): ReactElement {
       <Txt color="soft">{t('duels.class.createBody', { size: CLASS_SIZE })}</Txt>
       {code && (
         <Card tone="good" role="status">
-          <Txt testID="class-code" kind="score" color="good" centered selectable maxFontSizeMultiplier={1} style={tw`text-4xl`}>{code}</Txt>
+          <Txt
+            testID="class-code"
+            kind="score"
+            color="good"
+            centered
+            selectable
+            maxFontSizeMultiplier={1}
+            style={tw`text-4xl`}
+          >
+            {code}
+          </Txt>
           <Txt centered>{t('duels.class.created')}</Txt>
         </Card>
       )}
       {failure && <Notice tone="bad">{failureText(t, failure)}</Notice>}
-      <Button look="outlined" icon="add" label={t(code ? 'duels.class.createAnother' : 'duels.class.create')} busy={busy} onPress={() => run()} />
+      <Button
+        look="outlined"
+        icon="add"
+        label={t(code ? 'duels.class.createAnother' : 'duels.class.create')}
+        busy={busy}
+        onPress={() => run()}
+      />
     </Section>
   );
 }

@@ -36,11 +36,44 @@ export function SignInForm({ lapsed }: { lapsed: boolean }): ReactElement {
 
   return (
     <>
-      {lapsed ? <Notice tone="warm">{t('duels.failures.signedOut')}</Notice> : <Txt color="soft">{t('duels.account.why')}</Txt>}
-      <Options bare label={t('duels.account.title')} options={DOORS.map((value) => ({ value, label: t(`duels.account.doors.${value}`) }))} value={door} onChange={choose} />
-      <Field label={t('duels.account.email')} value={typed.email} onChangeText={(text) => type({ email: text })} onSubmitEditing={submit} inputMode="email" autoComplete="email" autoCapitalize="none" error={emailFault ? failureText(t, emailFault) : undefined} />
-      <Field label={t('duels.account.password')} value={typed.password} onChangeText={(text) => type({ password: text })} onSubmitEditing={submit} secureTextEntry={!revealed} autoComplete={door === 'signup' ? 'new-password' : 'current-password'} autoCapitalize="none" error={tried && password.fault ? failureText(t, password.fault) : undefined} />
-      <Toggle label={t('duels.account.reveal')} detail={t('duels.account.passwordAdvice', PASSWORD_LENGTH)} value={revealed} onChange={setRevealed} />
+      {lapsed ? (
+        <Notice tone="warm">{t('duels.failures.signedOut')}</Notice>
+      ) : (
+        <Txt color="soft">{t('duels.account.why')}</Txt>
+      )}
+      <Options
+        bare
+        label={t('duels.account.title')}
+        options={DOORS.map((value) => ({ value, label: t(`duels.account.doors.${value}`) }))}
+        value={door}
+        onChange={choose}
+      />
+      <Field
+        label={t('duels.account.email')}
+        value={typed.email}
+        onChangeText={(text) => type({ email: text })}
+        onSubmitEditing={submit}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        error={emailFault ? failureText(t, emailFault) : undefined}
+      />
+      <Field
+        label={t('duels.account.password')}
+        value={typed.password}
+        onChangeText={(text) => type({ password: text })}
+        onSubmitEditing={submit}
+        secureTextEntry={!revealed}
+        autoComplete={door === 'signup' ? 'new-password' : 'current-password'}
+        autoCapitalize="none"
+        error={tried && password.fault ? failureText(t, password.fault) : undefined}
+      />
+      <Toggle
+        label={t('duels.account.reveal')}
+        detail={t('duels.account.passwordAdvice', PASSWORD_LENGTH)}
+        value={revealed}
+        onChange={setRevealed}
+      />
       {failure && failure !== 'emailTaken' && <Notice tone="bad">{failureText(t, failure)}</Notice>}
       <Button label={t(`duels.account.submit.${door}`)} busy={busy} onPress={submit} />
     </>

@@ -17,14 +17,20 @@ function Content(): ReactElement {
   if (offline) return <Obstacle kind="noConnection" />;
   if (!classCode) return <Obstacle kind="noClass" />;
   if (account === 'unknown') return <Waiting />;
-  return account === 'signedIn' ? <DuelBoard classCode={classCode} /> : <Obstacle kind="signedOut" />;
+  return account === 'signedIn' ? (
+    <DuelBoard classCode={classCode} />
+  ) : (
+    <Obstacle kind="signedOut" />
+  );
 }
 
 export function ClassmatesScreen(): ReactElement {
   const t = useWording();
   return (
     <Screen testID="duels" header={<TopBar title={t('home.modes.duel.name')} back="/home" />}>
-      <ServerData><Content /></ServerData>
+      <ServerData>
+        <Content />
+      </ServerData>
     </Screen>
   );
 }

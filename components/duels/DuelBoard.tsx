@@ -18,16 +18,34 @@ export function DuelBoard({ classCode }: { classCode: string }): ReactElement {
   const [showAll, setShowAll] = useState(false);
 
   function explain(failure: Failure): void {
-    const ofTheDuel = failure === 'duelOpen' || failure === 'duelExpired' || failure === 'duelNotFound' || failure === 'memberNotFound';
-    tell('error', t(ofTheDuel ? `duels.refusals.${failure}` : `duels.obstacles.${obstacleFor(failure)}.title`));
+    const ofTheDuel =
+      failure === 'duelOpen' ||
+      failure === 'duelExpired' ||
+      failure === 'duelNotFound' ||
+      failure === 'memberNotFound';
+    tell(
+      'error',
+      t(ofTheDuel ? `duels.refusals.${failure}` : `duels.obstacles.${obstacleFor(failure)}.title`),
+    );
   }
 
-  const { board, failure, refreshing, refresh, start, starting, lastPlayedId } = useDuels(useChild(), classCode, explain);
-  if (failure) return <Obstacle kind={obstacleFor(failure)}><Button label={t('common.retry')} icon="refresh" busy={refreshing} onPress={refresh} /></Obstacle>;
+  const { board, failure, refreshing, refresh, start, starting, lastPlayedId } = useDuels(
+    useChild(),
+    classCode,
+    explain,
+  );
+  if (failure)
+    return (
+      <Obstacle kind={obstacleFor(failure)}>
+        <Button label={t('common.retry')} icon="refresh" busy={refreshing} onPress={refresh} />
+      </Obstacle>
+    );
   if (!board) return <Waiting />;
   const { toPlay, others, classmates } = board;
   if (classmates.length === 0) return <Obstacle kind="alone" />;
-  const latestFirst = [...others].sort((a, b) => Number(b.duel.id === lastPlayedId) - Number(a.duel.id === lastPlayedId));
+  const latestFirst = [...others].sort(
+    (a, b) => Number(b.duel.id === lastPlayedId) - Number(a.duel.id === lastPlayedId),
+  );
 
   return (
     <>
@@ -35,21 +53,49 @@ export function DuelBoard({ classCode }: { classCode: string }): ReactElement {
         <Section title={t('duels.yourTurn')}>
           {toPlay.map((match) => {
             const verb = match.standing === 'resume' ? 'resume' : 'play';
-            const action = <Button label={t(`duels.${verb}`)} aria-label={t(`duels.${verb}Against`, { name: match.rival.nickname })} busy={starting === match.duel} onPress={() => start(match.duel)} />;
+            const action = (
+              <Button
+                label={t(`duels.${verb}`)}
+                aria-label={t(`duels.${verb}Against`, { name: match.rival.nickname })}
+                busy={starting === match.duel}
+                onPress={() => start(match.duel)}
+              />
+            );
             return <MatchRow key={match.duel.id} match={match} action={action} />;
           })}
         </Section>
       )}
       {others.length > 0 && (
         <Section title={t('duels.yourDuels')}>
-          {latestFirst.slice(0, showAll ? undefined : SHOWN_AT_FIRST).map((match) => <MatchRow key={match.duel.id} match={match} />)}
-          {others.length > SHOWN_AT_FIRST && <Button look="plain" label={t(showAll ? 'duels.showFewer' : 'duels.showAll')} onPress={() => setShowAll(!showAll)} />}
+          {latestFirst.slice(0, showAll ? undefined : SHOWN_AT_FIRST).map((match) => (
+            <MatchRow key={match.duel.id} match={match} />
+          ))}
+          {others.length > SHOWN_AT_FIRST && (
+            <Button
+              look="plain"
+              label={t(showAll ? 'duels.showFewer' : 'duels.showAll')}
+              onPress={() => setShowAll(!showAll)}
+            />
+          )}
         </Section>
       )}
       <Section title={t('duels.yourClass')}>
         {classmates.map(({ member, engaged }) => (
-          <MemberRow key={member.memberId} testID="classmate" member={member} detail={engaged ? t('duels.engaged') : undefined}>
-            {!engaged && <Button look="outlined" label={t('duels.challenge')} aria-label={t('duels.challengeName', { name: member.nickname })} busy={starting === member} onPress={() => start(member)} />}
+          <MemberRow
+            key={member.memberId}
+            testID="classmate"
+            member={member}
+            detail={engaged ? t('duels.engaged') : undefined}
+          >
+            {!engaged && (
+              <Button
+                look="outlined"
+                label={t('duels.challenge')}
+                aria-label={t('duels.challengeName', { name: member.nickname })}
+                busy={starting === member}
+                onPress={() => start(member)}
+              />
+            )}
           </MemberRow>
         ))}
       </Section>

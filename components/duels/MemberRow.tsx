@@ -8,7 +8,17 @@ import type { MemberCard } from '@/types/api';
 export const AVATAR_SIZE = 52;
 
 /** A classmate and a button. Unlike in `Row`, the button drops to a line of its own rather than squeeze a long name or large text. */
-export function MemberRow({ member, detail, testID, children }: { member: MemberCard; detail?: string; testID: string; children?: ReactNode }): ReactElement {
+export function MemberRow({
+  member,
+  detail,
+  testID,
+  children,
+}: {
+  member: MemberCard;
+  detail?: string;
+  testID: string;
+  children?: ReactNode;
+}): ReactElement {
   const { tw } = useTheme();
   return (
     <Card testID={testID} style={tw`flex-row items-center gap-3 p-3`}>

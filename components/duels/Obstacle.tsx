@@ -5,7 +5,14 @@ import { isOutOfClass } from '@/hooks/useClass';
 import { useWording } from '@/hooks/useWording';
 import type { Failure } from '@/lib/http';
 
-const PICTURES = { noConnection: '📡', noClass: '🏫', signedOut: '🔑', outOfClass: '🏫', broken: '🛠️', alone: '👋' };
+const PICTURES = {
+  noConnection: '📡',
+  noClass: '🏫',
+  signedOut: '🔑',
+  outOfClass: '🏫',
+  broken: '🛠️',
+  alone: '👋',
+};
 
 export type ObstacleKind = keyof typeof PICTURES;
 
@@ -16,12 +23,22 @@ export function obstacleFor(failure: Failure): ObstacleKind {
 }
 
 /** Why the child cannot duel just now, and what to do about it. */
-export function Obstacle({ kind, children }: { kind: ObstacleKind; children?: ReactNode }): ReactElement {
+export function Obstacle({
+  kind,
+  children,
+}: {
+  kind: ObstacleKind;
+  children?: ReactNode;
+}): ReactElement {
   const t = useWording();
   const scoreWaits = useChild().unsentScores.length > 0 && kind !== 'outOfClass';
   return (
     <>
-      <Message picture={PICTURES[kind]} title={t(`duels.obstacles.${kind}.title`)} body={t(`duels.obstacles.${kind}.body`)} />
+      <Message
+        picture={PICTURES[kind]}
+        title={t(`duels.obstacles.${kind}.title`)}
+        body={t(`duels.obstacles.${kind}.body`)}
+      />
       {scoreWaits && <Notice>{t('duels.scoreKept')}</Notice>}
       {children}
     </>

@@ -6,6 +6,8 @@ const AT_ONCE = { networkMode: 'always', retry: false } as const;
 
 /** What the server said lasts as long as the screen, so it never reaches another child or account. */
 export function ServerData({ children }: { children: ReactNode }): ReactElement {
-  const [client] = useState(() => new QueryClient({ defaultOptions: { queries: AT_ONCE, mutations: AT_ONCE } }));
+  const [client] = useState(
+    () => new QueryClient({ defaultOptions: { queries: AT_ONCE, mutations: AT_ONCE } }),
+  );
   return <QueryClientProvider client={client}>{children}</QueryClientProvider>;
 }

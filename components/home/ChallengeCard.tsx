@@ -22,20 +22,39 @@ export function ChallengeCard(): ReactElement {
   return (
     <LinearGradient colors={[colors.hero, colors.herodeep]} style={tw`gap-3 rounded-3xl p-5`}>
       <View>
-        <Txt kind="title" role="heading" color="white">{t('home.modes.daily.name')}</Txt>
+        <Txt kind="title" role="heading" color="white">
+          {t('home.modes.daily.name')}
+        </Txt>
         <Txt color="white">{t(done ? 'home.challengeDone' : 'home.modes.daily.about')}</Txt>
       </View>
       <View aria-hidden style={tw`flex-row justify-between`}>
         {week.map((date) => {
           const passed = isInStreak(child, today, date);
           return (
-            <View key={date} style={tw`h-8 w-8 items-center justify-center rounded-full border-2 ${passed ? 'bg-gold' : 'bg-night/25'} ${date === today ? 'border-gold' : 'border-transparent'}`}>
-              {passed ? <Icon name="flame" color="night" size={18} /> : <Txt kind="small" color="white" allowFontScaling={false}>{t('home.weekdays')[new Date(date).getUTCDay()]}</Txt>}
+            <View
+              key={date}
+              style={tw`h-8 w-8 items-center justify-center rounded-full border-2 ${passed ? 'bg-gold' : 'bg-night/25'} ${date === today ? 'border-gold' : 'border-transparent'}`}
+            >
+              {passed ? (
+                <Icon name="flame" color="night" size={18} />
+              ) : (
+                <Txt kind="small" color="white" allowFontScaling={false}>
+                  {t('home.weekdays')[new Date(date).getUTCDay()]}
+                </Txt>
+              )}
             </View>
           );
         })}
       </View>
-      {!done && <Button testID="mode-daily" look="gold" icon="play" label={t(started ? 'home.resume' : 'home.play')} onPress={() => router.navigate('/play/daily')} />}
+      {!done && (
+        <Button
+          testID="mode-daily"
+          look="gold"
+          icon="play"
+          label={t(started ? 'home.resume' : 'home.play')}
+          onPress={() => router.navigate('/play/daily')}
+        />
+      )}
     </LinearGradient>
   );
 }

@@ -21,17 +21,34 @@ export function ChildBanner(): ReactElement {
   return (
     <View style={tw`gap-3 pt-2`}>
       <View style={tw`flex-row items-center gap-3`}>
-        <Tap aria-label={t('explore.myAvatar')} onPress={() => router.navigate('/avatar')}><Avatar equipped={child.equipped} size={68} /></Tap>
+        <Tap aria-label={t('explore.myAvatar')} onPress={() => router.navigate('/avatar')}>
+          <Avatar equipped={child.equipped} size={68} />
+        </Tap>
         <View style={tw`flex-1 gap-1`}>
-          <Txt kind="title" role="heading">{t('home.hello', { name: child.nickname })}</Txt>
-          <Txt color="soft">{t('home.rank', { rank, name: t(rankNameKey(child.crown, rank)) })}</Txt>
+          <Txt kind="title" role="heading">
+            {t('home.hello', { name: child.nickname })}
+          </Txt>
+          <Txt color="soft">
+            {t('home.rank', { rank, name: t(rankNameKey(child.crown, rank)) })}
+          </Txt>
           <Meter value={rankProgress(child.xp)} label={t('home.rankProgress')} />
         </View>
       </View>
       <View style={tw`flex-row flex-wrap gap-2`}>
-        <Pill testID="streak" tone="bad" icon="flame" label={t('common.days', { count: streak })} spoken={t('home.streak', { count: streak })} />
+        <Pill
+          testID="streak"
+          tone="bad"
+          icon="flame"
+          label={t('common.days', { count: streak })}
+          spoken={t('home.streak', { count: streak })}
+        />
         <Purse coins={child.coins} />
-        <Pill tone="good" icon="star" label={String(child.stars)} spoken={t('common.stars', { count: child.stars })} />
+        <Pill
+          tone="good"
+          icon="star"
+          label={String(child.stars)}
+          spoken={t('common.stars', { count: child.stars })}
+        />
       </View>
     </View>
   );

@@ -17,7 +17,8 @@ import { ChildBanner } from './ChildBanner';
 const GAMES: Exclude<Mode, 'daily'>[] = ['road', 'timed', 'puzzle', 'sort', 'hunt', 'quiz', 'duel'];
 const GAMES_IN_VIEW = 4;
 
-const doorOf = (mode: Mode): Href => (mode === 'road' ? '/road' : mode === 'duel' ? '/classmates' : `/play/${mode}`);
+const doorOf = (mode: Mode): Href =>
+  mode === 'road' ? '/road' : mode === 'duel' ? '/classmates' : `/play/${mode}`;
 
 export function HomeScreen(): ReactElement {
   const { tw } = useTheme();
@@ -31,12 +32,25 @@ export function HomeScreen(): ReactElement {
       <ChildBanner />
       <ChallengeCard />
       <Section title={t('home.games')}>
-        {left > 0 && left < Infinity && <View style={tw`flex-row`}><Pill tone="info" label={t('home.roundsLeft', { count: left })} /></View>}
+        {left > 0 && left < Infinity && (
+          <View style={tw`flex-row`}>
+            <Pill tone="info" label={t('home.roundsLeft', { count: left })} />
+          </View>
+        )}
         {left === 0 && (
           <Card tone="warm">
-            <Txt kind="heading" color="warm">{t('home.limitTitle')}</Txt>
+            <Txt kind="heading" color="warm">
+              {t('home.limitTitle')}
+            </Txt>
             <Txt>{t('home.limitBody', { count: FREE_ROUNDS_A_DAY })}</Txt>
-            {child.classCode ? <Button look="outlined" icon="people" label={t('home.duelsStayOpen')} onPress={() => router.navigate(doorOf('duel'))} /> : null}
+            {child.classCode ? (
+              <Button
+                look="outlined"
+                icon="people"
+                label={t('home.duelsStayOpen')}
+                onPress={() => router.navigate(doorOf('duel'))}
+              />
+            ) : null}
           </Card>
         )}
         {GAMES.slice(0, firstFrame ? GAMES_IN_VIEW : undefined).map((mode) => (
@@ -44,8 +58,18 @@ export function HomeScreen(): ReactElement {
             key={mode}
             testID={`mode-${mode}`}
             title={t(`home.modes.${mode}.name`)}
-            detail={mode === 'road' ? t('home.stage', { stage: currentStage(child.roadStars), total: STAGES }) : t(`home.modes.${mode}.about`)}
-            picture={<IconTile icon={MODE_BADGES[mode].icon} color={left === 0 ? 'muted' : MODE_BADGES[mode].color} size={52} />}
+            detail={
+              mode === 'road'
+                ? t('home.stage', { stage: currentStage(child.roadStars), total: STAGES })
+                : t(`home.modes.${mode}.about`)
+            }
+            picture={
+              <IconTile
+                icon={MODE_BADGES[mode].icon}
+                color={left === 0 ? 'muted' : MODE_BADGES[mode].color}
+                size={52}
+              />
+            }
             disabled={left === 0}
             onPress={() => router.navigate(doorOf(mode))}
           />

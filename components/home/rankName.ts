@@ -1,4 +1,5 @@
 import type { WordingKey } from '@/constants/wording';
 import type { Child } from '@/domain/save';
 
-export const rankNameKey = (crown: Child['crown'], rank: number): WordingKey => `home.ranks.${crown}.${rank}` as WordingKey;
+export const rankNameKey = (crown: Child['crown'], rank: number): WordingKey =>
+  `home.ranks.${crown}.${rank}` as WordingKey;

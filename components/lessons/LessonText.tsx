@@ -9,5 +9,9 @@ export function LessonText({ children }: { children: string }): ReactElement {
   const { colors } = useTheme();
   const body = useTextStyle('reading', 'ink', true);
   const strong = { fontFamily: FONTS.bold, fontWeight: 'normal', color: colors.good } as const;
-  return <Markdown style={{ body, strong, paragraph: { marginTop: 4, marginBottom: 4 } }}>{useWordSpacing()(children)}</Markdown>;
+  return (
+    <Markdown style={{ body, strong, paragraph: { marginTop: 4, marginBottom: 4 } }}>
+      {useWordSpacing()(children)}
+    </Markdown>
+  );
 }

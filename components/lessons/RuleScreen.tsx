@@ -21,17 +21,31 @@ function Lesson({ id, grade }: { id: string; grade: Grade }): ReactElement {
   return (
     <Screen
       testID="lesson"
-      header={<TopBar title={t(`common.subjects.${notion.subject}`)} back={back}><SpeakerButton text={speakable([notion.ruleText, notion.check].join(' '))} /></TopBar>}
-      footer={<Button icon="checkmark" label={t('explore.understood')} onPress={() => goBack(back)} />}
+      header={
+        <TopBar title={t(`common.subjects.${notion.subject}`)} back={back}>
+          <SpeakerButton text={speakable([notion.ruleText, notion.check].join(' '))} />
+        </TopBar>
+      }
+      footer={
+        <Button icon="checkmark" label={t('explore.understood')} onPress={() => goBack(back)} />
+      }
     >
-      <Txt kind="title" role="heading" color="good" french>{notion.title}</Txt>
-      <Card><LessonText>{notion.ruleText}</LessonText></Card>
+      <Txt kind="title" role="heading" color="good" french>
+        {notion.title}
+      </Txt>
+      <Card>
+        <LessonText>{notion.ruleText}</LessonText>
+      </Card>
       <Card tone="warm">
-        <Txt kind="heading" color="warm">{t('explore.check')}</Txt>
+        <Txt kind="heading" color="warm">
+          {t('explore.check')}
+        </Txt>
         <LessonText>{notion.check}</LessonText>
       </Card>
       <Card tone="info">
-        <Txt kind="heading" color="info">{t('explore.examples')}</Txt>
+        <Txt kind="heading" color="info">
+          {t('explore.examples')}
+        </Txt>
         <LessonText>{notion.examples.join('\n\n')}</LessonText>
       </Card>
     </Screen>

@@ -33,10 +33,32 @@ export function ChildEditor(): ReactElement {
   }
 
   return (
-    <ProfileForm title={t(child ? 'parent.editChild' : 'parent.addChild')} onBack={() => goBack('/parent')} initial={child} submitLabel={t('common.save')} onSubmit={save}>
-      <Notice tone={voice ? 'good' : 'warm'}>{t(voice ? 'parent.hasVoice' : 'parent.noVoice')}</Notice>
-      {child && <Button look="danger" icon="trash" label={t('parent.deleteChild')} onPress={() => setDeleting(true)} />}
-      {child && deleting && <CodeDialog title={t('parent.deleteTitle', { name: child.nickname })} body={t('parent.deleteBody')} onPass={remove} onCancel={() => setDeleting(false)} />}
+    <ProfileForm
+      title={t(child ? 'parent.editChild' : 'parent.addChild')}
+      onBack={() => goBack('/parent')}
+      initial={child}
+      submitLabel={t('common.save')}
+      onSubmit={save}
+    >
+      <Notice tone={voice ? 'good' : 'warm'}>
+        {t(voice ? 'parent.hasVoice' : 'parent.noVoice')}
+      </Notice>
+      {child && (
+        <Button
+          look="danger"
+          icon="trash"
+          label={t('parent.deleteChild')}
+          onPress={() => setDeleting(true)}
+        />
+      )}
+      {child && deleting && (
+        <CodeDialog
+          title={t('parent.deleteTitle', { name: child.nickname })}
+          body={t('parent.deleteBody')}
+          onPass={remove}
+          onCancel={() => setDeleting(false)}
+        />
+      )}
     </ProfileForm>
   );
 }

@@ -20,10 +20,24 @@ export function CodePrompt({ onPass }: { onPass: () => void }): ReactElement {
 }
 
 /** Asks for the code again before a purchase, a restore or a deletion. */
-export function CodeDialog({ title, body, onPass, onCancel }: { title: string; body?: string; onPass: () => void; onCancel: () => void }): ReactElement {
+export function CodeDialog({
+  title,
+  body,
+  onPass,
+  onCancel,
+}: {
+  title: string;
+  body?: string;
+  onPass: () => void;
+  onCancel: () => void;
+}): ReactElement {
   const t = useWording();
   return (
-    <Dialog title={title} body={[body, t('parent.confirm')].filter(Boolean).join(' ')} onDismiss={onCancel}>
+    <Dialog
+      title={title}
+      body={[body, t('parent.confirm')].filter(Boolean).join(' ')}
+      onDismiss={onCancel}
+    >
       <CodePrompt onPass={onPass} />
       <Button look="outlined" label={t('common.cancel')} onPress={onCancel} />
     </Dialog>

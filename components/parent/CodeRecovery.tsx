@@ -9,18 +9,34 @@ import { useWording } from '@/hooks/useWording';
 import { onBackground } from '@/lib/foreground';
 import { replaceSecret } from '@/store/parent';
 
-export function ChangeCode({ onBack, onChanged }: { onBack: () => void; onChanged: () => void }): ReactElement {
+export function ChangeCode({
+  onBack,
+  onChanged,
+}: {
+  onBack: () => void;
+  onChanged: () => void;
+}): ReactElement {
   const t = useWording();
   async function change(code: string): Promise<void> {
     await replaceSecret('parentCodeHash', code);
     tell('success', t('parent.codeChanged'));
     onChanged();
   }
-  return <Screen header={<TopBar title={t('parent.changeCode')} back={onBack} />}><NewCode onChosen={change} /></Screen>;
+  return (
+    <Screen header={<TopBar title={t('parent.changeCode')} back={onBack} />}>
+      <NewCode onChosen={change} />
+    </Screen>
+  );
 }
 
 /** The recovery key, then a new code. */
-export function CodeRecovery({ onBack, onPass }: { onBack: () => void; onPass: () => void }): ReactElement {
+export function CodeRecovery({
+  onBack,
+  onPass,
+}: {
+  onBack: () => void;
+  onPass: () => void;
+}): ReactElement {
   const t = useWording();
   const [key, setKey] = useState('');
   const [incomplete, setIncomplete] = useState(false);
@@ -37,9 +53,21 @@ export function CodeRecovery({ onBack, onPass }: { onBack: () => void; onPass: (
 
   if (accepted) return <ChangeCode onBack={onBack} onChanged={onPass} />;
   return (
-    <Screen header={<TopBar title={t('parent.forgot')} back={onBack} />} footer={<Button label={t('common.next')} disabled={locked} onPress={submit} />}>
+    <Screen
+      header={<TopBar title={t('parent.forgot')} back={onBack} />}
+      footer={<Button label={t('common.next')} disabled={locked} onPress={submit} />}
+    >
       <Txt color="soft">{t('parent.recoveryBody')}</Txt>
-      <Field label={t('parent.recoveryKey')} value={key} onChangeText={setKey} onSubmitEditing={submit} autoCapitalize="characters" autoComplete="off" autoFocus error={incomplete ? t('parent.keyLength', { count: RECOVERY_KEY_LENGTH }) : message} />
+      <Field
+        label={t('parent.recoveryKey')}
+        value={key}
+        onChangeText={setKey}
+        onSubmitEditing={submit}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoFocus
+        error={incomplete ? t('parent.keyLength', { count: RECOVERY_KEY_LENGTH }) : message}
+      />
     </Screen>
   );
 }

@@ -15,9 +15,14 @@ function Gate({ onPass }: { onPass: () => void }): ReactElement {
   const [forgotten, setForgotten] = useState(false);
   if (forgotten) return <CodeRecovery onBack={() => setForgotten(false)} onPass={onPass} />;
   return (
-    <Screen testID="gate" header={<TopBar title={t('parent.title')} back={() => router.dismissTo('/')} />}>
+    <Screen
+      testID="gate"
+      header={<TopBar title={t('parent.title')} back={() => router.dismissTo('/')} />}
+    >
       <Emoji size={48}>🔐</Emoji>
-      <Txt kind="heading" centered>{t('parent.gateTitle')}</Txt>
+      <Txt kind="heading" centered>
+        {t('parent.gateTitle')}
+      </Txt>
       <CodePrompt onPass={onPass} />
       <Button look="plain" label={t('parent.forgot')} onPress={() => setForgotten(true)} />
     </Screen>
@@ -31,7 +36,9 @@ export function ParentGate(): ReactElement {
   const [gate, setGate] = useState<'neverOpened' | 'open' | 'closed'>('neverOpened');
   useFocusEffect(
     useCallback(() => {
-      const stopWatching = onBackground(() => setGate((state) => (state === 'open' ? 'closed' : state)));
+      const stopWatching = onBackground(() =>
+        setGate((state) => (state === 'open' ? 'closed' : state)),
+      );
       return () => {
         stopWatching();
         setGate('neverOpened');
@@ -41,7 +48,11 @@ export function ParentGate(): ReactElement {
   if (!installed) return <Redirect href="/" />;
   return (
     <>
-      {gate !== 'neverOpened' && <View style={gate === 'open' ? tw`flex-1` : tw`hidden`}><Stack screenOptions={{ headerShown: false }} /></View>}
+      {gate !== 'neverOpened' && (
+        <View style={gate === 'open' ? tw`flex-1` : tw`hidden`}>
+          <Stack screenOptions={{ headerShown: false }} />
+        </View>
+      )}
       {gate !== 'open' && <Gate onPass={() => setGate('open')} />}
     </>
   );

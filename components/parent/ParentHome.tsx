@@ -34,21 +34,54 @@ export function ParentHome(): ReactElement {
   }
 
   return (
-    <Screen testID="parent-home" header={<TopBar title={t('parent.title')} back={() => router.dismissTo('/')} />}>
+    <Screen
+      testID="parent-home"
+      header={<TopBar title={t('parent.title')} back={() => router.dismissTo('/')} />}
+    >
       <LeftAside />
-      {shown && <Options bare label={t('parent.children')} options={children.map(({ id, nickname }) => ({ value: id, label: nickname }))} value={shown.id} onChange={setShownId} />}
+      {shown && (
+        <Options
+          bare
+          label={t('parent.children')}
+          options={children.map(({ id, nickname }) => ({ value: id, label: nickname }))}
+          value={shown.id}
+          onChange={setShownId}
+        />
+      )}
       {shown && <Report child={shown} />}
       {!firstFrame && (
         <>
           <Section title={t('parent.children')}>
             {children.map(({ id, nickname, grade, equipped }) => (
-              <Row key={id} testID="edit-child" title={nickname} detail={`${grade} · ${t('parent.editChild')}`} picture={<Avatar equipped={equipped} size={48} />} onPress={() => router.navigate(`/parent/child/${id}`)} />
+              <Row
+                key={id}
+                testID="edit-child"
+                title={nickname}
+                detail={`${grade} · ${t('parent.editChild')}`}
+                picture={<Avatar equipped={equipped} size={48} />}
+                onPress={() => router.navigate(`/parent/child/${id}`)}
+              />
             ))}
             <Button look="outlined" icon="add" label={t('parent.addChild')} onPress={add} />
           </Section>
           <Section title={t('parent.settings')}>
-            {PAGES.map(({ title, icon, href }) => <Row key={title} title={t(title)} picture={<Icon name={icon} color="good" />} onPress={() => router.navigate(href)} />)}
-            <Options label={t('parent.language')} options={[{ value: 'fr', label: 'Français' }, { value: 'en', label: 'English' }]} value={language} onChange={(chosen) => chosen !== language && switchLanguage(language)} />
+            {PAGES.map(({ title, icon, href }) => (
+              <Row
+                key={title}
+                title={t(title)}
+                picture={<Icon name={icon} color="good" />}
+                onPress={() => router.navigate(href)}
+              />
+            ))}
+            <Options
+              label={t('parent.language')}
+              options={[
+                { value: 'fr', label: 'Français' },
+                { value: 'en', label: 'English' },
+              ]}
+              value={language}
+              onChange={(chosen) => chosen !== language && switchLanguage(language)}
+            />
           </Section>
         </>
       )}

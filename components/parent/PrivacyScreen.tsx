@@ -4,7 +4,12 @@ import { Card, Icon, Screen, Txt } from '@/components/ui';
 import { useWording } from '@/hooks/useWording';
 import { useTheme } from '@/lib/theme';
 
-const POINTS = [['device', 'phone-portrait-outline'], ['reinstall', 'trash-outline'], ['duels', 'people-outline'], ['ads', 'eye-off-outline']] as const;
+const POINTS = [
+  ['device', 'phone-portrait-outline'],
+  ['reinstall', 'trash-outline'],
+  ['duels', 'people-outline'],
+  ['ads', 'eye-off-outline'],
+] as const;
 
 export function PrivacyScreen(): ReactElement {
   const { tw } = useTheme();

@@ -23,7 +23,10 @@ export function RenewKeyScreen(): ReactElement {
     leave();
   }
   return (
-    <Screen header={<TopBar title={t('parent.recoveryKey')} back="/parent" />} footer={<Button label={t('setup.keyNoted')} onPress={adopt} />}>
+    <Screen
+      header={<TopBar title={t('parent.recoveryKey')} back="/parent" />}
+      footer={<Button label={t('setup.keyNoted')} onPress={adopt} />}
+    >
       <RecoveryKey value={key} />
     </Screen>
   );

@@ -15,7 +15,15 @@ const ROOM_FOR_VERDICT = 66;
 const NOT_A_SLIDER = { accessible: false, accessibilityRole: null, accessibilityLabel: null };
 
 /** Waits for the child: only its button closes it, and only once the right form at its end has been in view. */
-export function ExplanationSheet({ question, verdict, onNext }: { question: Question; verdict: Verdict; onNext: () => void }): ReactElement {
+export function ExplanationSheet({
+  question,
+  verdict,
+  onNext,
+}: {
+  question: Question;
+  verdict: Verdict;
+  onNext: () => void;
+}): ReactElement {
   const { tw } = useTheme();
   const t = useWording();
   const { top, bottom } = useSafeAreaInsets();
@@ -23,14 +31,47 @@ export function ExplanationSheet({ question, verdict, onNext }: { question: Ques
   const { scrollProps, readOn } = usePaging();
   useAnnouncement(`${t('play.wrong')}. ${verdict.explanation}`);
   return (
-    <BottomSheet {...NOT_A_SLIDER} handleComponent={null} backgroundComponent={null} enableContentPanningGesture={false} enableOverDrag={false} animationConfigs={{ duration: 180 }}>
+    <BottomSheet
+      {...NOT_A_SLIDER}
+      handleComponent={null}
+      backgroundComponent={null}
+      enableContentPanningGesture={false}
+      enableOverDrag={false}
+      animationConfigs={{ duration: 180 }}
+    >
       <BottomSheetView>
-        <View testID="explanation-card" style={[tw`rounded-t-3xl border-2 border-b-0 border-bad bg-badtint`, { maxHeight, paddingBottom: bottom + 12 }]}>
-          <ScrollView {...scrollProps} {...KEYBOARD_SCROLLS} style={tw`mt-4`} contentContainerStyle={[COLUMN, tw`px-4 pb-3`]}>
+        <View
+          testID="explanation-card"
+          style={[
+            tw`rounded-t-3xl border-2 border-b-0 border-bad bg-badtint`,
+            { maxHeight, paddingBottom: bottom + 12 },
+          ]}
+        >
+          <ScrollView
+            {...scrollProps}
+            {...KEYBOARD_SCROLLS}
+            style={tw`mt-4`}
+            contentContainerStyle={[COLUMN, tw`px-4 pb-3`]}
+          >
             <Explanation question={question} verdict={verdict} />
           </ScrollView>
           <View style={[COLUMN, tw`px-4`]}>
-            {readOn ? <Button testID="read-on" look="outlined" icon="arrow-down" label={t('play.readOn')} onPress={readOn} /> : <Button testID="continue" icon="arrow-forward" label={t('common.next')} onPress={onNext} />}
+            {readOn ? (
+              <Button
+                testID="read-on"
+                look="outlined"
+                icon="arrow-down"
+                label={t('play.readOn')}
+                onPress={readOn}
+              />
+            ) : (
+              <Button
+                testID="continue"
+                icon="arrow-forward"
+                label={t('common.next')}
+                onPress={onNext}
+              />
+            )}
           </View>
         </View>
       </BottomSheetView>

@@ -11,7 +11,13 @@ jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
 
 function show(question, { answer = undefined, easy = false } = {}) {
   const onAnswer = jest.fn();
-  render(<GestureHandlerRootView><EasyReading value={easy}><QuestionView question={question} answer={answer} onAnswer={onAnswer} /></EasyReading></GestureHandlerRootView>);
+  render(
+    <GestureHandlerRootView>
+      <EasyReading value={easy}>
+        <QuestionView question={question} answer={answer} onAnswer={onAnswer} />
+      </EasyReading>
+    </GestureHandlerRootView>,
+  );
   return onAnswer;
 }
 
@@ -29,12 +35,14 @@ test('a choice is given at a tap, and the verdict puts the right form in the bla
 test('a hunt offers words, and never punctuation', () => {
   show(questionFrom('findError 1', 'Oui, l’ami [a|à] dit : « Viens ! »'));
   expect(screen.getAllByTestId('word')).toHaveLength(5);
-  for (const name of ['Oui', 'l’ami', 'à', 'dit', 'Viens']) expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+  for (const name of ['Oui', 'l’ami', 'à', 'dit', 'Viens'])
+    expect(screen.getByRole('button', { name })).toBeOnTheScreen();
 });
 
 test('two tiles that read the same are placed apart, and nothing is given before the last', () => {
   const onAnswer = show(questionFrom('order 1', 'Il a le lit le soir.'));
-  const place = (label) => fireEvent.press(screen.getAllByTestId('tile').find((tile) => within(tile).queryByText(label)));
+  const place = (label) =>
+    fireEvent.press(screen.getAllByTestId('tile').find((tile) => within(tile).queryByText(label)));
   ['Il', 'a', 'le', 'lit', 'le'].forEach(place);
   press('Valider');
   place('soir.');
@@ -45,7 +53,13 @@ test('two tiles that read the same are placed apart, and nothing is given before
 test('words are sorted by a tap on each and a tap on its bin', () => {
   const question = questionFrom('sort 1', 'un [chat] | il faut [lire] | un [petit] pas');
   const onAnswer = show(question);
-  for (const [word, bin] of [['chat', 'verbe'], ['lire', 'verbe'], ['chat', 'nom'], ['petit', 'adjectif']]) [new RegExp(`^${word}`), `Boîte ${bin}`].forEach(press);
+  for (const [word, bin] of [
+    ['chat', 'verbe'],
+    ['lire', 'verbe'],
+    ['chat', 'nom'],
+    ['petit', 'adjectif'],
+  ])
+    [new RegExp(`^${word}`), `Boîte ${bin}`].forEach(press);
   press('Valider');
   expect(onAnswer).toHaveBeenCalledWith(question.answer);
 });
@@ -63,6 +77,12 @@ test('on a phone, easy reading widens the spaces too', () => {
 });
 
 test('French counts zero as singular, and a nickname stays text', () => {
-  expect([0, 1, 2].map((count) => TRANSLATORS.fr('common.coins', { count }))).toEqual(['0 pièce', '1 pièce', '2 pièces']);
-  expect(TRANSLATORS.en('parent.advice.review', { name: '%{notion}$&', notion: '%{name}' })).toContain('“%{name}” again with %{notion}$&,');
+  expect([0, 1, 2].map((count) => TRANSLATORS.fr('common.coins', { count }))).toEqual([
+    '0 pièce',
+    '1 pièce',
+    '2 pièces',
+  ]);
+  expect(
+    TRANSLATORS.en('parent.advice.review', { name: '%{notion}$&', notion: '%{name}' }),
+  ).toContain('“%{name}” again with %{notion}$&,');
 });

@@ -8,8 +8,16 @@ import type { InputProps } from './inputs/types';
 import { Statement } from './Statement';
 import type { QuestionType } from '@/types/content';
 
-export function QuestionView({ question, answer, onAnswer }: Omit<InputProps<QuestionType>, 'children'>): ReactElement {
-  const shared = { answer, onAnswer, children: <Statement question={question} rightForm={answer?.verdict.expected} /> };
+export function QuestionView({
+  question,
+  answer,
+  onAnswer,
+}: Omit<InputProps<QuestionType>, 'children'>): ReactElement {
+  const shared = {
+    answer,
+    onAnswer,
+    children: <Statement question={question} rightForm={answer?.verdict.expected} />,
+  };
   switch (question.type) {
     case 'mcq':
       return <ChoiceInput question={question} {...shared} />;

@@ -8,13 +8,21 @@ import { advance, timedMsLeft, type Session } from '@/store/play';
 
 const HURRY_SECONDS = 10;
 
-function Gauge({ title, reading, ...meter }: { title: string; reading: string } & Parameters<typeof Meter>[0]): ReactElement {
+function Gauge({
+  title,
+  reading,
+  ...meter
+}: { title: string; reading: string } & Parameters<typeof Meter>[0]): ReactElement {
   const { tw } = useTheme();
   return (
     <View style={tw`flex-1 gap-2`}>
       <View style={tw`flex-row items-center justify-between gap-2`}>
-        <Txt kind="strong" numberOfLines={1} maxFontSizeMultiplier={1.3} style={tw`shrink`}>{title}</Txt>
-        <Txt kind="strong" color="soft" testID="gauge" maxFontSizeMultiplier={1.3}>{reading}</Txt>
+        <Txt kind="strong" numberOfLines={1} maxFontSizeMultiplier={1.3} style={tw`shrink`}>
+          {title}
+        </Txt>
+        <Txt kind="strong" color="soft" testID="gauge" maxFontSizeMultiplier={1.3}>
+          {reading}
+        </Txt>
       </View>
       <Meter {...meter} />
     </View>
@@ -33,18 +41,43 @@ function Countdown({ title, asking }: { title: string; asking: boolean }): React
   useEffect(() => {
     if (seconds === 0 && asking) advance();
   }, [seconds, asking]);
-  return <Gauge title={title} reading={t('play.seconds', { count: seconds })} value={(seconds * 1000) / TIMED_MS} label={t('play.timeLeft')} color={seconds <= HURRY_SECONDS ? 'orange' : 'brand'} />;
+  return (
+    <Gauge
+      title={title}
+      reading={t('play.seconds', { count: seconds })}
+      value={(seconds * 1000) / TIMED_MS}
+      label={t('play.timeLeft')}
+      color={seconds <= HURRY_SECONDS ? 'orange' : 'brand'}
+    />
+  );
 }
 
-export function RoundHeader({ session: { round, index, answer }, onQuit }: { session: Session; onQuit: () => void }): ReactElement {
+export function RoundHeader({
+  session: { round, index, answer },
+  onQuit,
+}: {
+  session: Session;
+  onQuit: () => void;
+}): ReactElement {
   const { tw } = useTheme();
   const t = useWording();
   const { length } = MODE_RULES[round.mode];
-  const title = round.stage ? t('explore.stage', { stage: round.stage }) : t(`home.modes.${round.mode}.name`);
+  const title = round.stage
+    ? t('explore.stage', { stage: round.stage })
+    : t(`home.modes.${round.mode}.name`);
   return (
     <View style={[COLUMN, tw`flex-row items-center gap-3 px-4 py-2`]}>
       <RoundButton icon="close" label={t('play.quit')} onPress={onQuit} />
-      {round.mode === 'timed' ? <Countdown title={title} asking={!answer} /> : <Gauge title={title} reading={`${index + 1} / ${length}`} value={round.attempts.length / length} label={t('play.progress')} />}
+      {round.mode === 'timed' ? (
+        <Countdown title={title} asking={!answer} />
+      ) : (
+        <Gauge
+          title={title}
+          reading={`${index + 1} / ${length}`}
+          value={round.attempts.length / length}
+          label={t('play.progress')}
+        />
+      )}
     </View>
   );
 }

@@ -19,7 +19,9 @@ const CARD_DELAY_MS = 120;
 
 /** A right answer stays longer when the screen shows a form that the child did not write. */
 function lingerMs({ round, question, answer }: Session): number {
-  const showsAnotherForm = question.type === 'findError' || (question.type === 'type' && answer?.given !== answer?.verdict.expected);
+  const showsAnotherForm =
+    question.type === 'findError' ||
+    (question.type === 'type' && answer?.given !== answer?.verdict.expected);
   return round.mode === 'timed' ? 350 : showsAnotherForm ? 1300 : 750;
 }
 
@@ -33,7 +35,11 @@ function quit(): void {
 function QuitDialog({ resumable }: { resumable: boolean }): ReactElement {
   const t = useWording();
   return (
-    <Dialog title={t('play.quitTitle')} body={t(resumable ? 'play.quitResumable' : 'play.quitBody')} onDismiss={() => setPaused(false)}>
+    <Dialog
+      title={t('play.quitTitle')}
+      body={t(resumable ? 'play.quitResumable' : 'play.quitBody')}
+      onDismiss={() => setPaused(false)}
+    >
       <Button icon="play" label={t('play.keepPlaying')} onPress={() => setPaused(false)} />
       <Button look="outlined" icon="close" label={t('play.stop')} onPress={() => goBack('/home')} />
     </Dialog>
@@ -53,21 +59,34 @@ export function RoundScreen({ session }: { session: Session }): ReactElement {
 
   useEffect(() => {
     if (!answer || paused) return undefined;
-    const timer = answer.verdict.correct ? setTimeout(advance, linger) : setTimeout(() => setExplained(answer), CARD_DELAY_MS);
+    const timer = answer.verdict.correct
+      ? setTimeout(advance, linger)
+      : setTimeout(() => setExplained(answer), CARD_DELAY_MS);
     return () => clearTimeout(timer);
   }, [answer, paused, linger]);
 
   useGuardedBack(quit);
 
   return (
-    <GestureHandlerRootView testID="round" style={[tw`flex-1 overflow-hidden bg-page`, { paddingTop: top, paddingBottom: bottom }]}>
+    <GestureHandlerRootView
+      testID="round"
+      style={[tw`flex-1 overflow-hidden bg-page`, { paddingTop: top, paddingBottom: bottom }]}
+    >
       <RoundHeader session={answer ? settled : session} onQuit={quit} />
-      <View key={question.id} testID={`question-${question.id}`} accessibilityElementsHidden={showsCard} importantForAccessibility={showsCard ? 'no-hide-descendants' : 'auto'} style={tw`flex-1`}>
+      <View
+        key={question.id}
+        testID={`question-${question.id}`}
+        accessibilityElementsHidden={showsCard}
+        importantForAccessibility={showsCard ? 'no-hide-descendants' : 'auto'}
+        style={tw`flex-1`}
+      >
         <QuestionView question={question} answer={coloured} onAnswer={submitAnswer} />
         <TapShield held={showsCard} />
       </View>
       <Flash correct={answer?.verdict.correct} top={top} />
-      {showsCard && <ExplanationSheet question={question} verdict={answer.verdict} onNext={advance} />}
+      {showsCard && (
+        <ExplanationSheet question={question} verdict={answer.verdict} onNext={advance} />
+      )}
       {paused && <QuitDialog resumable={!!MODE_RULES[round.mode].special} />}
     </GestureHandlerRootView>
   );

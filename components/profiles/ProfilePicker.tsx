@@ -25,15 +25,33 @@ export function ProfilePicker(): ReactElement {
     return () => clearTimeout(timer);
   }, []);
   return (
-    <Screen footer={<Button look="outlined" icon="lock-closed" label={t('home.parents')} onPress={() => router.navigate('/parent')} />}>
+    <Screen
+      footer={
+        <Button
+          look="outlined"
+          icon="lock-closed"
+          label={t('home.parents')}
+          onPress={() => router.navigate('/parent')}
+        />
+      }
+    >
       <View style={tw`grow justify-center gap-3`}>
         <View style={tw`items-center gap-1 py-2`}>
           <Crest size={64} />
-          <Txt kind="strong" color="good" centered>{APP_TITLE}</Txt>
-          <Txt kind="title" role="heading" centered>{t('home.who')}</Txt>
+          <Txt kind="strong" color="good" centered>
+            {APP_TITLE}
+          </Txt>
+          <Txt kind="title" role="heading" centered>
+            {t('home.who')}
+          </Txt>
         </View>
         {children.map(({ id, nickname, grade, equipped }) => (
-          <Tap key={id} testID="profile" onPress={() => enter(id)} style={tw`flex-row items-center gap-4 rounded-3xl border-2 border-line bg-card p-3`}>
+          <Tap
+            key={id}
+            testID="profile"
+            onPress={() => enter(id)}
+            style={tw`flex-row items-center gap-4 rounded-3xl border-2 border-line bg-card p-3`}
+          >
             <Avatar equipped={equipped} size={76} />
             <View style={tw`flex-1`}>
               <Txt kind="title">{nickname}</Txt>

@@ -8,7 +8,11 @@ export const Celebration = memo(function Celebration(): ReactElement | null {
   const { width } = useWindowDimensions();
   if (useReducedMotion()) return null;
   return (
-    <View testID="confetti" aria-hidden style={[StyleSheet.absoluteFill, { pointerEvents: 'none', overflow: 'hidden' }]}>
+    <View
+      testID="confetti"
+      aria-hidden
+      style={[StyleSheet.absoluteFill, { pointerEvents: 'none', overflow: 'hidden' }]}
+    >
       <ConfettiCannon count={40} origin={{ x: width / 2, y: -20 }} fallSpeed={2200} fadeOut />
     </View>
   );

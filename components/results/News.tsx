@@ -12,13 +12,27 @@ import { useChild } from '@/hooks/useChild';
 import { useWording } from '@/hooks/useWording';
 import { useTheme } from '@/lib/theme';
 
-function Medallion({ picture, title, body }: { picture: string; title: string; body: string }): ReactElement {
+function Medallion({
+  picture,
+  title,
+  body,
+}: {
+  picture: string;
+  title: string;
+  body: string;
+}): ReactElement {
   const { tw } = useTheme();
   return (
     <Card tone="warm" style={tw`flex-row items-center gap-4`}>
-      <View style={tw`h-16 w-16 items-center justify-center rounded-full border-4 border-gold bg-white`}><Emoji size={32}>{picture}</Emoji></View>
+      <View
+        style={tw`h-16 w-16 items-center justify-center rounded-full border-4 border-gold bg-white`}
+      >
+        <Emoji size={32}>{picture}</Emoji>
+      </View>
       <View style={tw`flex-1`}>
-        <Txt kind="strong" color="warm">{title}</Txt>
+        <Txt kind="strong" color="warm">
+          {title}
+        </Txt>
         <Txt kind="heading">{body}</Txt>
       </View>
     </Card>
@@ -26,15 +40,33 @@ function Medallion({ picture, title, body }: { picture: string; title: string; b
 }
 
 /** What the round changed: the road, the rank, the streak. */
-export function News({ round: { mode, stage }, outcome: { endsRoad, newRank, newStreak } }: { round: Round; outcome: Outcome }): ReactElement {
+export function News({
+  round: { mode, stage },
+  outcome: { endsRoad, newRank, newStreak },
+}: {
+  round: Round;
+  outcome: Outcome;
+}): ReactElement {
   const t = useWording();
   const { crown, roadStars } = useChild();
   return (
     <>
-      {endsRoad && <Medallion picture="🏰" title={t('play.roadEnd')} body={t('play.roadEndBody')} />}
-      {newRank !== undefined && <Medallion picture={RANK_PICTURES[newRank - 1]} title={t('play.newRank')} body={t(rankNameKey(crown, newRank))} />}
-      {mode === 'daily' && newStreak === undefined && <Notice>{t('play.streakMissed', { count: PASS_MARK })}</Notice>}
-      {stage !== undefined && stage > clearedStages(roadStars) && <Notice>{stageGoal(t, stage)}</Notice>}
+      {endsRoad && (
+        <Medallion picture="🏰" title={t('play.roadEnd')} body={t('play.roadEndBody')} />
+      )}
+      {newRank !== undefined && (
+        <Medallion
+          picture={RANK_PICTURES[newRank - 1]}
+          title={t('play.newRank')}
+          body={t(rankNameKey(crown, newRank))}
+        />
+      )}
+      {mode === 'daily' && newStreak === undefined && (
+        <Notice>{t('play.streakMissed', { count: PASS_MARK })}</Notice>
+      )}
+      {stage !== undefined && stage > clearedStages(roadStars) && (
+        <Notice>{stageGoal(t, stage)}</Notice>
+      )}
     </>
   );
 }

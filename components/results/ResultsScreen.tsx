@@ -32,17 +32,45 @@ function Exits({ round: { mode, stage }, onAgain }: Omit<ResultsProps, 'outcome'
   const t = useWording();
   const child = useChild();
   const device = useDevice();
-  const atLimit = useClock((moment) => !MODE_RULES[mode].special && roundsLeft(child, device, moment) === 0);
+  const atLimit = useClock(
+    (moment) => !MODE_RULES[mode].special && roundsLeft(child, device, moment) === 0,
+  );
   const replayable = !MODE_RULES[mode].special && !atLimit;
-  const nextStage = replayable && stage !== undefined && isStageOpen(child.roadStars, stage + 1) ? stage + 1 : undefined;
+  const nextStage =
+    replayable && stage !== undefined && isStageOpen(child.roadStars, stage + 1)
+      ? stage + 1
+      : undefined;
   const list = mode === 'road' ? '/road' : mode === 'duel' ? '/classmates' : undefined;
   return (
     <>
       {atLimit && <Notice tone="warm">{t('home.limitBody', { count: FREE_ROUNDS_A_DAY })}</Notice>}
-      {nextStage !== undefined && <Button testID="next-stage" icon="arrow-forward" label={t('play.nextStage')} onPress={() => onAgain(nextStage)} />}
+      {nextStage !== undefined && (
+        <Button
+          testID="next-stage"
+          icon="arrow-forward"
+          label={t('play.nextStage')}
+          onPress={() => onAgain(nextStage)}
+        />
+      )}
       <View style={tw`flex-row flex-wrap gap-2`}>
-        <Button testID="leave" look={replayable ? 'outlined' : 'main'} icon={list ? 'arrow-back' : 'home'} label={t(list ? 'common.back' : 'common.home')} onPress={list ? () => goBack(list) : goHome} style={tw`grow px-3`} />
-        {replayable && <Button testID="again" look={nextStage ? 'outlined' : 'main'} icon="refresh" label={t('play.again')} onPress={() => onAgain()} style={tw`grow px-3`} />}
+        <Button
+          testID="leave"
+          look={replayable ? 'outlined' : 'main'}
+          icon={list ? 'arrow-back' : 'home'}
+          label={t(list ? 'common.back' : 'common.home')}
+          onPress={list ? () => goBack(list) : goHome}
+          style={tw`grow px-3`}
+        />
+        {replayable && (
+          <Button
+            testID="again"
+            look={nextStage ? 'outlined' : 'main'}
+            icon="refresh"
+            label={t('play.again')}
+            onPress={() => onAgain()}
+            style={tw`grow px-3`}
+          />
+        )}
       </View>
     </>
   );
@@ -58,12 +86,18 @@ export function ResultsScreen({ round, outcome, onAgain }: ResultsProps): ReactE
     <>
       <Screen testID="results" footer={<Exits round={round} onAgain={onAgain} />}>
         <View style={tw`items-center gap-2 pt-3`}>
-          <Txt kind="title" role="heading" centered>{t(PRAISE[stars])}</Txt>
+          <Txt kind="title" role="heading" centered>
+            {t(PRAISE[stars])}
+          </Txt>
           <TallyArc correct={correct} total={total} size={short ? 168 : 220} />
-          <View style={tw`-mt-5`}><Stars count={stars} size={44} label={t('common.starsOutOf', { count: stars })} /></View>
+          <View style={tw`-mt-5`}>
+            <Stars count={stars} size={44} label={t('common.starsOutOf', { count: stars })} />
+          </View>
           <View style={tw`flex-row flex-wrap justify-center gap-2`}>
             <Pill tone="warm" icon="disc" label={t('play.coinsWon', { count: coins })} />
-            {newStreak !== undefined && <Pill tone="bad" icon="flame" label={t('home.streak', { count: newStreak })} />}
+            {newStreak !== undefined && (
+              <Pill tone="bad" icon="flame" label={t('home.streak', { count: newStreak })} />
+            )}
           </View>
         </View>
         <News round={round} outcome={outcome} />

@@ -26,14 +26,31 @@ export function Review({ round, outcome }: { round: Round; outcome: Outcome }): 
     <>
       {NOTION_NEWS.map(({ name, icon, color }) => {
         const notion = bank?.notionById.get(outcome[name] ?? '');
-        return notion && <Row key={name} testID={name} title={t(`play.${name}`)} detail={notion.title} picture={<IconTile icon={icon} color={color} />} onPress={() => openLesson(notion.id)} />;
+        return (
+          notion && (
+            <Row
+              key={name}
+              testID={name}
+              title={t(`play.${name}`)}
+              detail={notion.title}
+              picture={<IconTile icon={icon} color={color} />}
+              onPress={() => openLesson(notion.id)}
+            />
+          )
+        );
       })}
       {mistakes.length > 0 && (
         <Section title={t('play.mistakes')}>
           {mistakes.map(({ question, given }) => (
             <Card key={question.id} testID="mistake">
-              <Txt french kind="strong">{question.prompt}</Txt>
-              {question.text || question.picture ? <Txt french color="soft">{[question.picture, question.text].filter(Boolean).join(' ')}</Txt> : null}
+              <Txt french kind="strong">
+                {question.prompt}
+              </Txt>
+              {question.text || question.picture ? (
+                <Txt french color="soft">
+                  {[question.picture, question.text].filter(Boolean).join(' ')}
+                </Txt>
+              ) : null}
               <Explanation question={question} verdict={mark(question, given)} />
             </Card>
           ))}

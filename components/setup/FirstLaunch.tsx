@@ -34,7 +34,11 @@ export function FirstLaunch(): ReactElement {
   }
 
   const total = hasChildren ? 2 : 3;
-  const dots = (step: number): ReactElement => <View style={tw`py-3`}><StepDots step={step} total={total} label={t('common.step', { step, total })} /></View>;
+  const dots = (step: number): ReactElement => (
+    <View style={tw`py-3`}>
+      <StepDots step={step} total={total} label={t('common.step', { step, total })} />
+    </View>
+  );
 
   if (!code) {
     return (
@@ -42,19 +46,43 @@ export function FirstLaunch(): ReactElement {
         <LeftAside />
         <View style={tw`items-center gap-2 pb-2`}>
           <Crest size={72} />
-          <Txt kind="heading" color="good" centered>{APP_TITLE}</Txt>
+          <Txt kind="heading" color="good" centered>
+            {APP_TITLE}
+          </Txt>
         </View>
         <NewCode onChosen={setCode} />
-        <Button look="plain" icon="language" label={t('setup.otherLanguage')} onPress={() => switchLanguage(language)} style={tw`mt-auto`} />
+        <Button
+          look="plain"
+          icon="language"
+          label={t('setup.otherLanguage')}
+          onPress={() => switchLanguage(language)}
+          style={tw`mt-auto`}
+        />
       </Screen>
     );
   }
   if (!keyNoted) {
     return (
-      <Screen header={dots(2)} footer={<Button label={t('setup.keyNoted')} onPress={() => (hasChildren ? finish() : setKeyNoted(true))} />}>
+      <Screen
+        header={dots(2)}
+        footer={
+          <Button
+            label={t('setup.keyNoted')}
+            onPress={() => (hasChildren ? finish() : setKeyNoted(true))}
+          />
+        }
+      >
         <RecoveryKey value={recoveryKey} />
       </Screen>
     );
   }
-  return <ProfileForm above={dots(3)} title={t('setup.childTitle')} onBack={() => setKeyNoted(false)} submitLabel={t('setup.start')} onSubmit={finish} />;
+  return (
+    <ProfileForm
+      above={dots(3)}
+      title={t('setup.childTitle')}
+      onBack={() => setKeyNoted(false)}
+      submitLabel={t('setup.start')}
+      onSubmit={finish}
+    />
+  );
 }

@@ -20,10 +20,14 @@ export function NewCode({ onChosen }: { onChosen: (code: string) => void }): Rea
 
   return (
     <View style={tw`items-center gap-4`}>
-      <Txt kind="title" role="heading" aria-live="polite" centered>{t(first === undefined ? 'setup.codeTitle' : 'setup.confirmTitle')}</Txt>
+      <Txt kind="title" role="heading" aria-live="polite" centered>
+        {t(first === undefined ? 'setup.codeTitle' : 'setup.confirmTitle')}
+      </Txt>
       <DigitBoxes length={PARENT_CODE_DIGITS} label={t('setup.codeLabel')} onComplete={enter} />
       <FieldError error={mismatch ? t('setup.mismatch') : undefined} />
-      <Txt color="soft" centered>{t('setup.codeBody')}</Txt>
+      <Txt color="soft" centered>
+        {t('setup.codeBody')}
+      </Txt>
     </View>
   );
 }

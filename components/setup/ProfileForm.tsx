@@ -18,7 +18,15 @@ interface ProfileFormProps {
   children?: ReactNode;
 }
 
-export function ProfileForm({ above, title, onBack, initial, submitLabel, onSubmit, children }: ProfileFormProps): ReactElement {
+export function ProfileForm({
+  above,
+  title,
+  onBack,
+  initial,
+  submitLabel,
+  onSubmit,
+  children,
+}: ProfileFormProps): ReactElement {
   const t = useWording();
   const [nickname, setNickname] = useState(initial?.nickname ?? '');
   const [grade, setGrade] = useState(initial?.grade);
@@ -28,7 +36,11 @@ export function ProfileForm({ above, title, onBack, initial, submitLabel, onSubm
   const [sent, setSent] = useState(false);
   const [leaving, setLeaving] = useState(false);
   const fault = nicknameFault(nickname);
-  const edited = nickname !== (initial?.nickname ?? '') || grade !== initial?.grade || crown !== initial?.crown || easyReading !== !!initial?.easyReading;
+  const edited =
+    nickname !== (initial?.nickname ?? '') ||
+    grade !== initial?.grade ||
+    crown !== initial?.crown ||
+    easyReading !== !!initial?.easyReading;
   const askFirst = edited ? () => setLeaving(true) : undefined;
   useGuardedBack(askFirst);
 
@@ -40,11 +52,50 @@ export function ProfileForm({ above, title, onBack, initial, submitLabel, onSubm
   }
 
   return (
-    <Screen header={<>{above}<TopBar title={title} back={askFirst ?? onBack} /></>} footer={<Button label={submitLabel} onPress={submit} />}>
-      <Field label={t('setup.nickname')} value={nickname} onChangeText={setNickname} autoCapitalize="words" autoComplete="off" error={fault && (tried || fault === 'tooLong') ? t(`setup.${fault}`, { count: NICKNAME_LIMIT }) : undefined} />
-      <Options label={t('setup.grade')} options={GRADES.map((value) => ({ value, label: value }))} value={grade} onChange={setGrade} error={tried && !grade ? t('setup.gradeMissing') : undefined} />
-      <Options label={t('setup.crown')} options={(['queen', 'king'] as const).map((value) => ({ value, label: t(`setup.${value}`) }))} value={crown} onChange={setCrown} error={tried && !crown ? t('setup.crownMissing') : undefined} />
-      <Toggle label={t('setup.easyReading')} detail={t('setup.easyReadingBody')} value={easyReading} onChange={setEasyReading} />
+    <Screen
+      header={
+        <>
+          {above}
+          <TopBar title={title} back={askFirst ?? onBack} />
+        </>
+      }
+      footer={<Button label={submitLabel} onPress={submit} />}
+    >
+      <Field
+        label={t('setup.nickname')}
+        value={nickname}
+        onChangeText={setNickname}
+        autoCapitalize="words"
+        autoComplete="off"
+        error={
+          fault && (tried || fault === 'tooLong')
+            ? t(`setup.${fault}`, { count: NICKNAME_LIMIT })
+            : undefined
+        }
+      />
+      <Options
+        label={t('setup.grade')}
+        options={GRADES.map((value) => ({ value, label: value }))}
+        value={grade}
+        onChange={setGrade}
+        error={tried && !grade ? t('setup.gradeMissing') : undefined}
+      />
+      <Options
+        label={t('setup.crown')}
+        options={(['queen', 'king'] as const).map((value) => ({
+          value,
+          label: t(`setup.${value}`),
+        }))}
+        value={crown}
+        onChange={setCrown}
+        error={tried && !crown ? t('setup.crownMissing') : undefined}
+      />
+      <Toggle
+        label={t('setup.easyReading')}
+        detail={t('setup.easyReadingBody')}
+        value={easyReading}
+        onChange={setEasyReading}
+      />
       {initial && grade !== initial.grade && <Notice>{t('parent.gradeChange')}</Notice>}
       {grade === 'CP' && <Notice>{t('setup.beginner')}</Notice>}
       {children}

@@ -9,7 +9,9 @@ export function RecoveryKey({ value }: { value: string }): ReactElement {
   return (
     <Message picture="🔑" title={t('setup.keyTitle')} body={t('setup.keyBody')}>
       <Card tone="warm" style={tw`self-stretch px-2`}>
-        <Txt kind="title" centered selectable testID="recovery-key">{value}</Txt>
+        <Txt kind="title" centered selectable testID="recovery-key">
+          {value}
+        </Txt>
       </Card>
     </Message>
   );

@@ -17,7 +17,14 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
     void retry();
   }
   return (
-    <Screen footer={<><Button label={t('common.backHome')} icon="home" onPress={leave} /><Button look="outlined" label={t('common.retry')} onPress={retry} /></>}>
+    <Screen
+      footer={
+        <>
+          <Button label={t('common.backHome')} icon="home" onPress={leave} />
+          <Button look="outlined" label={t('common.retry')} onPress={retry} />
+        </>
+      }
+    >
       <Message picture="🙈" title={t('common.crashTitle')} body={t('common.crashBody')} />
     </Screen>
   );
@@ -45,7 +52,11 @@ export function NoStorageScreen(): ReactElement {
   const t = useWording();
   return (
     <Screen footer={<Button label={t('common.retry')} onPress={loadFamily} />}>
-      <Message picture="🔒" title={t('common.storageTitle')} body={t(globalThis.isSecureContext === false ? 'common.needsHttps' : 'common.storageBody')} />
+      <Message
+        picture="🔒"
+        title={t('common.storageTitle')}
+        body={t(globalThis.isSecureContext === false ? 'common.needsHttps' : 'common.storageBody')}
+      />
     </Screen>
   );
 }
@@ -56,11 +67,23 @@ export function SaveFailure(): ReactElement | null {
   const t = useWording();
   const { top } = useSafeAreaInsets();
   const failed = useFamily((family) => family.saveFailed);
-  return failed ? <View style={[COLUMN, tw`px-2`, { paddingTop: top + 8 }]}><Notice tone="bad">{t('common.saveFailed')}</Notice></View> : null;
+  return failed ? (
+    <View style={[COLUMN, tw`px-2`, { paddingTop: top + 8 }]}>
+      <Notice tone="bad">{t('common.saveFailed')}</Notice>
+    </View>
+  ) : null;
 }
 
 export function LeftAside(): ReactElement {
   const t = useWording();
   const faults = useFamily((family) => family.leftAside);
-  return <>{[...new Set(Object.values(faults))].map((fault) => <Notice key={fault} tone="warm">{t(`common.${fault}`)}</Notice>)}</>;
+  return (
+    <>
+      {[...new Set(Object.values(faults))].map((fault) => (
+        <Notice key={fault} tone="warm">
+          {t(`common.${fault}`)}
+        </Notice>
+      ))}
+    </>
+  );
 }

@@ -22,7 +22,15 @@ function usePreload(ready: boolean): void {
   const pupils = useFamily(({ children }) => children.map(({ id, grade }) => id + grade).join());
   useEffect(() => {
     if (!ready) return undefined;
-    const frame = requestAnimationFrame(() => setTimeout(() => void Promise.allSettled([loadScreens(), ...useFamily.getState().children.map(loadForPlay)])));
+    const frame = requestAnimationFrame(() =>
+      setTimeout(
+        () =>
+          void Promise.allSettled([
+            loadScreens(),
+            ...useFamily.getState().children.map(loadForPlay),
+          ]),
+      ),
+    );
     return () => cancelAnimationFrame(frame);
   }, [ready, pupils]);
 }
@@ -47,7 +55,12 @@ export function Root(): ReactElement | null {
   if (status === 'failed') return <NoStorageScreen />;
   const base = dark ? DarkTheme : DefaultTheme;
   return (
-    <ThemeProvider value={{ ...base, colors: { ...base.colors, background: colors.page, card: colors.card, border: colors.line } }}>
+    <ThemeProvider
+      value={{
+        ...base,
+        colors: { ...base.colors, background: colors.page, card: colors.card, border: colors.line },
+      }}
+    >
       <View style={tw`flex-1 bg-page`}>
         <StatusBar style="auto" />
         <SaveFailure />

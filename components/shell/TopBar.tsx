@@ -18,8 +18,18 @@ export function TopBar({ title, back, children }: TopBarProps): ReactElement {
   const t = useWording();
   return (
     <View style={tw`min-h-12 flex-row items-center gap-3`}>
-      {back && <RoundButton icon="arrow-back" label={t('common.back')} onPress={typeof back === 'function' ? back : () => goBack(back)} />}
-      {title ? <Txt kind="title" role="heading" maxFontSizeMultiplier={1.5} style={tw`flex-1`}>{title}</Txt> : null}
+      {back && (
+        <RoundButton
+          icon="arrow-back"
+          label={t('common.back')}
+          onPress={typeof back === 'function' ? back : () => goBack(back)}
+        />
+      )}
+      {title ? (
+        <Txt kind="title" role="heading" maxFontSizeMultiplier={1.5} style={tw`flex-1`}>
+          {title}
+        </Txt>
+      ) : null}
       {children}
     </View>
   );

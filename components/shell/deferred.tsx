@@ -8,7 +8,8 @@ type Screens = typeof import('../screens');
 export const useScreens = create<Screens | null>(() => null);
 
 /** Everything but the first screens is one file, with its heavy libraries, fetched right after the first paint. */
-export const loadScreens = (): Promise<void> => import('../screens').then((screens) => useScreens.setState(screens, true));
+export const loadScreens = (): Promise<void> =>
+  import('../screens').then((screens) => useScreens.setState(screens, true));
 
 export function deferred(name: keyof Screens): ComponentType {
   return function Deferred(): ReactElement {

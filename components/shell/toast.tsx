@@ -8,7 +8,11 @@ const SHOWN_MS = 5000;
 
 function Bubble({ tone, text = '' }: { tone: 'good' | 'bad'; text?: string }): ReactElement {
   useAnnouncement(text);
-  return <View role="status" style={[COLUMN, { paddingHorizontal: 16 }]}><Notice tone={tone}>{text}</Notice></View>;
+  return (
+    <View role="status" style={[COLUMN, { paddingHorizontal: 16 }]}>
+      <Notice tone={tone}>{text}</Notice>
+    </View>
+  );
 }
 
 const LOOKS = {
@@ -17,8 +21,17 @@ const LOOKS = {
 };
 
 export function Toasts(): ReactElement {
-  return <ToastManager config={LOOKS} useModal={false} position="bottom" bottomOffset={useSafeAreaInsets().bottom + 88} duration={SHOWN_MS} />;
+  return (
+    <ToastManager
+      config={LOOKS}
+      useModal={false}
+      position="bottom"
+      bottomOffset={useSafeAreaInsets().bottom + 88}
+      duration={SHOWN_MS}
+    />
+  );
 }
 
 /** A short message over the screen. */
-export const tell = (type: keyof typeof LOOKS, text: string): void => Toast.show({ type, text1: text, position: 'bottom', useModal: false, visibilityTime: SHOWN_MS });
+export const tell = (type: keyof typeof LOOKS, text: string): void =>
+  Toast.show({ type, text1: text, position: 'bottom', useModal: false, visibilityTime: SHOWN_MS });

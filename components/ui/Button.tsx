@@ -22,21 +22,57 @@ interface ButtonProps extends Omit<TapProps, 'children'> {
   busy?: boolean;
 }
 
-export function Button({ label, look = 'main', icon, busy, disabled, style, ...rest }: ButtonProps): ReactElement {
+export function Button({
+  label,
+  look = 'main',
+  icon,
+  busy,
+  disabled,
+  style,
+  ...rest
+}: ButtonProps): ReactElement {
   const { tw, colors } = useTheme();
   const { box, ink } = LOOKS[disabled ? 'off' : look];
   return (
-    <Tap disabled={disabled || busy} aria-busy={busy} style={[tw`min-h-14 flex-row items-center justify-center gap-2 rounded-full px-5 py-2 ${box}`, style]} {...rest}>
-      {busy ? <ActivityIndicator aria-hidden color={colors[ink]} /> : icon && <Icon name={icon} color={ink} />}
-      <Txt kind="heading" color={ink} centered style={tw`shrink`}>{label}</Txt>
+    <Tap
+      disabled={disabled || busy}
+      aria-busy={busy}
+      style={[
+        tw`min-h-14 flex-row items-center justify-center gap-2 rounded-full px-5 py-2 ${box}`,
+        style,
+      ]}
+      {...rest}
+    >
+      {busy ? (
+        <ActivityIndicator aria-hidden color={colors[ink]} />
+      ) : (
+        icon && <Icon name={icon} color={ink} />
+      )}
+      <Txt kind="heading" color={ink} centered style={tw`shrink`}>
+        {label}
+      </Txt>
     </Tap>
   );
 }
 
-export function RoundButton({ icon, label, onPress, tinted }: { icon: IconName; label: string; onPress: () => void; tinted?: boolean }): ReactElement {
+export function RoundButton({
+  icon,
+  label,
+  onPress,
+  tinted,
+}: {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+  tinted?: boolean;
+}): ReactElement {
   const { tw } = useTheme();
   return (
-    <Tap aria-label={label} onPress={onPress} style={tw`h-12 w-12 items-center justify-center rounded-full ${tinted ? 'bg-infotint' : 'bg-muted'}`}>
+    <Tap
+      aria-label={label}
+      onPress={onPress}
+      style={tw`h-12 w-12 items-center justify-center rounded-full ${tinted ? 'bg-infotint' : 'bg-muted'}`}
+    >
       <Icon name={icon} color={tinted ? 'info' : 'ink'} />
     </Tap>
   );

@@ -4,7 +4,15 @@ import { useTheme } from '@/lib/theme';
 import { Txt } from './Txt';
 
 /** Hidden digits in boxes. Calls back on the last one, and empties itself. */
-export function DigitBoxes({ length, label, onComplete }: { length: number; label: string; onComplete: (digits: string) => void }): ReactElement {
+export function DigitBoxes({
+  length,
+  label,
+  onComplete,
+}: {
+  length: number;
+  label: string;
+  onComplete: (digits: string) => void;
+}): ReactElement {
   const { tw } = useTheme();
   const [digits, setDigits] = useState('');
 
@@ -17,11 +25,27 @@ export function DigitBoxes({ length, label, onComplete }: { length: number; labe
   return (
     <View style={tw`flex-row gap-3 self-center`}>
       {Array.from({ length }, (_, i) => (
-        <View key={i} aria-hidden style={tw`h-14 w-12 items-center justify-center rounded-xl border-2 bg-card ${i === digits.length ? 'border-brand' : 'border-edge'}`}>
-          <Txt kind="title" maxFontSizeMultiplier={1.3}>{i < digits.length ? '●' : ''}</Txt>
+        <View
+          key={i}
+          aria-hidden
+          style={tw`h-14 w-12 items-center justify-center rounded-xl border-2 bg-card ${i === digits.length ? 'border-brand' : 'border-edge'}`}
+        >
+          <Txt kind="title" maxFontSizeMultiplier={1.3}>
+            {i < digits.length ? '●' : ''}
+          </Txt>
         </View>
       ))}
-      <TextInput aria-label={label} value={digits} onChangeText={change} inputMode="numeric" autoComplete="off" secureTextEntry autoFocus caretHidden style={[tw`absolute h-full w-full text-base text-transparent`, { opacity: 0.02 }]} />
+      <TextInput
+        aria-label={label}
+        value={digits}
+        onChangeText={change}
+        inputMode="numeric"
+        autoComplete="off"
+        secureTextEntry
+        autoFocus
+        caretHidden
+        style={[tw`absolute h-full w-full text-base text-transparent`, { opacity: 0.02 }]}
+      />
     </View>
   );
 }

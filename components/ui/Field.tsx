@@ -7,16 +7,33 @@ import { useAnnouncement } from './useAnnouncement';
 
 export function FieldError({ error }: { error?: string }): ReactElement | null {
   useAnnouncement(error);
-  return error ? <Txt role="alert" color="bad">{error}</Txt> : null;
+  return error ? (
+    <Txt role="alert" color="bad">
+      {error}
+    </Txt>
+  ) : null;
 }
 
-export function Field({ label, error, ...rest }: TextInputProps & { label: string; error?: string }): ReactElement {
+export function Field({
+  label,
+  error,
+  ...rest
+}: TextInputProps & { label: string; error?: string }): ReactElement {
   const { tw, colors } = useTheme();
   const text = useTextStyle('reading', 'ink', false);
   return (
     <View style={tw`gap-1`}>
       <Txt kind="strong">{label}</Txt>
-      <TextInput aria-label={label} autoCorrect={false} placeholderTextColor={colors.soft} style={[text, tw`min-h-14 rounded-xl border-2 bg-card px-4 ${error ? 'border-bad' : 'border-edge'}`]} {...rest} />
+      <TextInput
+        aria-label={label}
+        autoCorrect={false}
+        placeholderTextColor={colors.soft}
+        style={[
+          text,
+          tw`min-h-14 rounded-xl border-2 bg-card px-4 ${error ? 'border-bad' : 'border-edge'}`,
+        ]}
+        {...rest}
+      />
       <FieldError error={error} />
     </View>
   );
@@ -33,7 +50,14 @@ interface OptionsProps<T> {
 }
 
 /** One choice among a few bordered ones. */
-export function Options<T extends string | number>({ label, bare, options, value, onChange, error }: OptionsProps<T>): ReactElement {
+export function Options<T extends string | number>({
+  label,
+  bare,
+  options,
+  value,
+  onChange,
+  error,
+}: OptionsProps<T>): ReactElement {
   const { tw } = useTheme();
   return (
     <View style={tw`gap-1`}>
@@ -42,8 +66,16 @@ export function Options<T extends string | number>({ label, bare, options, value
         {options.map((option) => {
           const chosen = option.value === value;
           return (
-            <Tap key={option.value} role="radio" aria-checked={chosen} onPress={() => onChange(option.value)} style={tw`min-h-12 min-w-12 max-w-full grow items-center justify-center rounded-2xl border-2 px-2 ${chosen ? 'border-brand bg-goodtint' : 'border-line bg-card'}`}>
-              <Txt kind="strong" color={chosen ? 'good' : 'ink'} centered>{option.label}</Txt>
+            <Tap
+              key={option.value}
+              role="radio"
+              aria-checked={chosen}
+              onPress={() => onChange(option.value)}
+              style={tw`min-h-12 min-w-12 max-w-full grow items-center justify-center rounded-2xl border-2 px-2 ${chosen ? 'border-brand bg-goodtint' : 'border-line bg-card'}`}
+            >
+              <Txt kind="strong" color={chosen ? 'good' : 'ink'} centered>
+                {option.label}
+              </Txt>
             </Tap>
           );
         })}
@@ -53,15 +85,32 @@ export function Options<T extends string | number>({ label, bare, options, value
   );
 }
 
-export function Toggle({ label, detail, value, onChange }: { label: string; detail: string; value: boolean; onChange: (value: boolean) => void }): ReactElement {
+export function Toggle({
+  label,
+  detail,
+  value,
+  onChange,
+}: {
+  label: string;
+  detail: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+}): ReactElement {
   const { tw, colors } = useTheme();
   return (
     <View style={tw`min-h-12 flex-row items-center gap-3`}>
       <View style={tw`flex-1`}>
         <Txt kind="strong">{label}</Txt>
-        <Txt kind="small" color="soft">{detail}</Txt>
+        <Txt kind="small" color="soft">
+          {detail}
+        </Txt>
       </View>
-      <Switch aria-label={label} value={value} onValueChange={onChange} trackColor={{ true: colors.brand, false: colors.edge }} />
+      <Switch
+        aria-label={label}
+        value={value}
+        onValueChange={onChange}
+        trackColor={{ true: colors.brand, false: colors.edge }}
+      />
     </View>
   );
 }

@@ -6,24 +6,62 @@ import { useTheme } from '@/lib/theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
-export function Icon({ name, color = 'ink', size = 24 }: { name: IconName; color?: ColorName; size?: number }): ReactElement {
+export function Icon({
+  name,
+  color = 'ink',
+  size = 24,
+}: {
+  name: IconName;
+  color?: ColorName;
+  size?: number;
+}): ReactElement {
   return <Ionicons aria-hidden name={name} size={size} color={useTheme().colors[color]} />;
 }
 
 /** An icon on a coloured square. */
-export function IconTile({ icon, color, size = 48 }: { icon: IconName; color: ColorName; size?: number }): ReactElement {
+export function IconTile({
+  icon,
+  color,
+  size = 48,
+}: {
+  icon: IconName;
+  color: ColorName;
+  size?: number;
+}): ReactElement {
   const { tw } = useTheme();
   return (
-    <View style={[tw`items-center justify-center bg-${color}`, { width: size, height: size, borderRadius: size / 4 }]}>
+    <View
+      style={[
+        tw`items-center justify-center bg-${color}`,
+        { width: size, height: size, borderRadius: size / 4 },
+      ]}
+    >
       <Icon name={icon} color={color === 'muted' ? 'soft' : 'white'} size={size * 0.55} />
     </View>
   );
 }
 
 /** A picture keeps its size when the system's text grows. */
-export function Emoji({ children, size, meaningful }: { children: string; size: number; meaningful?: boolean }): ReactElement {
+export function Emoji({
+  children,
+  size,
+  meaningful,
+}: {
+  children: string;
+  size: number;
+  meaningful?: boolean;
+}): ReactElement {
   return (
-    <Text aria-hidden={!meaningful} allowFontScaling={false} style={{ fontSize: size, lineHeight: size * 1.25, textAlign: 'center', color: useTheme().colors.ink }}>
+    <Text
+      aria-hidden={!meaningful}
+      allowFontScaling={false}
+      style={{
+        fontSize: size,
+        lineHeight: size * 1.25,
+        textAlign: 'center',
+        color: useTheme().colors.ink,
+      }}
+    >
       {children}
     </Text>
   );

@@ -17,13 +17,28 @@ interface RowProps {
 }
 
 /** A list entry: picture, title, detail. */
-export function Row({ title, detail, picture, trailing, onPress, disabled, testID }: RowProps): ReactElement {
+export function Row({
+  title,
+  detail,
+  picture,
+  trailing,
+  onPress,
+  disabled,
+  testID,
+}: RowProps): ReactElement {
   const { tw } = useTheme();
   return (
-    <Tap testID={testID} onPress={onPress} disabled={disabled} style={tw`min-h-14 flex-row items-center gap-3 rounded-2xl border border-line p-3 ${disabled ? 'bg-page' : 'bg-card'}`}>
+    <Tap
+      testID={testID}
+      onPress={onPress}
+      disabled={disabled}
+      style={tw`min-h-14 flex-row items-center gap-3 rounded-2xl border border-line p-3 ${disabled ? 'bg-page' : 'bg-card'}`}
+    >
       {picture}
       <View style={tw`flex-1`}>
-        <Txt kind="heading" color={disabled ? 'soft' : 'ink'}>{title}</Txt>
+        <Txt kind="heading" color={disabled ? 'soft' : 'ink'}>
+          {title}
+        </Txt>
         {detail ? <Txt color="soft">{detail}</Txt> : null}
       </View>
       {trailing ?? <Icon name={disabled ? 'moon' : 'chevron-forward'} color="soft" size={20} />}

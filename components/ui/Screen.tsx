@@ -1,5 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ActivityIndicator, KeyboardAvoidingView, Platform, ScrollView, View, type ViewStyle } from 'react-native';
+import {
+  ActivityIndicator,
+  KeyboardAvoidingView,
+  Platform,
+  ScrollView,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH } from '@/constants/theme';
 import { useTheme } from '@/lib/theme';
@@ -23,17 +30,34 @@ interface ScreenProps {
   children?: ReactNode;
 }
 
-export function Screen({ header, footer, fixed, aboveTabs, testID, children }: ScreenProps): ReactElement {
+export function Screen({
+  header,
+  footer,
+  fixed,
+  aboveTabs,
+  testID,
+  children,
+}: ScreenProps): ReactElement {
   const { tw } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView testID={testID} behavior={Platform.OS === 'web' ? undefined : 'padding'} style={tw`flex-1 bg-page`}>
+    <KeyboardAvoidingView
+      testID={testID}
+      behavior={Platform.OS === 'web' ? undefined : 'padding'}
+      style={tw`flex-1 bg-page`}
+    >
       <View style={[tw`flex-1`, { paddingTop: top, paddingBottom: aboveTabs ? 0 : bottom }]}>
         {header && <View style={[COLUMN, tw`px-4 py-2`]}>{header}</View>}
         {fixed ? (
           <View style={[COLUMN, tw`flex-1`]}>{children}</View>
         ) : (
-          <ScrollView {...KEYBOARD_SCROLLS} keyboardShouldPersistTaps="handled" contentContainerStyle={[COLUMN, tw`grow gap-3 px-4 pb-4 pt-2`]}>{children}</ScrollView>
+          <ScrollView
+            {...KEYBOARD_SCROLLS}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[COLUMN, tw`grow gap-3 px-4 pb-4 pt-2`]}
+          >
+            {children}
+          </ScrollView>
         )}
         {footer && <View style={[COLUMN, tw`gap-2 px-4 pb-3 pt-2`]}>{footer}</View>}
       </View>
@@ -42,13 +66,29 @@ export function Screen({ header, footer, fixed, aboveTabs, testID, children }: S
 }
 
 /** A picture and a few words in the middle of a screen. */
-export function Message({ picture, title, body, children }: { picture: string | ReactElement; title: string; body?: string; children?: ReactNode }): ReactElement {
+export function Message({
+  picture,
+  title,
+  body,
+  children,
+}: {
+  picture: string | ReactElement;
+  title: string;
+  body?: string;
+  children?: ReactNode;
+}): ReactElement {
   const { tw } = useTheme();
   return (
     <View style={tw`grow items-center justify-center gap-3 px-2`}>
       {typeof picture === 'string' ? <Emoji size={64}>{picture}</Emoji> : picture}
-      <Txt kind="title" role="heading" centered>{title}</Txt>
-      {body ? <Txt kind="reading" color="soft" centered>{body}</Txt> : null}
+      <Txt kind="title" role="heading" centered>
+        {title}
+      </Txt>
+      {body ? (
+        <Txt kind="reading" color="soft" centered>
+          {body}
+        </Txt>
+      ) : null}
       {children}
     </View>
   );
@@ -56,5 +96,12 @@ export function Message({ picture, title, body, children }: { picture: string | 
 
 export function Spinner({ label }: { label: string }): ReactElement {
   const { tw, colors } = useTheme();
-  return <ActivityIndicator aria-label={label} size="large" color={colors.brand} style={tw`flex-1 bg-page p-6`} />;
+  return (
+    <ActivityIndicator
+      aria-label={label}
+      size="large"
+      color={colors.brand}
+      style={tw`flex-1 bg-page p-6`}
+    />
+  );
 }

@@ -7,5 +7,11 @@ export interface TapProps extends Omit<PressableProps, 'style'> {
 
 /** Whatever can be tapped: a button by default, which shows that it is pressed. */
 export function Tap({ style, ...rest }: TapProps): ReactElement {
-  return <Pressable role="button" style={({ pressed }) => [style, pressed && { opacity: 0.7 }]} {...rest} />;
+  return (
+    <Pressable
+      role="button"
+      style={({ pressed }) => [style, pressed && { opacity: 0.7 }]}
+      {...rest}
+    />
+  );
 }

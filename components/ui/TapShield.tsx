@@ -10,5 +10,11 @@ export function TapShield({ held }: { held?: boolean }): ReactElement | null {
     const timer = setTimeout(() => setFresh(false), DOUBLE_TAP_MS);
     return () => clearTimeout(timer);
   }, []);
-  return fresh || held ? <View testID="tap-shield" style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} /> : null;
+  return fresh || held ? (
+    <View
+      testID="tap-shield"
+      style={StyleSheet.absoluteFill}
+      onStartShouldSetResponder={() => true}
+    />
+  ) : null;
 }

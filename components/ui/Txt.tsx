@@ -26,8 +26,16 @@ export function useTextStyle(kind: TextKind, color: ColorName, french: boolean):
   const { colors } = useTheme();
   const { size, bold } = TYPE_SCALE[kind];
   const { letter, word, line } = useContext(EasyReading) && french ? SPACING.easy : SPACING.normal;
-  const spacedOut = letter ? { letterSpacing: size * letter, ...(Platform.OS === 'web' && { wordSpacing: size * word }) } : {};
-  return { fontFamily: bold ? FONTS.bold : FONTS.regular, fontSize: size, lineHeight: Math.round(size * line), color: colors[color], ...spacedOut };
+  const spacedOut = letter
+    ? { letterSpacing: size * letter, ...(Platform.OS === 'web' && { wordSpacing: size * word }) }
+    : {};
+  return {
+    fontFamily: bold ? FONTS.bold : FONTS.regular,
+    fontSize: size,
+    lineHeight: Math.round(size * line),
+    color: colors[color],
+    ...spacedOut,
+  };
 }
 
 /** In a browser, a very long word would otherwise widen its row instead of breaking. */
@@ -39,21 +47,57 @@ const UNBROKEN = { whiteSpace: 'nowrap' } as TextStyle;
 function keepEndingsWhole(text: string): ReactNode {
   const parts = text.split(ENDING);
   if (parts.length === 1) return text;
-  return parts.map((part, i) => (i % 2 === 0 ? part : Platform.OS === 'web' ? <Text key={i} style={UNBROKEN}>{part}</Text> : part.replace('-', `-${WORD_JOINER}`)));
+  return parts.map((part, i) =>
+    i % 2 === 0 ? (
+      part
+    ) : Platform.OS === 'web' ? (
+      <Text key={i} style={UNBROKEN}>
+        {part}
+      </Text>
+    ) : (
+      part.replace('-', `-${WORD_JOINER}`)
+    ),
+  );
 }
 
-export function Txt({ kind = 'body', color = 'ink', centered, french = false, style, children, ...rest }: TxtProps): ReactElement {
+export function Txt({
+  kind = 'body',
+  color = 'ink',
+  centered,
+  french = false,
+  style,
+  children,
+  ...rest
+}: TxtProps): ReactElement {
   const base = useTextStyle(kind, color, french);
   const space = useWordSpacing();
   return (
-    <Text {...(french && { lang: 'fr', accessibilityLanguage: 'fr-FR' })} style={[base, MAY_SHRINK, centered && { textAlign: 'center' }, style]} {...rest}>
-      {Children.map(children, (child) => (typeof child === 'string' ? keepEndingsWhole(french ? space(child) : child) : child))}
+    <Text
+      {...(french && { lang: 'fr', accessibilityLanguage: 'fr-FR' })}
+      style={[base, MAY_SHRINK, centered && { textAlign: 'center' }, style]}
+      {...rest}
+    >
+      {Children.map(children, (child) =>
+        typeof child === 'string' ? keepEndingsWhole(french ? space(child) : child) : child,
+      )}
     </Text>
   );
 }
 
 /** A run of other-coloured, bold or underlined letters inside a `Txt`. */
-export function Span({ color, bold, underlined, ground, children }: { color?: ColorName; bold?: boolean; underlined?: boolean; ground?: ColorName; children: string }): ReactElement {
+export function Span({
+  color,
+  bold,
+  underlined,
+  ground,
+  children,
+}: {
+  color?: ColorName;
+  bold?: boolean;
+  underlined?: boolean;
+  ground?: ColorName;
+  children: string;
+}): ReactElement {
   const { colors } = useTheme();
   const style: TextStyle = {
     ...(color && { color: colors[color] }),

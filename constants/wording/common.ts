@@ -23,10 +23,20 @@ const fr = {
   storageTitle: 'Impossible de lire les sauvegardes',
   storageBody: 'L’appareil refuse l’accès à sa mémoire. Rien n’a été effacé.',
   needsHttps: 'Dans un navigateur, le jeu doit être ouvert à une adresse en https.',
-  saveFailed: 'La sauvegarde a échoué : la mémoire de l’appareil est peut-être pleine. Un adulte doit libérer de la place avant de fermer le jeu.',
-  unreadable: 'Une sauvegarde est illisible. Elle est gardée de côté, intacte, et ne sera pas écrasée.',
-  newer: 'Une sauvegarde vient d’une version plus récente de l’application. Elle est gardée intacte : mettez l’application à jour pour la retrouver.',
-  subjects: { spelling: 'Orthographe', grammar: 'Grammaire', conjugation: 'Conjugaison', homophones: 'Homophones', agreement: 'Accords', vocabulary: 'Vocabulaire' },
+  saveFailed:
+    'La sauvegarde a échoué : la mémoire de l’appareil est peut-être pleine. Un adulte doit libérer de la place avant de fermer le jeu.',
+  unreadable:
+    'Une sauvegarde est illisible. Elle est gardée de côté, intacte, et ne sera pas écrasée.',
+  newer:
+    'Une sauvegarde vient d’une version plus récente de l’application. Elle est gardée intacte : mettez l’application à jour pour la retrouver.',
+  subjects: {
+    spelling: 'Orthographe',
+    grammar: 'Grammaire',
+    conjugation: 'Conjugaison',
+    homophones: 'Homophones',
+    agreement: 'Accords',
+    vocabulary: 'Vocabulaire',
+  },
 };
 
 const en: typeof fr = {
@@ -54,10 +64,19 @@ const en: typeof fr = {
   storageTitle: 'The saves can’t be read',
   storageBody: 'The device refuses access to its storage. Nothing was erased.',
   needsHttps: 'In a browser, the game must be opened at an https address.',
-  saveFailed: 'Saving failed: the device’s storage may be full. An adult needs to free some space before the game is closed.',
+  saveFailed:
+    'Saving failed: the device’s storage may be full. An adult needs to free some space before the game is closed.',
   unreadable: 'A save is unreadable. It is kept aside, untouched, and will not be overwritten.',
-  newer: 'A save comes from a newer version of the app. It is kept untouched: update the app to get it back.',
-  subjects: { spelling: 'Spelling', grammar: 'Grammar', conjugation: 'Conjugation', homophones: 'Homophones', agreement: 'Agreement', vocabulary: 'Vocabulary' },
+  newer:
+    'A save comes from a newer version of the app. It is kept untouched: update the app to get it back.',
+  subjects: {
+    spelling: 'Spelling',
+    grammar: 'Grammar',
+    conjugation: 'Conjugation',
+    homophones: 'Homophones',
+    agreement: 'Agreement',
+    vocabulary: 'Vocabulary',
+  },
 };
 
 export const common = { fr, en };

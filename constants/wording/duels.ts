@@ -22,7 +22,8 @@ const fr = {
     resume: 'Tu as commencé.',
     unsent: 'Ton score : %{score} sur %{total}. Il sera envoyé dès que possible.',
     waiting: 'Ton score : %{score} sur %{total}. C’est à son tour de jouer.',
-    otherGrade: 'Tu ne peux pas jouer ce duel : ses questions viennent d’un autre niveau ou d’une autre version du jeu.',
+    otherGrade:
+      'Tu ne peux pas jouer ce duel : ses questions viennent d’un autre niveau ou d’une autre version du jeu.',
     expired: 'Le temps est écoulé : ce duel n’a pas été fini en trois jours.',
     won: 'Tu as gagné !',
     lost: '%{name} a gagné.',
@@ -35,12 +36,27 @@ const fr = {
     memberNotFound: 'Cet enfant a quitté la classe.',
   },
   obstacles: {
-    noConnection: { title: 'Pas de connexion', body: 'Les duels ont besoin d’Internet. Tu peux jouer aux autres jeux en attendant.' },
-    noClass: { title: 'Demande à un parent de rejoindre une classe', body: 'Tu pourras ensuite défier tes camarades.' },
-    signedOut: { title: 'Demande à un parent de se reconnecter', body: 'Cela se fait dans l’espace parents.' },
-    outOfClass: { title: 'Ta classe est introuvable', body: 'Demande à un parent de regarder dans l’espace parents.' },
+    noConnection: {
+      title: 'Pas de connexion',
+      body: 'Les duels ont besoin d’Internet. Tu peux jouer aux autres jeux en attendant.',
+    },
+    noClass: {
+      title: 'Demande à un parent de rejoindre une classe',
+      body: 'Tu pourras ensuite défier tes camarades.',
+    },
+    signedOut: {
+      title: 'Demande à un parent de se reconnecter',
+      body: 'Cela se fait dans l’espace parents.',
+    },
+    outOfClass: {
+      title: 'Ta classe est introuvable',
+      body: 'Demande à un parent de regarder dans l’espace parents.',
+    },
     broken: { title: 'Les duels sont en panne', body: 'Réessaie dans un petit moment.' },
-    alone: { title: 'Tes camarades ne sont pas encore là', body: 'Tu pourras les défier dès qu’ils auront rejoint la classe.' },
+    alone: {
+      title: 'Tes camarades ne sont pas encore là',
+      body: 'Tu pourras les défier dès qu’ils auront rejoint la classe.',
+    },
   },
   account: {
     title: 'Compte',
@@ -50,11 +66,13 @@ const fr = {
     email: 'Adresse e-mail',
     password: 'Mot de passe',
     reveal: 'Afficher le mot de passe',
-    passwordAdvice: '%{least} caractères au moins. Gardez-le bien : il ne peut pas être réinitialisé.',
+    passwordAdvice:
+      '%{least} caractères au moins. Gardez-le bien : il ne peut pas être réinitialisé.',
     signOut: 'Me déconnecter',
     delete: 'Supprimer mon compte',
     deleteTitle: 'Supprimer votre compte ?',
-    deleteBody: 'Vos enfants quitteront leur classe et leurs duels seront effacés. Leurs progrès restent sur cet appareil.',
+    deleteBody:
+      'Vos enfants quitteront leur classe et leurs duels seront effacés. Leurs progrès restent sur cet appareil.',
     deleted: 'Votre compte est supprimé.',
   },
   class: {
@@ -67,7 +85,8 @@ const fr = {
     leaveBody: '%{name} n’y figurera plus et ses duels seront effacés.',
     lost: 'Cet enfant n’est pas inscrit dans cette classe avec ce compte. Connectez-vous avec le compte qui l’a inscrit, ou quittez la classe pour saisir un code.',
     createTitle: 'Créer une classe',
-    createBody: 'Prévoyez un code par niveau : un duel ne se joue qu’entre enfants du même niveau. Une classe accueille jusqu’à %{size} enfants. La créer ne donne accès à aucune de leurs données.',
+    createBody:
+      'Prévoyez un code par niveau : un duel ne se joue qu’entre enfants du même niveau. Une classe accueille jusqu’à %{size} enfants. La créer ne donne accès à aucune de leurs données.',
     create: 'Créer un code',
     createAnother: 'Créer un autre code',
     created: 'Notez ce code et donnez-le aux familles : il ne sera plus affiché ici.',
@@ -86,7 +105,8 @@ const fr = {
     codeNotFound: 'Code introuvable',
     classFull: 'Cette classe est complète : elle compte déjà %{size} enfants.',
     notYours: 'Un autre compte a déjà inscrit cet enfant dans cette classe.',
-    rudeNickname: 'Ce surnom ne peut pas être montré à la classe. Changez-le dans le profil de l’enfant.',
+    rudeNickname:
+      'Ce surnom ne peut pas être montré à la classe. Changez-le dans le profil de l’enfant.',
   },
 };
 
@@ -114,7 +134,8 @@ const en: typeof fr = {
     resume: 'You have started.',
     unsent: 'Your score: %{score} out of %{total}. It will be sent as soon as possible.',
     waiting: 'Your score: %{score} out of %{total}. Now it’s their turn.',
-    otherGrade: 'You can’t play this duel: its questions come from another grade or another version of the game.',
+    otherGrade:
+      'You can’t play this duel: its questions come from another grade or another version of the game.',
     expired: 'Time is up: this duel wasn’t finished in three days.',
     won: 'You won!',
     lost: '%{name} won.',
@@ -127,12 +148,27 @@ const en: typeof fr = {
     memberNotFound: 'This child has left the class.',
   },
   obstacles: {
-    noConnection: { title: 'No connection', body: 'Duels need the internet. You can play the other games meanwhile.' },
-    noClass: { title: 'Ask a parent to join a class', body: 'Then you can challenge your classmates.' },
-    signedOut: { title: 'Ask a parent to sign in again', body: 'They can do it in the parent area.' },
-    outOfClass: { title: 'Your class can’t be found', body: 'Ask a parent to look in the parent area.' },
+    noConnection: {
+      title: 'No connection',
+      body: 'Duels need the internet. You can play the other games meanwhile.',
+    },
+    noClass: {
+      title: 'Ask a parent to join a class',
+      body: 'Then you can challenge your classmates.',
+    },
+    signedOut: {
+      title: 'Ask a parent to sign in again',
+      body: 'They can do it in the parent area.',
+    },
+    outOfClass: {
+      title: 'Your class can’t be found',
+      body: 'Ask a parent to look in the parent area.',
+    },
     broken: { title: 'Duels aren’t working', body: 'Try again in a little while.' },
-    alone: { title: 'Your classmates aren’t here yet', body: 'You can challenge them as soon as they join the class.' },
+    alone: {
+      title: 'Your classmates aren’t here yet',
+      body: 'You can challenge them as soon as they join the class.',
+    },
   },
   account: {
     title: 'Account',
@@ -146,7 +182,8 @@ const en: typeof fr = {
     signOut: 'Sign out',
     delete: 'Delete my account',
     deleteTitle: 'Delete your account?',
-    deleteBody: 'Your children will leave their class and their duels will be erased. Their progress stays on this device.',
+    deleteBody:
+      'Your children will leave their class and their duels will be erased. Their progress stays on this device.',
     deleted: 'Your account is deleted.',
   },
   class: {
@@ -159,7 +196,8 @@ const en: typeof fr = {
     leaveBody: '%{name} will no longer appear in it, and their duels will be erased.',
     lost: 'This child is not in this class under this account. Sign in with the account that joined it, or leave the class to enter a code.',
     createTitle: 'Create a class',
-    createBody: 'Use one code per grade: a duel is only played between children of the same grade. A class holds up to %{size} children. Creating it gives no access to their data.',
+    createBody:
+      'Use one code per grade: a duel is only played between children of the same grade. A class holds up to %{size} children. Creating it gives no access to their data.',
     create: 'Create a code',
     createAnother: 'Create another code',
     created: 'Note this code and give it to the families: it won’t be shown here again.',

@@ -19,6 +19,10 @@ export const wordingIn = (language: Language) => ({
   duels: duels[language],
 });
 
-type Paths<T> = { [K in keyof T & (string | number)]: T[K] extends string | { other: string } ? `${K}` : `${K}.${Paths<T[K]>}` }[keyof T & (string | number)];
+type Paths<T> = {
+  [K in keyof T & (string | number)]: T[K] extends string | { other: string }
+    ? `${K}`
+    : `${K}.${Paths<T[K]>}`;
+}[keyof T & (string | number)];
 
 export type WordingKey = Paths<ReturnType<typeof wordingIn>>;

@@ -2,9 +2,18 @@ const fr = {
   title: 'Espace parents',
   gateTitle: 'Saisissez le code parent',
   confirm: 'Saisissez le code parent pour confirmer.',
-  wrongCode: { one: 'Code incorrect. Encore %{count} essai.', other: 'Code incorrect. Encore %{count} essais.' },
-  wrongKey: { one: 'Clé incorrecte. Encore %{count} essai.', other: 'Clé incorrecte. Encore %{count} essais.' },
-  locked: { one: 'Trop d’essais. Réessayez dans %{count} seconde.', other: 'Trop d’essais. Réessayez dans %{count} secondes.' },
+  wrongCode: {
+    one: 'Code incorrect. Encore %{count} essai.',
+    other: 'Code incorrect. Encore %{count} essais.',
+  },
+  wrongKey: {
+    one: 'Clé incorrecte. Encore %{count} essai.',
+    other: 'Clé incorrecte. Encore %{count} essais.',
+  },
+  locked: {
+    one: 'Trop d’essais. Réessayez dans %{count} seconde.',
+    other: 'Trop d’essais. Réessayez dans %{count} secondes.',
+  },
   forgot: 'Code oublié ?',
   recoveryKey: 'Clé de secours',
   recoveryBody: 'Saisissez votre clé de secours. Aucun progrès ne sera perdu.',
@@ -24,19 +33,25 @@ const fr = {
   noWeak: 'Aucune notion n’est fragile pour le moment.',
   adviceTitle: 'Notre conseil',
   advice: {
-    review: 'Relisez avec %{name} la leçon « %{notion} », puis laissez le défi du jour la lui faire travailler.',
-    strengthen: 'Rien n’est fragile. %{name} peut consolider « %{notion} » sur la route du royaume.',
+    review:
+      'Relisez avec %{name} la leçon « %{notion} », puis laissez le défi du jour la lui faire travailler.',
+    strengthen:
+      'Rien n’est fragile. %{name} peut consolider « %{notion} » sur la route du royaume.',
     discover: '%{name} maîtrise les notions travaillées. La prochaine à découvrir : « %{notion} ».',
     start: 'Proposez à %{name} de commencer par le défi du jour.',
-    keepUp: '%{name} maîtrise toutes les notions de son niveau. Le défi du jour suffit à les entretenir.',
+    keepUp:
+      '%{name} maîtrise toutes les notions de son niveau. Le défi du jour suffit à les entretenir.',
   },
   children: 'Enfants',
   addChild: 'Ajouter un enfant',
   editChild: 'Modifier le profil',
-  tooMany: 'Il y a déjà %{count} profils, et c’est le maximum. Supprimez-en un pour en créer un autre.',
+  tooMany:
+    'Il y a déjà %{count} profils, et c’est le maximum. Supprimez-en un pour en créer un autre.',
   gradeChange: 'Changer de niveau conserve les pièces, les étoiles et l’historique.',
-  noVoice: 'Aucune voix française n’a été trouvée : la lecture à voix haute est désactivée. Sur iPhone : Réglages, Accessibilité, Contenu énoncé, Voix. Sur Android : Paramètres, Accessibilité, Synthèse vocale. Rouvrez ensuite l’application.',
-  hasVoice: 'Une voix française est installée : le haut-parleur lit les consignes et les explications.',
+  noVoice:
+    'Aucune voix française n’a été trouvée : la lecture à voix haute est désactivée. Sur iPhone : Réglages, Accessibilité, Contenu énoncé, Voix. Sur Android : Paramètres, Accessibilité, Synthèse vocale. Rouvrez ensuite l’application.',
+  hasVoice:
+    'Une voix française est installée : le haut-parleur lit les consignes et les explications.',
   deleteChild: 'Supprimer ce profil',
   deleteTitle: 'Supprimer le profil « %{name} » ?',
   deleteBody: 'Ses progrès, ses pièces et son avatar seront effacés pour de bon.',
@@ -48,18 +63,32 @@ const fr = {
   language: 'Langue de l’interface',
   privacy: 'Confidentialité',
   privacyPoints: {
-    device: 'Les progrès, les réponses et les points faibles de vos enfants restent sur cet appareil. Ils ne sont ni envoyés, ni vendus, ni partagés.',
-    reinstall: 'Ils ne sont pas conservés ailleurs : désinstaller l’application les efface. Seuls les achats peuvent être restaurés.',
-    duels: 'Si vous activez les duels, notre serveur reçoit votre adresse e-mail et votre mot de passe, puis le surnom, l’avatar, les questions et les scores des duels. Les enfants ne peuvent pas s’écrire.',
+    device:
+      'Les progrès, les réponses et les points faibles de vos enfants restent sur cet appareil. Ils ne sont ni envoyés, ni vendus, ni partagés.',
+    reinstall:
+      'Ils ne sont pas conservés ailleurs : désinstaller l’application les efface. Seuls les achats peuvent être restaurés.',
+    duels:
+      'Si vous activez les duels, notre serveur reçoit votre adresse e-mail et votre mot de passe, puis le surnom, l’avatar, les questions et les scores des duels. Les enfants ne peuvent pas s’écrire.',
     ads: 'Les publicités de la version gratuite sont intégrées à l’application. Elles ne savent rien de votre enfant.',
   },
   plans: 'Formule et achats',
   currentPlan: 'Formule actuelle',
-  tiers: { free: 'Version gratuite', trial: 'Essai gratuit', monthly: 'Mensuelle', yearly: 'Annuelle', family: 'Famille à vie' },
+  tiers: {
+    free: 'Version gratuite',
+    trial: 'Essai gratuit',
+    monthly: 'Mensuelle',
+    yearly: 'Annuelle',
+    family: 'Famille à vie',
+  },
   until: 'Jusqu’au %{date}',
-  freeTerms: '%{count} parties par jour et par enfant, plus le défi du jour et les duels. Une publicité entre deux parties.',
+  freeTerms:
+    '%{count} parties par jour et par enfant, plus le défi du jour et les duels. Une publicité entre deux parties.',
   paidTerms: 'Parties illimitées et aucune publicité, pour tous les enfants de cet appareil.',
-  prices: { monthly: '%{price} par mois', yearly: '%{price} par an', family: '%{price} une seule fois, jusqu’à 3 enfants' },
+  prices: {
+    monthly: '%{price} par mois',
+    yearly: '%{price} par an',
+    family: '%{price} une seule fois, jusqu’à 3 enfants',
+  },
   offers: 'Sans limite et sans publicité',
   afterTrial: 'Après l’essai, sans formule :',
   restore: 'Restaurer mes achats',
@@ -79,7 +108,10 @@ const en: typeof fr = {
   confirm: 'Enter the parent code to confirm.',
   wrongCode: { one: 'Wrong code. %{count} try left.', other: 'Wrong code. %{count} tries left.' },
   wrongKey: { one: 'Wrong key. %{count} try left.', other: 'Wrong key. %{count} tries left.' },
-  locked: { one: 'Too many tries. Try again in %{count} second.', other: 'Too many tries. Try again in %{count} seconds.' },
+  locked: {
+    one: 'Too many tries. Try again in %{count} second.',
+    other: 'Too many tries. Try again in %{count} seconds.',
+  },
   forgot: 'Forgot the code?',
   recoveryKey: 'Recovery key',
   recoveryBody: 'Enter your recovery key. No progress will be lost.',
@@ -99,18 +131,21 @@ const en: typeof fr = {
   noWeak: 'No notion is weak at the moment.',
   adviceTitle: 'Our advice',
   advice: {
-    review: 'Read the lesson “%{notion}” again with %{name}, then let the daily challenge practise it.',
+    review:
+      'Read the lesson “%{notion}” again with %{name}, then let the daily challenge practise it.',
     strengthen: 'Nothing is weak. %{name} can strengthen “%{notion}” on the kingdom road.',
     discover: '%{name} has mastered the notions practised. The next one to discover: “%{notion}”.',
     start: 'Suggest that %{name} starts with the daily challenge.',
-    keepUp: '%{name} has mastered every notion of the grade. The daily challenge is enough to keep them up.',
+    keepUp:
+      '%{name} has mastered every notion of the grade. The daily challenge is enough to keep them up.',
   },
   children: 'Children',
   addChild: 'Add a child',
   editChild: 'Edit the profile',
   tooMany: 'There are already %{count} profiles, which is the most. Delete one to create another.',
   gradeChange: 'Changing grade keeps coins, stars and history.',
-  noVoice: 'No French voice was found, so reading aloud is off. On iPhone: Settings, Accessibility, Spoken Content, Voices. On Android: Settings, Accessibility, Text-to-speech. Then reopen the app.',
+  noVoice:
+    'No French voice was found, so reading aloud is off. On iPhone: Settings, Accessibility, Spoken Content, Voices. On Android: Settings, Accessibility, Text-to-speech. Then reopen the app.',
   hasVoice: 'A French voice is installed: the speaker button reads instructions and explanations.',
   deleteChild: 'Delete this profile',
   deleteTitle: 'Delete %{name}’s profile?',
@@ -123,18 +158,32 @@ const en: typeof fr = {
   language: 'Interface language',
   privacy: 'Privacy',
   privacyPoints: {
-    device: 'Your children’s progress, answers and weak points stay on this device. They are never sent, sold or shared.',
-    reinstall: 'They are kept nowhere else: uninstalling the app erases them. Only purchases can be restored.',
-    duels: 'If you turn duels on, our server receives your email and password, then the nickname, the avatar, and the duels’ questions and scores. Children cannot write to each other.',
+    device:
+      'Your children’s progress, answers and weak points stay on this device. They are never sent, sold or shared.',
+    reinstall:
+      'They are kept nowhere else: uninstalling the app erases them. Only purchases can be restored.',
+    duels:
+      'If you turn duels on, our server receives your email and password, then the nickname, the avatar, and the duels’ questions and scores. Children cannot write to each other.',
     ads: 'The free version’s ads are built into the app. They know nothing about your child.',
   },
   plans: 'Plan and purchases',
   currentPlan: 'Current plan',
-  tiers: { free: 'Free version', trial: 'Free trial', monthly: 'Monthly', yearly: 'Yearly', family: 'Family for life' },
+  tiers: {
+    free: 'Free version',
+    trial: 'Free trial',
+    monthly: 'Monthly',
+    yearly: 'Yearly',
+    family: 'Family for life',
+  },
   until: 'Until %{date}',
-  freeTerms: '%{count} rounds a day for each child, plus the daily challenge and duels. One ad between rounds.',
+  freeTerms:
+    '%{count} rounds a day for each child, plus the daily challenge and duels. One ad between rounds.',
   paidTerms: 'Unlimited rounds and no ads, for every child on this device.',
-  prices: { monthly: '%{price} a month', yearly: '%{price} a year', family: '%{price} once, for up to 3 children' },
+  prices: {
+    monthly: '%{price} a month',
+    yearly: '%{price} a year',
+    family: '%{price} once, for up to 3 children',
+  },
   offers: 'No limit and no ads',
   afterTrial: 'After the trial, with no plan:',
   restore: 'Restore purchases',

@@ -32,14 +32,22 @@ const fr = {
   challengeDone: 'Tu as déjà fait le défi du jour. À demain !',
   stageLocked: 'Cette étape est encore fermée. Termine d’abord celle d’avant.',
   noDuel: 'Ce duel n’est pas ouvert.',
-  praise: { 0: 'Continue, tu vas y arriver !', 1: 'C’est un bon début !', 2: 'Très bien joué !', 3: 'Magnifique !' },
+  praise: {
+    0: 'Continue, tu vas y arriver !',
+    1: 'C’est un bon début !',
+    2: 'Très bien joué !',
+    3: 'Magnifique !',
+  },
   outOf: 'sur %{total}',
   coinsWon: { one: '+ %{count} pièce', other: '+ %{count} pièces' },
   streakMissed: 'Il faut %{count} bonnes réponses pour allonger ta série.',
   newRank: 'Nouveau rang',
   roadEnd: 'Tu as parcouru toute la route !',
   roadEndBody: 'Les 100 étapes sont franchies : le royaume est en fête.',
-  stageNeeds: { one: 'Il faut %{count} étoile pour ouvrir l’étape suivante.', other: 'Il faut %{count} étoiles pour ouvrir l’étape suivante.' },
+  stageNeeds: {
+    one: 'Il faut %{count} étoile pour ouvrir l’étape suivante.',
+    other: 'Il faut %{count} étoiles pour ouvrir l’étape suivante.',
+  },
   roadNeeds: 'Il faut %{count} étoiles pour arriver au bout de la route.',
   improved: 'Tu progresses',
   toReview: 'À revoir',
@@ -47,7 +55,10 @@ const fr = {
   again: 'Rejouer',
   nextStage: 'Étape suivante',
   ad: 'Publicité',
-  adWait: { one: 'Tu pourras fermer dans %{count} seconde', other: 'Tu pourras fermer dans %{count} secondes' },
+  adWait: {
+    one: 'Tu pourras fermer dans %{count} seconde',
+    other: 'Tu pourras fermer dans %{count} secondes',
+  },
   adClose: 'Fermer',
 };
 
@@ -85,14 +96,22 @@ const en: typeof fr = {
   challengeDone: 'You have already done today’s challenge. See you tomorrow!',
   stageLocked: 'This stage is still locked. Clear the one before it first.',
   noDuel: 'This duel is not open.',
-  praise: { 0: 'Keep going, you’ll get there!', 1: 'A good start!', 2: 'Very well played!', 3: 'Wonderful!' },
+  praise: {
+    0: 'Keep going, you’ll get there!',
+    1: 'A good start!',
+    2: 'Very well played!',
+    3: 'Wonderful!',
+  },
   outOf: 'out of %{total}',
   coinsWon: { one: '+ %{count} coin', other: '+ %{count} coins' },
   streakMissed: 'It takes %{count} right answers to extend your streak.',
   newRank: 'New rank',
   roadEnd: 'You have walked the whole road!',
   roadEndBody: 'All 100 stages are cleared: the kingdom is celebrating.',
-  stageNeeds: { one: 'It takes %{count} star to open the next stage.', other: 'It takes %{count} stars to open the next stage.' },
+  stageNeeds: {
+    one: 'It takes %{count} star to open the next stage.',
+    other: 'It takes %{count} stars to open the next stage.',
+  },
   roadNeeds: 'It takes %{count} stars to reach the end of the road.',
   improved: 'You’re improving',
   toReview: 'To review',
@@ -100,7 +119,10 @@ const en: typeof fr = {
   again: 'Play again',
   nextStage: 'Next stage',
   ad: 'Publicité',
-  adWait: { one: 'You can close this in %{count} second', other: 'You can close this in %{count} seconds' },
+  adWait: {
+    one: 'You can close this in %{count} second',
+    other: 'You can close this in %{count} seconds',
+  },
   adClose: 'Close',
 };
 

@@ -5,7 +5,8 @@ const fr = {
   codeLabel: 'Code parent',
   mismatch: 'Les deux codes sont différents. Recommencez.',
   keyTitle: 'Notez votre clé de secours',
-  keyBody: 'Si vous oubliez le code, cette clé permet d’en choisir un autre sans rien perdre. Elle ne sera plus affichée.',
+  keyBody:
+    'Si vous oubliez le code, cette clé permet d’en choisir un autre sans rien perdre. Elle ne sera plus affichée.',
   keyNoted: 'J’ai noté la clé',
   childTitle: 'Qui va jouer ?',
   start: 'C’est parti !',
@@ -24,7 +25,8 @@ const fr = {
   discard: 'Quitter sans enregistrer',
   easyReading: 'Lecture facilitée',
   easyReadingBody: 'Espace davantage les lettres, les mots et les lignes.',
-  beginner: 'Au CP, les consignes sont lues à voix haute si l’appareil a une voix française. Sinon, restez près de votre enfant jusqu’au milieu de l’année.',
+  beginner:
+    'Au CP, les consignes sont lues à voix haute si l’appareil a une voix française. Sinon, restez près de votre enfant jusqu’au milieu de l’année.',
 };
 
 const en: typeof fr = {
@@ -34,7 +36,8 @@ const en: typeof fr = {
   codeLabel: 'Parent code',
   mismatch: 'The two codes differ. Start again.',
   keyTitle: 'Note down your recovery key',
-  keyBody: 'If you forget the code, this key lets you choose another with nothing lost. It will not be shown again.',
+  keyBody:
+    'If you forget the code, this key lets you choose another with nothing lost. It will not be shown again.',
   keyNoted: 'I have noted the key',
   childTitle: 'Who will play?',
   start: 'Let’s go!',
@@ -53,7 +56,8 @@ const en: typeof fr = {
   discard: 'Leave without saving',
   easyReading: 'Easy reading',
   easyReadingBody: 'Widens the spacing of letters, words and lines.',
-  beginner: 'In CP, instructions are read aloud if the device has a French voice. Otherwise, stay beside your child until mid-year.',
+  beginner:
+    'In CP, instructions are read aloud if the device has a French voice. Otherwise, stay beside your child until mid-year.',
 };
 
 export const setup = { fr, en };

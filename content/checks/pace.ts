@@ -16,16 +16,27 @@ function gestures(question: Question): number {
   return question.type === 'sort' ? (2 * question.choices.length + 1) * SECONDS.tap : SECONDS.tap;
 }
 
-const secondsToRead = (text: string, wordsAMinute: number): number => (wordsOf(text).length * 60) / wordsAMinute;
+const secondsToRead = (text: string, wordsAMinute: number): number =>
+  (wordsOf(text).length * 60) / wordsAMinute;
 
 /** A round's length, estimated from word counts. An instruction is read once a round. In CP, instructions and explanations are heard. */
 export function secondsFor(round: Question[]): number {
   const speed = READING_SPEED[round[0].grade];
-  const told = (text: string): number => secondsToRead(text, round[0].grade === 'CP' ? SPEECH_SPEED : speed);
+  const told = (text: string): number =>
+    secondsToRead(text, round[0].grade === 'CP' ? SPEECH_SPEED : speed);
   const answering = round.map((question) => {
-    const choices = question.type === 'type' || question.type === 'findError' ? [] : question.choices;
+    const choices =
+      question.type === 'type' || question.type === 'findError' ? [] : question.choices;
     const card = mark(question, mistakesOf(question)[0]).explanation;
-    return secondsToRead([question.text, question.hint, ...choices].join(' '), speed) + SECONDS.think + gestures(question) + SECONDS.verdict + MISSED * told(card);
+    return (
+      secondsToRead([question.text, question.hint, ...choices].join(' '), speed) +
+      SECONDS.think +
+      gestures(question) +
+      SECONDS.verdict +
+      MISSED * told(card)
+    );
   });
-  return [...answering, ...[...new Set(round.map((question) => question.prompt))].map(told)].reduce((sum, seconds) => sum + seconds);
+  return [...answering, ...[...new Set(round.map((question) => question.prompt))].map(told)].reduce(
+    (sum, seconds) => sum + seconds,
+  );
 }

@@ -10,9 +10,16 @@ function fingerprint(text: string, isName: (word: string) => boolean): string[] 
 }
 
 function taskOf(question: Question, words: string[]): string {
-  const showsOnlyChoices = question.type === 'sort' || (question.type === 'mcq' && words.length === 0);
+  const showsOnlyChoices =
+    question.type === 'sort' || (question.type === 'mcq' && words.length === 0);
   const shown = showsOnlyChoices ? [...question.choices].sort() : [question.picture, question.hint];
-  const asked = question.type === 'mcq' || question.type === 'type' ? [question.prompt, question.solution === rightText(question) ? question.answer : question.solution] : [];
+  const asked =
+    question.type === 'mcq' || question.type === 'type'
+      ? [
+          question.prompt,
+          question.solution === rightText(question) ? question.answer : question.solution,
+        ]
+      : [];
   return JSON.stringify([question.type, words, shown, asked]);
 }
 
@@ -24,9 +31,14 @@ export interface Repeats {
   longSentences: number;
 }
 
-export function findRepeats(notions: Notion[], questions: Question[], isName: (word: string) => boolean): Repeats {
+export function findRepeats(
+  notions: Notion[],
+  questions: Question[],
+  isName: (word: string) => boolean,
+): Repeats {
   const firstUse = new Map<string, string>();
-  for (const { id, examples } of notions) for (const example of examples) firstUse.set(fingerprint(example, isName).join(' '), id);
+  for (const { id, examples } of notions)
+    for (const example of examples) firstUse.set(fingerprint(example, isName).join(' '), id);
   const examples = new Set(firstUse.keys());
   const twins: [string, string][] = [];
   const byGap = new Map<string, string[]>();
@@ -36,7 +48,10 @@ export function findRepeats(notions: Notion[], questions: Question[], isName: (w
     const words = fingerprint(rightText(question), isName);
     const sentence = words.join(' ');
     const isLong = words.length >= LONG_SENTENCE;
-    const keys = [taskOf(question, words), ...(isLong || (words.length > 2 && examples.has(sentence)) ? [sentence] : [])];
+    const keys = [
+      taskOf(question, words),
+      ...(isLong || (words.length > 2 && examples.has(sentence)) ? [sentence] : []),
+    ];
     const earlier = keys.map((key) => firstUse.get(key)).find(Boolean);
     if (earlier) twins.push([question.id, earlier]);
     else for (const key of keys) firstUse.set(key, question.id);
@@ -47,5 +62,9 @@ export function findRepeats(notions: Notion[], questions: Question[], isName: (w
       byGap.set(key, [...(byGap.get(key) ?? []), question.id]);
     }
   }
-  return { twins, nearTwins: [...new Set([...byGap.values()].filter((ids) => ids.length > 1).flat())], longSentences };
+  return {
+    twins,
+    nearTwins: [...new Set([...byGap.values()].filter((ids) => ids.length > 1).flat())],
+    longSentences,
+  };
 }

@@ -16,7 +16,8 @@ const TYPOGRAPHY: [RegExp, string][] = [
 
 /** The right sentence of a question, or its right word. */
 export function rightText(question: Question): string {
-  const inSentence = question.type === 'findError' || question.type === 'order' || question.text.includes(BLANK);
+  const inSentence =
+    question.type === 'findError' || question.type === 'order' || question.text.includes(BLANK);
   return inSentence ? question.solution : question.text;
 }
 
@@ -26,22 +27,40 @@ export function explanationsOf(question: Question): string[] {
   return [question.explanation, ...('remarks' in question ? Object.values(question.remarks) : [])];
 }
 
-export const lessonTexts = (notion: Notion): string[] => [notion.title, notion.ruleText, notion.check, ...notion.examples];
+export const lessonTexts = (notion: Notion): string[] => [
+  notion.title,
+  notion.ruleText,
+  notion.check,
+  ...notion.examples,
+];
 
 export function* checkText(text: string): Generator<string> {
   for (const [pattern, message] of TYPOGRAPHY) if (pattern.test(text)) yield `${message}: ${text}`;
   if (text.split('«').length !== text.split('»').length) yield `a guillemet is not closed: ${text}`;
-  const rude = (stripAccents(text).toLowerCase().match(/[\p{L}-]+/gu) ?? []).find((word) => isRudeWord(word) && !HARMLESS.has(word));
+  const rude = (
+    stripAccents(text)
+      .toLowerCase()
+      .match(/[\p{L}-]+/gu) ?? []
+  ).find((word) => isRudeWord(word) && !HARMLESS.has(word));
   if (rude) yield `rude word "${rude}"`;
 }
 
 export function* checkQuestionTexts(question: Question): Generator<string> {
   const choices = question.type === 'mcq' ? question.choices : [];
-  const inPlace = question.text.includes(BLANK) ? choices.map((choice) => question.text.replace(BLANK, choice).replace(/ (?=[.,])/g, '')) : [question.text, ...choices];
-  for (const text of [question.prompt, question.solution, ...inPlace, ...explanationsOf(question)]) yield* checkText(text);
+  const inPlace = question.text.includes(BLANK)
+    ? choices.map((choice) => question.text.replace(BLANK, choice).replace(/ (?=[.,])/g, ''))
+    : [question.text, ...choices];
+  for (const text of [question.prompt, question.solution, ...inPlace, ...explanationsOf(question)])
+    yield* checkText(text);
   for (const text of [question.prompt, ...explanationsOf(question)]) {
-    if (!/^[\p{Lu}\d«]/u.test(text) || !/[.?!…](\u00a0»)?$/.test(text)) yield `needs a capital and an end mark: ${text}`;
+    if (!/^[\p{Lu}\d«]/u.test(text) || !/[.?!…](\u00a0»)?$/.test(text))
+      yield `needs a capital and an end mark: ${text}`;
   }
   const longest = LONGEST_SENTENCE[question.grade];
-  if (rightText(question).split(/[.?!:]/).some((sentence) => wordsOf(sentence).length > longest)) yield `a sentence has more than ${longest} words`;
+  if (
+    rightText(question)
+      .split(/[.?!:]/)
+      .some((sentence) => wordsOf(sentence).length > longest)
+  )
+    yield `a sentence has more than ${longest} words`;
 }

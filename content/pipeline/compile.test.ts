@@ -8,7 +8,11 @@ import { formatFault } from './fault';
 import { idsIn, stampIds } from './ids';
 
 const FILE = 'ce2.spelling.essai.txt';
-const samples = Object.fromEntries(Object.entries(readSourceFiles()).filter(([file]) => /cp\.vocabulary\.premiers|ce1\.grammar\.adjectif|cm2\.conjugation\.imperatif/.test(file)));
+const samples = Object.fromEntries(
+  Object.entries(readSourceFiles()).filter(([file]) =>
+    /cp\.vocabulary\.premiers|ce1\.grammar\.adjectif|cm2\.conjugation\.imperatif/.test(file),
+  ),
+);
 
 test.each([
   ['CRLF', (text) => text.replace(/\n/g, '\r\n')],
@@ -20,7 +24,9 @@ test.each([
   ['blank lines and stray spaces', (text) => text.replace(/\n/g, ' \t\n\n  ')],
   ['no-break spaces', (text) => text.replace(/ (?=[?!:»])/g, '\u202f')],
 ])('sources saved with %s build the same bank', (_, resave) => {
-  const { banks, faults } = compile(Object.fromEntries(Object.entries(samples).map(([file, text]) => [file, resave(text)])));
+  const { banks, faults } = compile(
+    Object.fromEntries(Object.entries(samples).map(([file, text]) => [file, resave(text)])),
+  );
   expect(faults).toEqual([]);
   expect(banks.flatMap((bank) => bank.notions)).toHaveLength(3);
   expect(banks).toEqual(compile(samples).banks);
@@ -38,12 +44,16 @@ test.each([
   ['## mcq 1 @aaaaa\nL\ufffda [a|à] un vélo. @bbbbb', 11, 'UTF-8'],
   ['## order 1 @aaaaa\nIl dort. = Il court. @bbbbb', 11, 'same tiles'],
 ])('%j fails at line %i', (body, line, message) => {
-  expect(compile({ [FILE]: LESSON + body }).faults.map(formatFault)).toContainEqual(expect.stringMatching(new RegExp(`^${FILE}:${line}: .*${message}`)));
+  expect(compile({ [FILE]: LESSON + body }).faults.map(formatFault)).toContainEqual(
+    expect.stringMatching(new RegExp(`^${FILE}:${line}: .*${message}`)),
+  );
 });
 
 test('adding, moving or removing a question changes no other id', () => {
   const stamp = (text) => stampIds(FILE, text, idsIn([text]));
-  const lines = stamp(`${LESSON}## mcq 1\nIl [a|à] faim.\nIl [a|à] soif.\nIl [a|à] peur.`).split('\n');
+  const lines = stamp(`${LESSON}## mcq 1\nIl [a|à] faim.\nIl [a|à] soif.\nIl [a|à] peur.`).split(
+    '\n',
+  );
   const [hungry, thirsty] = lines.slice(-3);
   const edited = stamp([...lines.slice(0, -3), 'Il [a|à] mal.', thirsty, hungry].join('\n'));
   expect(edited.split('\n').slice(-2)).toEqual([thirsty, hungry]);
@@ -51,22 +61,48 @@ test('adding, moving or removing a question changes no other id', () => {
 });
 
 describe('the checks catch', () => {
-  const verb = (line) => [...checkVerb(questionFrom('type 1', line, 'ce2.conjugation.essai'))].length;
+  const verb = (line) =>
+    [...checkVerb(questionFrom('type 1', line, 'ce2.conjugation.essai'))].length;
 
   test('a wrong verb form, person or tense', () => {
-    expect(['Tu [chante]. (chanter)', 'Il [chantait]. (chanter, futur)', 'Il [a prit]. (prendre, passé composé)'].map(verb)).toEqual([1, 1, 1]);
-    expect(['Tu [chantes]. (chanter)', 'Je [paie]. (payer, présent)', 'Il [a pris]. (prendre, passé composé)'].map(verb)).toEqual([0, 0, 0]);
+    expect(
+      [
+        'Tu [chante]. (chanter)',
+        'Il [chantait]. (chanter, futur)',
+        'Il [a prit]. (prendre, passé composé)',
+      ].map(verb),
+    ).toEqual([1, 1, 1]);
+    expect(
+      [
+        'Tu [chantes]. (chanter)',
+        'Je [paie]. (payer, présent)',
+        'Il [a pris]. (prendre, passé composé)',
+      ].map(verb),
+    ).toEqual([0, 0, 0]);
   });
 
   test('a correct spelling used as a mistake, and a letter that no key types', () => {
-    const questions = [questionFrom('mcq 1', 'La [maîtresse|maitresse].'), questionFrom('mcq 1', 'Le go[û|u]ter.'), questionFrom('findError 1', 'Ma [clé|clef].'), questionFrom('type 1', 'Un [cañon].')];
+    const questions = [
+      questionFrom('mcq 1', 'La [maîtresse|maitresse].'),
+      questionFrom('mcq 1', 'Le go[û|u]ter.'),
+      questionFrom('findError 1', 'Ma [clé|clef].'),
+      questionFrom('type 1', 'Un [cañon].'),
+    ];
     expect(questions.map((question) => [...checkAnswers(question)].length)).toEqual([1, 1, 1, 1]);
   });
 
-  test('a rude wrong choice', () => expect([...checkQuestionTexts(questionFrom('mcq 1', 'Un [col|con].'))].join()).toContain('rude'));
+  test('a rude wrong choice', () =>
+    expect([...checkQuestionTexts(questionFrom('mcq 1', 'Un [col|con].'))].join()).toContain(
+      'rude',
+    ));
 
   test('a sentence used again with another first name', () => {
-    const [first, second] = [questionFrom('mcq 1', 'Léa [a|à] un beau vélo.'), questionFrom('findError 1', 'Tom a un [beau|bo] vélo.')];
-    expect(findRepeats([], [first, second], (word) => ['Léa', 'Tom'].includes(word)).twins).toEqual([[second.id, first.id]]);
+    const [first, second] = [
+      questionFrom('mcq 1', 'Léa [a|à] un beau vélo.'),
+      questionFrom('findError 1', 'Tom a un [beau|bo] vélo.'),
+    ];
+    expect(findRepeats([], [first, second], (word) => ['Léa', 'Tom'].includes(word)).twins).toEqual(
+      [[second.id, first.id]],
+    );
   });
 });

@@ -25,4 +25,5 @@ export function attempt<T>(place: Place, faults: Fault[], step: () => T): T | un
   }
 }
 
-export const formatFault = ({ file, line, message }: Fault): string => `${file}:${line}: ${message}`;
+export const formatFault = ({ file, line, message }: Fault): string =>
+  `${file}:${line}: ${message}`;

@@ -21,10 +21,12 @@ export interface Line {
 }
 
 const BRACKETS = /\[([^[\]]*)\]/g;
-const PICTURE = /^(?:(?:\p{Extended_Pictographic}|\p{Emoji_Modifier}|\p{Regional_Indicator}|[\d#]\ufe0f?\u20e3|[\u200d\ufe0f]) ?)+/u;
+const PICTURE =
+  /^(?:(?:\p{Extended_Pictographic}|\p{Emoji_Modifier}|\p{Regional_Indicator}|[\d#]\ufe0f?\u20e3|[\u200d\ufe0f]) ?)+/u;
 
 /** Splits on the bars that are outside square brackets. */
-export const splitFields = (body: string): string[] => body.split(/\|(?![^[]*\])/).map((field) => field.trim());
+export const splitFields = (body: string): string[] =>
+  body.split(/\|(?![^[]*\])/).map((field) => field.trim());
 
 function readOptions(inside: string): Option[] {
   return inside.split('|').map((option) => {
@@ -37,7 +39,10 @@ function readOptions(inside: string): Option[] {
 export function readQuestionLine(body: string): Line {
   const [main, ...fields] = splitFields(body);
   const picture = main.match(PICTURE)?.[0];
-  const [shown, detached, ...extra] = main.slice(picture?.length ?? 0).split('->').map((part) => part.trim());
+  const [shown, detached, ...extra] = main
+    .slice(picture?.length ?? 0)
+    .split('->')
+    .map((part) => part.trim());
   if (extra.length) refuse('a line has one "->" at most');
   const groups = [...main.matchAll(BRACKETS)];
   if (groups.length > 1) refuse('a line has one pair of square brackets at most');
@@ -57,10 +62,12 @@ export function readQuestionLine(body: string): Line {
 export const unmark = (marked: string): string => marked.replace(/[*<>]/g, '');
 
 /** Puts a word in the blank. Punctuation that needs a space before it gets one. */
-export const fillBlank = (marked: string, word: string): string => typeset(unmark(marked).replace(BLANK, () => word));
+export const fillBlank = (marked: string, word: string): string =>
+  typeset(unmark(marked).replace(BLANK, () => word));
 
 /** The part between `<` and `>`, or else the whole sentence, without its full stop. */
-export const fragmentOf = (marked: string): string => (marked.match(/<([^<>]+)>/)?.[1] ?? marked).replace(/(?<=\S)\.$/, '');
+export const fragmentOf = (marked: string): string =>
+  (marked.match(/<([^<>]+)>/)?.[1] ?? marked).replace(/(?<=\S)\.$/, '');
 
 export function targetOf(marked: string): [number, number] | undefined {
   const parts = marked.replace(/[<>]/g, '').split('*');

@@ -47,7 +47,8 @@ function readField(source: Source, [, name, keys, value]: RegExpMatchArray, plac
   if (!value) refuse(`"${name}:" is empty`);
   if (exercise?.questions.length) refuse(`"${name}:" must come before the exercise's questions`);
   const { wording } = exercise ?? source;
-  if (name === 'why' || name === 'if') wording[name].push({ keys: keys?.split(/ ?, ?/) ?? ['*'], template: value });
+  if (name === 'why' || name === 'if')
+    wording[name].push({ keys: keys?.split(/ ?, ?/) ?? ['*'], template: value });
   else if (keys) refuse(`"${name}:" takes nothing before its colon`);
   else if (name === 'prompt') wording.prompt = value;
   else if (exercise) refuse(`"${name}:" must come before the first exercise`);
@@ -59,11 +60,24 @@ function readLine(source: Source, text: string, place: Place): void {
   const line = { ...place, id: text.match(ID_SUFFIX)?.[1], body: text.replace(ID_SUFFIX, '') };
   const field = text.match(FIELD);
   if (text.startsWith('##')) {
-    const [, type, level, capitals] = line.body.match(HEADING) ?? refuse(`a heading reads "## <${QUESTION_TYPES.join('|')}> <1-5>"`);
+    const [, type, level, capitals] =
+      line.body.match(HEADING) ??
+      refuse(`a heading reads "## <${QUESTION_TYPES.join('|')}> <1-5>"`);
     const wording = { why: [], if: [] };
-    source.exercises.push({ ...line, type: type as QuestionType, difficulty: Number(level), exactCase: !!capitals, wording, questions: [] });
+    source.exercises.push({
+      ...line,
+      type: type as QuestionType,
+      difficulty: Number(level),
+      exactCase: !!capitals,
+      wording,
+      questions: [],
+    });
   } else if (field) readField(source, field, place);
-  else (source.exercises.at(-1) ?? refuse('this is neither a known field nor under an exercise heading')).questions.push(line);
+  else
+    (
+      source.exercises.at(-1) ??
+      refuse('this is neither a known field nor under an exercise heading')
+    ).questions.push(line);
 }
 
 /** Reads the outline of one notion's file. Question lines are kept as written. */
@@ -74,9 +88,13 @@ export function readSource(file: string, text: string, faults: Fault[]): Source 
     wording: { why: [], if: [] },
     exercises: [],
   };
-  text.split(/\r\n|\r|\n/).map(cleanLine).forEach((line, index) => {
-    const place = { file, line: index + 1 };
-    if (line !== '' && !line.startsWith('//')) attempt(place, faults, () => readLine(source, line, place));
-  });
+  text
+    .split(/\r\n|\r|\n/)
+    .map(cleanLine)
+    .forEach((line, index) => {
+      const place = { file, line: index + 1 };
+      if (line !== '' && !line.startsWith('//'))
+        attempt(place, faults, () => readLine(source, line, place));
+    });
   return source;
 }

@@ -25,9 +25,18 @@ const DOUBLETS: [RegExp, string][] = [
   [/cuillère/, 'cuiller'],
   [/cacahuète/, 'cacahouète'],
   [/yaourt/, 'yogourt'],
-  [/(?<=^|’| )(p|ess|bal|effr|r|bég|dél|ég|débl)aie(?=s?$|nt$|r(?:ai|as|a|ons|ez|ont|ais|ait|ions|iez|aient)$)/, '$1aye'],
-  [/(préf|esp|rép|c|compl|prot|exag|s|r|inqui|lib|récup|accél|poss|cél|sugg|dig|gu|l|op|repé)é([bcdglrt]{1,2}|ch)e(?=r(?:ai|as|a|ons|ez|ont|ais|ait|ions|iez|aient)$)/, '$1è$2e'],
-  [/(ruiss|étinc|ép|renouv|fic|ensorc|att|chanc)elle(?=nt$|r|s?$)(?<!(?:étincelle|ficelle|attelle))/, '$1èle'],
+  [
+    /(?<=^|’| )(p|ess|bal|effr|r|bég|dél|ég|débl)aie(?=s?$|nt$|r(?:ai|as|a|ons|ez|ont|ais|ait|ions|iez|aient)$)/,
+    '$1aye',
+  ],
+  [
+    /(préf|esp|rép|c|compl|prot|exag|s|r|inqui|lib|récup|accél|poss|cél|sugg|dig|gu|l|op|repé)é([bcdglrt]{1,2}|ch)e(?=r(?:ai|as|a|ons|ez|ont|ais|ait|ions|iez|aient)$)/,
+    '$1è$2e',
+  ],
+  [
+    /(ruiss|étinc|ép|renouv|fic|ensorc|att|chanc)elle(?=nt$|r|s?$)(?<!(?:étincelle|ficelle|attelle))/,
+    '$1èle',
+  ],
   [/(feuill|étiqu|empaqu|vol|hal)ette(?=nt$|r|s?$)(?<!étiquette)/, '$1ète'],
 ];
 
@@ -43,6 +52,9 @@ const dropCircumflex = (word: string): string =>
 /** Every correct spelling of an answer printed in the traditional spelling, that one first. */
 export function acceptedSpellings(answer: string): string[] {
   const doublets = DOUBLETS.map(([stem, other]) => answer.replace(stem, other));
-  const all = [answer, ...doublets].flatMap((spelling) => [spelling, spelling.replace(/\p{L}+/gu, dropCircumflex)]);
+  const all = [answer, ...doublets].flatMap((spelling) => [
+    spelling,
+    spelling.replace(/\p{L}+/gu, dropCircumflex),
+  ]);
   return [...new Set(all)];
 }

@@ -15,17 +15,20 @@ function matches(key: string, text: string): boolean {
 }
 
 /** The first rule that fits, in the order written. */
-export const findRule = (rules: Rule[], text: string): Rule | undefined => rules.find((rule) => rule.keys.some((key) => matches(key, text)));
+export const findRule = (rules: Rule[], text: string): Rule | undefined =>
+  rules.find((rule) => rule.keys.some((key) => matches(key, text)));
 
 function valueOf(name: string, { named, swap }: Values): string {
-  if (!name.startsWith('with ')) return named[name] ?? refuse(`{${name}} has no value in this question`);
+  if (!name.startsWith('with '))
+    return named[name] ?? refuse(`{${name}} has no value in this question`);
   return swap ? swap(name.slice('with '.length)) : refuse('{with …} needs a blank in the sentence');
 }
 
 /** Fills the placeholders, innermost first. */
 export function render(template: string, values: Values): string {
   let text = template;
-  for (let depth = 0; depth < 4; depth++) text = text.replace(/\{([^{}]+)\}/g, (_, name: string) => valueOf(name.trim(), values));
+  for (let depth = 0; depth < 4; depth++)
+    text = text.replace(/\{([^{}]+)\}/g, (_, name: string) => valueOf(name.trim(), values));
   if (/[{}]/.test(text)) refuse(`a brace is not closed in "${text}"`);
   return typeset(text);
 }

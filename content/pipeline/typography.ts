@@ -1,7 +1,8 @@
 import { curlApostrophes, NBSP } from '@/domain/text';
 
 /** Makes a source line the same whatever editor saved it. */
-export const cleanLine = (line: string): string => curlApostrophes(line.normalize('NFC')).replace(/\s+/g, ' ').trim();
+export const cleanLine = (line: string): string =>
+  curlApostrophes(line.normalize('NFC')).replace(/\s+/g, ' ').trim();
 
 /** Sets French spacing, so that writers type plain spaces. */
 export function typeset(text: string): string {

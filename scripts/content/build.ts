@@ -8,4 +8,5 @@ if (faults.length) {
   process.exit(1);
 }
 mkdirSync('content/bundled', { recursive: true });
-for (const bank of banks) writeFileSync(`content/bundled/${bank.grade.toLowerCase()}.json`, JSON.stringify(bank));
+for (const bank of banks)
+  writeFileSync(`content/bundled/${bank.grade.toLowerCase()}.json`, JSON.stringify(bank));

@@ -21,7 +21,9 @@ createInterface({ input: process.stdin }).on('line', (line) => {
   try {
     if (line.trim()) console.log(answer(line.trim()));
   } catch (error) {
-    console.error(`line ${lineNumber}: ${error instanceof z.ZodError ? z.prettifyError(error) : (error as Error).message}`);
+    console.error(
+      `line ${lineNumber}: ${error instanceof z.ZodError ? z.prettifyError(error) : (error as Error).message}`,
+    );
     process.exitCode = 1;
   }
 });

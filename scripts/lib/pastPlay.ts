@@ -23,15 +23,32 @@ export interface Past {
 }
 
 function playRound(child: Child, mode: Mode, world: World): Child {
-  let play: Play = { child, round: openRound(child, { mode, stage: currentStage(child.roadStars) }, world.moment.date, false) };
+  let play: Play = {
+    child,
+    round: openRound(
+      child,
+      { mode, stage: currentStage(child.roadStars) },
+      world.moment.date,
+      false,
+    ),
+  };
   for (let next = askNext(play, world); next; next = askNext(play, world)) {
-    play = answerQuestion(next, next.question, world.random() < RIGHT_SHARE ? keyOf(next.question) : '', ANSWER_MS, world.moment);
+    play = answerQuestion(
+      next,
+      next.question,
+      world.random() < RIGHT_SHARE ? keyOf(next.question) : '',
+      ANSWER_MS,
+      world.moment,
+    );
   }
   return finishRound(play).child;
 }
 
 /** A child's saves after years of play, made by the app's own round code. */
-export function afterPastPlay(start: Child, { banks, days, roundsADay, lastDay }: Past): { child: Child; history: History } {
+export function afterPastPlay(
+  start: Child,
+  { banks, days, roundsADay, lastDay }: Past,
+): { child: Child; history: History } {
   const random = seededRandom(start.id);
   let saves = { child: start, history: emptyHistory() };
   for (let day = 0; day < days; day++) {
@@ -39,7 +56,12 @@ export function afterPastPlay(start: Child, { banks, days, roundsADay, lastDay }
     const date = dateOfDay(lastDay - days + 1 + day);
     let child = { ...saves.child, grade: bank.grade };
     for (let round = 0; round < roundsADay; round++) {
-      child = playRound(child, round ? OTHER_MODES[(day + round) % OTHER_MODES.length] : 'daily', { bank, history: saves.history, random, moment: { now: Date.parse(date), date } });
+      child = playRound(child, round ? OTHER_MODES[(day + round) % OTHER_MODES.length] : 'daily', {
+        bank,
+        history: saves.history,
+        random,
+        moment: { now: Date.parse(date), date },
+      });
     }
     saves = needsFold(child) ? fold(child, saves.history) : { ...saves, child };
   }

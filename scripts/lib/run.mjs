@@ -20,6 +20,11 @@ const ENV = {
  * @param {Record<string, string>} [env]
  */
 export function run(command, args, env) {
-  const { status } = spawnSync(command, args, { cwd: ROOT, stdio: [0, isPacking ? 2 : 1, 2], env: { ...process.env, ...ENV, ...env }, shell: process.platform === 'win32' });
+  const { status } = spawnSync(command, args, {
+    cwd: ROOT,
+    stdio: [0, isPacking ? 2 : 1, 2],
+    env: { ...process.env, ...ENV, ...env },
+    shell: process.platform === 'win32',
+  });
   if (status !== 0) process.exit(status ?? 1);
 }

@@ -7,7 +7,9 @@ import { ROOT } from './run.mjs';
 function filesIn(input) {
   const full = path.join(ROOT, input);
   if (statSync(full).isFile()) return [input];
-  return readdirSync(full).sort().flatMap((name) => filesIn(path.join(input, name)));
+  return readdirSync(full)
+    .sort()
+    .flatMap((name) => filesIn(path.join(input, name)));
 }
 
 /**
@@ -17,7 +19,8 @@ function filesIn(input) {
  */
 export function whenStale({ stamp, inputs, settings }, make) {
   const hash = createHash('sha256').update(JSON.stringify(settings ?? null));
-  for (const file of inputs.flatMap(filesIn).filter((name) => !/\.test\.tsx?$/.test(name))) hash.update(file).update(readFileSync(path.join(ROOT, file)));
+  for (const file of inputs.flatMap(filesIn).filter((name) => !/\.test\.tsx?$/.test(name)))
+    hash.update(file).update(readFileSync(path.join(ROOT, file)));
   const digest = hash.digest('hex');
   const stampFile = path.resolve(ROOT, stamp);
   if (existsSync(stampFile) && readFileSync(stampFile, 'utf8') === digest) return;

@@ -8,8 +8,11 @@ import { simulate, type PupilMaker } from './simulate';
 
 async function loadPupil(file: string): Promise<PupilMaker> {
   // npm runs scripts from the project's root, and keeps the caller's folder in INIT_CWD.
-  const { default: makePupil } = await import(pathToFileURL(path.resolve(process.env.INIT_CWD ?? '', file)).href);
-  if (typeof makePupil !== 'function') throw new Error(`--pupil: the default export of ${file} must be a function`);
+  const { default: makePupil } = await import(
+    pathToFileURL(path.resolve(process.env.INIT_CWD ?? '', file)).href
+  );
+  if (typeof makePupil !== 'function')
+    throw new Error(`--pupil: the default export of ${file} must be a function`);
   return makePupil;
 }
 
@@ -17,7 +20,8 @@ async function main(): Promise<void> {
   const options = readOptions(process.argv.slice(2));
   const makePupil = options.pupilFile ? await loadPupil(options.pupilFile) : undefined;
   const files = compileBanks().filter(({ grade }) => options.grades.includes(grade));
-  for (const file of files) console.log(`${report(file.grade, simulate(openBank(file), options, makePupil), options)}\n`);
+  for (const file of files)
+    console.log(`${report(file.grade, simulate(openBank(file), options, makePupil), options)}\n`);
 }
 
 main().catch((error: unknown) => {

@@ -29,9 +29,25 @@ export interface Tally {
   masteredShownWeak: number;
 }
 
-export function measure(course: Iterable<Played>, notionIds: string[], knows?: ModelPupil['knows']): Tally {
+export function measure(
+  course: Iterable<Played>,
+  notionIds: string[],
+  knows?: ModelPupil['knows'],
+): Tally {
   const hidden = new Set(notionIds.filter((id) => knows && knows(id, 0) < TRULY_WEAK_BELOW));
-  const tally: Tally = { rounds: 0, answers: 0, right: 0, flags: 0, trulyWeak: hidden.size, waited: 0, caught: 0, caughtAfter: 0, falseFlags: 0, mastered: 0, masteredShownWeak: 0 };
+  const tally: Tally = {
+    rounds: 0,
+    answers: 0,
+    right: 0,
+    flags: 0,
+    trulyWeak: hidden.size,
+    waited: 0,
+    caught: 0,
+    caughtAfter: 0,
+    falseFlags: 0,
+    mastered: 0,
+    masteredShownWeak: 0,
+  };
   const seen = new Set<string>();
   let flagged: string[] = [];
 
@@ -84,7 +100,8 @@ export interface Summary {
 }
 
 export function summarise(tallies: Tally[]): Summary {
-  const sum = (read: (tally: Tally) => number | boolean): number => tallies.reduce((total, tally) => total + Number(read(tally)), 0);
+  const sum = (read: (tally: Tally) => number | boolean): number =>
+    tallies.reduce((total, tally) => total + Number(read(tally)), 0);
   const rounds = sum((tally) => tally.rounds);
   return {
     roundsToMaster: sum((tally) => tally.masteredAt ?? tally.rounds) / tallies.length,

@@ -29,7 +29,8 @@ function someOf<T extends string>(flag: string, text: string, allowed: readonly 
 }
 
 function wholeNumber(flag: string, text: string, least: number): number {
-  if (!/^\d+$/.test(text) || Number(text) < least) throw new Error(`--${flag}: "${text}" is not a whole number of ${least} or more`);
+  if (!/^\d+$/.test(text) || Number(text) < least)
+    throw new Error(`--${flag}: "${text}" is not a whole number of ${least} or more`);
   return Number(text);
 }
 

@@ -56,25 +56,49 @@ function momentOf(day: number): Moment {
 
 function playRound(child: Child, slot: Slot, pupil: Pupil, world: World): Play {
   const stage = Math.min(clearedStages(child.roadStars) + 1, STAGES);
-  let play: Play = { child, round: openRound(child, { mode: slot.mode, stage }, world.moment.date, false) };
+  let play: Play = {
+    child,
+    round: openRound(child, { mode: slot.mode, stage }, world.moment.date, false),
+  };
   while (slot.mode !== 'timed' || play.round.attempts.length < TIMED_QUESTIONS) {
     const next = askNext(play, world);
     if (!next) break;
     const { question } = next;
     const right = pupil.answer({ ...slot, question: exported(question) });
-    play = answerQuestion(next, question, right ? keyOf(question) : wrongAnswer(question), ANSWER_MS, world.moment);
+    play = answerQuestion(
+      next,
+      question,
+      right ? keyOf(question) : wrongAnswer(question),
+      ANSWER_MS,
+      world.moment,
+    );
   }
   return play;
 }
 
 /** Takes one new child through the app's own round code. Without a picker, the app's selector chooses the questions. */
-export function* playCourse(course: Course, pupil: Pupil, seed: number, pick?: Picker): Generator<Played> {
+export function* playCourse(
+  course: Course,
+  pupil: Pupil,
+  seed: number,
+  pick?: Picker,
+): Generator<Played> {
   const { bank } = course;
   const random = seededRandom(`app ${seed}`);
-  let child = newChild(`pupil-${seed}`, { nickname: 'Pupil', grade: bank.grade, crown: 'queen', easyReading: false }, momentOf(0).now);
+  let child = newChild(
+    `pupil-${seed}`,
+    { nickname: 'Pupil', grade: bank.grade, crown: 'queen', easyReading: false },
+    momentOf(0).now,
+  );
   let history = emptyHistory();
   for (const slot of timetable(course)) {
-    const play = playRound(child, slot, pupil, { bank, history, random, pick, moment: momentOf(slot.day) });
+    const play = playRound(child, slot, pupil, {
+      bank,
+      history,
+      random,
+      pick,
+      moment: momentOf(slot.day),
+    });
     child = finishRound(play).child;
     if (needsFold(child)) ({ child, history } = fold(child, history));
     yield { child, round: play.round, slot };

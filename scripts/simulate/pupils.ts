@@ -45,12 +45,44 @@ export interface Setting {
 export const SETTINGS = {
   tuning: [
     { slope: 1.2, spread: 1, idealChance: 0.5, halfLife: 70, spacing: 0, cramming: 1, slip: 0.04 },
-    { slope: 1, spread: 1.2, idealChance: 0.6, halfLife: 25, spacing: 5, cramming: 0.9, slip: 0.02 },
+    {
+      slope: 1,
+      spread: 1.2,
+      idealChance: 0.6,
+      halfLife: 25,
+      spacing: 5,
+      cramming: 0.9,
+      slip: 0.02,
+    },
   ],
   'held-out': [
-    { slope: 1.5, spread: 0.9, idealChance: 0.55, halfLife: 50, spacing: 0, cramming: 1, slip: 0.05 },
-    { slope: 0.9, spread: 1.4, idealChance: 0.45, halfLife: 100, spacing: 1, cramming: 0.95, slip: 0.03 },
-    { slope: 1.3, spread: 1.1, idealChance: 0.65, halfLife: 15, spacing: 8, cramming: 0.85, slip: 0.03 },
+    {
+      slope: 1.5,
+      spread: 0.9,
+      idealChance: 0.55,
+      halfLife: 50,
+      spacing: 0,
+      cramming: 1,
+      slip: 0.05,
+    },
+    {
+      slope: 0.9,
+      spread: 1.4,
+      idealChance: 0.45,
+      halfLife: 100,
+      spacing: 1,
+      cramming: 0.95,
+      slip: 0.03,
+    },
+    {
+      slope: 1.3,
+      spread: 1.1,
+      idealChance: 0.65,
+      halfLife: 15,
+      spacing: 8,
+      cramming: 0.85,
+      slip: 0.03,
+    },
   ],
 } satisfies Record<string, Setting[]>;
 
@@ -77,10 +109,15 @@ export function traitsOf(index: number, family: Family, kinds: Kind[]): Traits {
   const paces = Object.keys(PACES) as Pace[];
   const settings = SETTINGS[family];
   const lap = Math.floor(index / kinds.length);
-  return { kind: kinds[index % kinds.length], pace: paces[lap % paces.length], setting: settings[Math.floor(lap / paces.length) % settings.length] };
+  return {
+    kind: kinds[index % kinds.length],
+    pace: paces[lap % paces.length],
+    setting: settings[Math.floor(lap / paces.length) % settings.length],
+  };
 }
 
-const normal = (random: Random): number => Math.sqrt(-2 * Math.log(1 - random())) * Math.cos(2 * Math.PI * random());
+const normal = (random: Random): number =>
+  Math.sqrt(-2 * Math.log(1 - random())) * Math.cos(2 * Math.PI * random());
 
 const factorial = (n: number): number => (n < 2 ? 1 : n * factorial(n - 1));
 
@@ -91,22 +128,44 @@ function guessChance({ type, choices = [] }: ExportedQuestion): number {
 }
 
 /** 1 at the ideal chance of knowing, falling to 0 for a question that is certain or hopeless. */
-const teaching = (chance: number, ideal: number): number => (chance / ideal) ** (2 * ideal) * ((1 - chance) / (1 - ideal)) ** (2 - 2 * ideal);
+const teaching = (chance: number, ideal: number): number =>
+  (chance / ideal) ** (2 * ideal) * ((1 - chance) / (1 - ideal)) ** (2 - 2 * ideal);
 
-export function modelPupil(seed: number, notionIds: string[], { kind, pace, setting }: Traits): ModelPupil {
+export function modelPupil(
+  seed: number,
+  notionIds: string[],
+  { kind, pace, setting }: Traits,
+): ModelPupil {
   const random = seededRandom(`pupil ${seed}`);
-  const newSkill = (): Skill => ({ start: KINDS[kind] + setting.spread * normal(random), learnt: 0, halfLife: setting.halfLife, lastDay: -1, askedThatDay: 0 });
+  const newSkill = (): Skill => ({
+    start: KINDS[kind] + setting.spread * normal(random),
+    learnt: 0,
+    halfLife: setting.halfLife,
+    lastDay: -1,
+    askedThatDay: 0,
+  });
   const skills = new Map(notionIds.map((id) => [id, newSkill()]));
-  const retained = (skill: Skill, day: number): number => skill.learnt * 0.5 ** ((day - skill.lastDay) / skill.halfLife);
-  const chanceOf = (skill: Skill, day: number, level: number): number => 1 / (1 + Math.exp(setting.slope * (level - skill.start - retained(skill, day))));
+  const retained = (skill: Skill, day: number): number =>
+    skill.learnt * 0.5 ** ((day - skill.lastDay) / skill.halfLife);
+  const chanceOf = (skill: Skill, day: number, level: number): number =>
+    1 / (1 + Math.exp(setting.slope * (level - skill.start - retained(skill, day))));
 
   return {
     knows: (notionId, day) => chanceOf(skills.get(notionId)!, day, 3),
     answer({ day, question }) {
       const skill = skills.get(question.notionId)!;
-      if (day !== skill.lastDay) Object.assign(skill, { learnt: retained(skill, day), halfLife: skill.halfLife + setting.spacing, lastDay: day, askedThatDay: 0 });
+      if (day !== skill.lastDay)
+        Object.assign(skill, {
+          learnt: retained(skill, day),
+          halfLife: skill.halfLife + setting.spacing,
+          lastDay: day,
+          askedThatDay: 0,
+        });
       const chance = chanceOf(skill, day, question.difficulty);
-      skill.learnt += PACES[pace] * teaching(chance, setting.idealChance) * setting.cramming ** skill.askedThatDay++;
+      skill.learnt +=
+        PACES[pace] *
+        teaching(chance, setting.idealChance) *
+        setting.cramming ** skill.askedThatDay++;
       return random() < chance * (1 - setting.slip) + (1 - chance) * guessChance(question);
     },
   };

@@ -8,25 +8,51 @@ import { simulate } from './simulate';
 const bank = madeUpBank({ size: 4 });
 
 test('each day opens with the daily challenge, and the other modes take turns', () => {
-  const modesOf = (modes) => timetable({ days: 2, modes }).map(({ day, round, mode }) => `${day}.${round} ${mode}`);
-  expect(modesOf(['hunt', 'daily', 'quiz', 'road'])).toEqual(['0.0 daily', '0.1 hunt', '0.2 quiz', '1.3 daily', '1.4 road', '1.5 hunt']);
+  const modesOf = (modes) =>
+    timetable({ days: 2, modes }).map(({ day, round, mode }) => `${day}.${round} ${mode}`);
+  expect(modesOf(['hunt', 'daily', 'quiz', 'road'])).toEqual([
+    '0.0 daily',
+    '0.1 hunt',
+    '0.2 quiz',
+    '1.3 daily',
+    '1.4 road',
+    '1.5 hunt',
+  ]);
   expect(modesOf(['daily'])).toEqual(['0.0 daily', '1.1 daily']);
   expect(modesOf(['road'])).toHaveLength(6);
 });
 
 test('a pupil from a file is fed once, by the app only, and marked as it answers', () => {
-  const options = readOptions(['--pupil', 'own.mjs', '--pupils', '2', '--days', '1', '--modes', 'daily,timed,road']);
+  const options = readOptions([
+    '--pupil',
+    'own.mjs',
+    '--pupils',
+    '2',
+    '--days',
+    '1',
+    '--modes',
+    'daily,timed,road',
+  ]);
   const turns = [];
-  const runs = simulate(bank, options, ({ seed }) => ({ answer: (turn) => turns.push({ seed, ...turn }) > 0 && seed === 0 }));
+  const runs = simulate(bank, options, ({ seed }) => ({
+    answer: (turn) => turns.push({ seed, ...turn }) > 0 && seed === 0,
+  }));
   expect(runs.map(({ name }) => name)).toEqual(['app']);
   expect(turns).toHaveLength(2 * (8 + 15 + 10));
-  expect(turns[8]).toMatchObject({ seed: 0, day: 0, round: 1, mode: 'timed', question: { grade: 'CE2', type: 'mcq' } });
+  expect(turns[8]).toMatchObject({
+    seed: 0,
+    day: 0,
+    round: 1,
+    mode: 'timed',
+    question: { grade: 'CE2', type: 'mcq' },
+  });
   expect(runs[0].pupils.map(({ tally }) => tally.right)).toEqual([33, 0]);
   expect(report('CE2', runs, options)).toMatch(/Success rate +50\.0%/);
 });
 
 test('the same seed gives the same runs, for the app and both baselines', () => {
-  const run = (seed) => simulate(bank, readOptions(['--pupils', '3', '--days', '2', '--seed', seed]));
+  const run = (seed) =>
+    simulate(bank, readOptions(['--pupils', '3', '--days', '2', '--seed', seed]));
   expect(run('1').map(({ name }) => name)).toEqual(['app', 'literal spec', 'random draw']);
   expect(run('1')).toEqual(run('1'));
   expect(run('1')).not.toEqual(run('2'));
@@ -35,10 +61,21 @@ test('the same seed gives the same runs, for the app and both baselines', () => 
 test('flags, mastery and repeats are dated by the round that brought them', () => {
   const weak = { score: 0.2, attempts: 3 };
   const masteries = [{}, { a: weak }, { a: weak, c: weak }, {}];
-  const course = masteries.map((mastery, day) => ({ child: { learner: { mastery } }, round: { attempts: [{ questionId: `q${day % 2}`, correct: day > 0 }] }, slot: { day } }));
-  const tally = measure(course, ['a', 'b', 'c'], (id, day) => (id === 'c' || day === 3 ? 0.9 : 0.2));
+  const course = masteries.map((mastery, day) => ({
+    child: { learner: { mastery } },
+    round: { attempts: [{ questionId: `q${day % 2}`, correct: day > 0 }] },
+    slot: { day },
+  }));
+  const tally = measure(course, ['a', 'b', 'c'], (id, day) =>
+    id === 'c' || day === 3 ? 0.9 : 0.2,
+  );
   expect(tally).toMatchObject({ masteredAt: 4, firstRepeatDay: 2, flags: 2, falseFlags: 1 });
-  expect(summarise([tally])).toMatchObject({ roundsToFlag: 2, roundsWaitedPerFlag: 6, caught: 0.5, success: 0.75 });
+  expect(summarise([tally])).toMatchObject({
+    roundsToFlag: 2,
+    roundsWaitedPerFlag: 6,
+    caught: 0.5,
+    success: 0.75,
+  });
 });
 
 test.each([

@@ -16,11 +16,13 @@ const BASELINES: [string, Picker][] = [
 ];
 
 function checked(pupil: Pupil): Pupil {
-  if (typeof pupil?.answer !== 'function') throw new Error('--pupil: the default export must return an object with an "answer" function');
+  if (typeof pupil?.answer !== 'function')
+    throw new Error('--pupil: the default export must return an object with an "answer" function');
   return {
     answer(turn) {
       const right = pupil.answer(turn);
-      if (typeof right !== 'boolean') throw new Error(`--pupil: "answer" must give true or false, not ${String(right)}`);
+      if (typeof right !== 'boolean')
+        throw new Error(`--pupil: "answer" must give true or false, not ${String(right)}`);
       return right;
     },
   };
@@ -33,12 +35,28 @@ export function simulate(bank: Bank, options: Options, makePupil?: PupilMaker): 
 
   function playPupil(index: number, pick?: Picker): Run['pupils'][number] {
     const seed = options.seed + index;
-    if (makePupil) return { group: 'own', tally: measure(playCourse(course, checked(makePupil({ seed, notionIds: [...notionIds] })), seed, pick), notionIds) };
+    if (makePupil)
+      return {
+        group: 'own',
+        tally: measure(
+          playCourse(course, checked(makePupil({ seed, notionIds: [...notionIds] })), seed, pick),
+          notionIds,
+        ),
+      };
     const traits = traitsOf(index, options.family, options.kinds);
     const pupil = modelPupil(seed, notionIds, traits);
-    return { group: `${traits.kind}, ${traits.pace}`, tally: measure(playCourse(course, pupil, seed, pick), notionIds, pupil.knows) };
+    return {
+      group: `${traits.kind}, ${traits.pace}`,
+      tally: measure(playCourse(course, pupil, seed, pick), notionIds, pupil.knows),
+    };
   }
 
-  const run = (name: string, pick?: Picker): Run => ({ name, pupils: Array.from({ length: options.pupils }, (_, index) => playPupil(index, pick)) });
-  return [run('app'), ...(options.baselines ? BASELINES.map(([name, pick]) => run(name, pick)) : [])];
+  const run = (name: string, pick?: Picker): Run => ({
+    name,
+    pupils: Array.from({ length: options.pupils }, (_, index) => playPupil(index, pick)),
+  });
+  return [
+    run('app'),
+    ...(options.baselines ? BASELINES.map(([name, pick]) => run(name, pick)) : []),
+  ];
 }

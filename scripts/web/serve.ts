@@ -7,6 +7,7 @@ process.env.LOG_LEVEL ||= 'warn';
 
 startServer({
   defaultPort: '8080',
-  extend: (server) => serveSite(server, path.resolve(__dirname, '../..', process.env.DIST_DIR ?? 'dist')),
+  extend: (server) =>
+    serveSite(server, path.resolve(__dirname, '../..', process.env.DIST_DIR ?? 'dist')),
   onListening: (address) => console.log(`The app and its API are at ${address}`),
 });

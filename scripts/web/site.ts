@@ -11,11 +11,16 @@ export async function serveSite(server: FastifyInstance, root: string): Promise<
     preCompressed: true,
     cacheControl: false,
     setHeaders(response, file) {
-      response.setHeader('Cache-Control', HASHED.test(file.slice(root.length)) ? 'public, max-age=31536000, immutable' : 'no-cache');
+      response.setHeader(
+        'Cache-Control',
+        HASHED.test(file.slice(root.length)) ? 'public, max-age=31536000, immutable' : 'no-cache',
+      );
       response.setHeader('Vary', 'Accept-Encoding');
     },
   });
   server.setNotFoundHandler((request, reply) =>
-    request.method === 'GET' && request.headers.accept?.includes('text/html') ? reply.sendFile('index.html') : reply.code(404).send({ error: 'notFound', message: 'No such route or file.' }),
+    request.method === 'GET' && request.headers.accept?.includes('text/html')
+      ? reply.sendFile('index.html')
+      : reply.code(404).send({ error: 'notFound', message: 'No such route or file.' }),
   );
 }

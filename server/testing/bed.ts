@@ -19,7 +19,13 @@ export interface Bed {
 
 export function sendTo(server: () => FastifyInstance): Send {
   return async (method, url, { token, body, address } = {}) => {
-    const response = await server().inject({ method, url, payload: body as object, remoteAddress: address, headers: token ? { authorization: `Bearer ${token}` } : {} });
+    const response = await server().inject({
+      method,
+      url,
+      payload: body as object,
+      remoteAddress: address,
+      headers: token ? { authorization: `Bearer ${token}` } : {},
+    });
     return { status: response.statusCode, body: response.body ? response.json() : undefined };
   };
 }
@@ -28,12 +34,19 @@ export function sendTo(server: () => FastifyInstance): Send {
 export function testBed(env: Record<string, string> = {}): Bed {
   const bed = { send: sendTo(() => bed.server) } as Bed;
   before(async () => {
-    bed.database = await (CLUSTER_URL ? openPostgres(await emptyDatabaseIn(CLUSTER_URL)) : openEmbedded());
+    bed.database = await (CLUSTER_URL
+      ? openPostgres(await emptyDatabaseIn(CLUSTER_URL))
+      : openEmbedded());
   });
   beforeEach(async () => {
     Object.assign(bed, { now: Date.parse('2027-03-26T09:00:00Z'), log: [] });
     const database = { db: bed.database.db, close: async () => undefined };
-    bed.server = await buildServer({ settings: readSettings(env), database, now: () => new Date(bed.now), log: { write: (line) => bed.log.push(line) } });
+    bed.server = await buildServer({
+      settings: readSettings(env),
+      database,
+      now: () => new Date(bed.now),
+      log: { write: (line) => bed.log.push(line) },
+    });
   });
   afterEach(() => bed.server.close());
   after(() => bed.database.close());
@@ -47,6 +60,11 @@ export async function refused(call: Promise<Answer>, fault: Fault, field?: strin
 }
 
 /** How many of the answers have each status. */
-export const tally = (answers: Answer[]): Record<number, number> => answers.reduce<Record<number, number>>((counts, { status }) => ({ ...counts, [status]: (counts[status] ?? 0) + 1 }), {});
+export const tally = (answers: Answer[]): Record<number, number> =>
+  answers.reduce<Record<number, number>>(
+    (counts, { status }) => ({ ...counts, [status]: (counts[status] ?? 0) + 1 }),
+    {},
+  );
 
-export const atOnce = <T>(count: number, make: (i: number) => Promise<T>): Promise<T[]> => Promise.all(Array.from({ length: count }, (_, i) => make(i)));
+export const atOnce = <T>(count: number, make: (i: number) => Promise<T>): Promise<T[]> =>
+  Promise.all(Array.from({ length: count }, (_, i) => make(i)));

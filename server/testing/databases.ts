@@ -20,7 +20,9 @@ export async function emptyDatabaseIn(clusterUrl: string): Promise<string> {
 }
 
 const folders: string[] = [];
-process.once('exit', () => folders.forEach((folder) => rmSync(folder, { recursive: true, force: true })));
+process.once('exit', () =>
+  folders.forEach((folder) => rmSync(folder, { recursive: true, force: true })),
+);
 
 export function scratchFolder(): string {
   folders.push(mkdtempSync(join(tmpdir(), 'royaume-data-')));
@@ -28,4 +30,5 @@ export function scratchFolder(): string {
 }
 
 /** The environment for an empty database that outlives a server. */
-export const lastingStorage = async (clusterUrl = CLUSTER_URL): Promise<Record<string, string>> => (clusterUrl ? { DATABASE_URL: await emptyDatabaseIn(clusterUrl) } : { DATA_DIR: scratchFolder() });
+export const lastingStorage = async (clusterUrl = CLUSTER_URL): Promise<Record<string, string>> =>
+  clusterUrl ? { DATABASE_URL: await emptyDatabaseIn(clusterUrl) } : { DATA_DIR: scratchFolder() };

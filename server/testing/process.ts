@@ -14,8 +14,16 @@ export interface Running {
 
 function overHttp(origin: string): Send {
   return async (method, url, { token, body } = {}) => {
-    const headers = { ...(token && { authorization: `Bearer ${token}` }), ...(body !== undefined && { 'content-type': 'application/json' }) };
-    const response = await fetch(origin + url, { method, headers, body: JSON.stringify(body), signal: AbortSignal.timeout(30_000) });
+    const headers = {
+      ...(token && { authorization: `Bearer ${token}` }),
+      ...(body !== undefined && { 'content-type': 'application/json' }),
+    };
+    const response = await fetch(origin + url, {
+      method,
+      headers,
+      body: JSON.stringify(body),
+      signal: AbortSignal.timeout(30_000),
+    });
     const text = await response.text();
     return { status: response.status, body: text ? JSON.parse(text) : undefined };
   };
@@ -24,15 +32,26 @@ function overHttp(origin: string): Send {
 /** Runs `npm run server`'s program on a free loopback port, from another working directory, with only the settings given. */
 export async function startProcess(settings: Record<string, string>): Promise<Running> {
   const root = join(__dirname, '../..');
-  const env = { PORT: '0', TSX_TSCONFIG_PATH: join(root, 'tsconfig.json'), ...settings } as unknown as NodeJS.ProcessEnv;
-  const child = spawn(process.execPath, ['--import', pathToFileURL(require.resolve('tsx')).href, join(root, 'server/main.ts')], { cwd: tmpdir(), env });
+  const env = {
+    PORT: '0',
+    TSX_TSCONFIG_PATH: join(root, 'tsconfig.json'),
+    ...settings,
+  } as unknown as NodeJS.ProcessEnv;
+  const child = spawn(
+    process.execPath,
+    ['--import', pathToFileURL(require.resolve('tsx')).href, join(root, 'server/main.ts')],
+    { cwd: tmpdir(), env },
+  );
   const end = (): boolean => child.kill('SIGKILL');
   process.once('exit', end);
   const closed = once(child, 'close').then(() => void process.off('exit', end));
   let complaints = '';
   child.stderr.on('data', (chunk) => (complaints += chunk));
   const url = await new Promise<string>((resolve, reject) => {
-    createInterface(child.stdout).on('line', (line) => line.includes('listening at') && resolve(line.match(/http:[^"]+/)![0]));
+    createInterface(child.stdout).on(
+      'line',
+      (line) => line.includes('listening at') && resolve(line.match(/http:[^"]+/)![0]),
+    );
     void closed.then(() => reject(new Error(complaints)));
   });
   return {

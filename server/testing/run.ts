@@ -4,11 +4,17 @@ import { join } from 'node:path';
 import { findPostgres, startPostgres } from './postgres';
 
 const FOLDER = join(__dirname, '../tests');
-const FILES = readdirSync(FOLDER).filter((name) => name.endsWith('.test.ts')).map((name) => join(FOLDER, name));
+const FILES = readdirSync(FOLDER)
+  .filter((name) => name.endsWith('.test.ts'))
+  .map((name) => join(FOLDER, name));
 
 function runSuite(title: string, clusterUrl = ''): void {
   console.log(`\nThe API suite on ${title}\n`);
-  const { status } = spawnSync(process.execPath, ['--import', 'tsx', '--test', '--test-reporter', 'spec', ...FILES], { stdio: 'inherit', env: { ...process.env, TEST_CLUSTER_URL: clusterUrl } });
+  const { status } = spawnSync(
+    process.execPath,
+    ['--import', 'tsx', '--test', '--test-reporter', 'spec', ...FILES],
+    { stdio: 'inherit', env: { ...process.env, TEST_CLUSTER_URL: clusterUrl } },
+  );
   if (status !== 0) process.exitCode = 1;
 }
 
@@ -21,7 +27,9 @@ async function main(): Promise<void> {
     cluster.stop();
     return;
   }
-  console.error('\nThe suite did not run on PostgreSQL. Install it with: apt-get install postgresql');
+  console.error(
+    '\nThe suite did not run on PostgreSQL. Install it with: apt-get install postgresql',
+  );
   if (process.env.CI === 'true') process.exitCode = 1;
 }
 

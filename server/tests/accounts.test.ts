@@ -8,7 +8,8 @@ import { aCard, accepted, aClass, parentWith, PASSWORD, signUp } from '../testin
 
 describe('accounts', () => {
   const bed = testBed();
-  const enter = (door, email, password = PASSWORD) => bed.send('POST', `/auth/${door}`, { body: { email, password } });
+  const enter = (door, email, password = PASSWORD) =>
+    bed.send('POST', `/auth/${door}`, { body: { email, password } });
 
   it('reads an email without regard to case or surrounding spaces', async () => {
     const first = await accepted(enter('signup', '  Marie.Curie@Example.org '));
@@ -20,7 +21,10 @@ describe('accounts', () => {
   });
 
   it('makes one account of simultaneous sign-ups', async () => {
-    assert.deepEqual(tally(await atOnce(5, () => enter('signup', 'twin@example.org'))), { 200: 1, 409: 4 });
+    assert.deepEqual(tally(await atOnce(5, () => enter('signup', 'twin@example.org'))), {
+      200: 1,
+      409: 4,
+    });
   });
 
   it('answers a wrong password and an unknown email alike', async () => {
@@ -31,12 +35,19 @@ describe('accounts', () => {
 
   it('takes a password whose accents another keyboard composes differently', async () => {
     const { userId } = await accepted(enter('signup', 'accent@example.org', 'écolière'));
-    assert.equal((await accepted(enter('login', 'accent@example.org', 'écolière'.normalize('NFD')))).userId, userId);
+    assert.equal(
+      (await accepted(enter('login', 'accent@example.org', 'écolière'.normalize('NFD')))).userId,
+      userId,
+    );
   });
 
   it('stores neither the password nor the token', async () => {
     const { userId, token } = await signUp(bed.send);
-    const [row] = await bed.database.db.select().from(users).innerJoin(sessions, eq(users.id, sessions.userId)).where(eq(users.id, userId));
+    const [row] = await bed.database.db
+      .select()
+      .from(users)
+      .innerJoin(sessions, eq(users.id, sessions.userId))
+      .where(eq(users.id, userId));
     assert.match(row.users.passwordHash, /^\$argon2id\$/);
     assert.ok(!JSON.stringify(row).includes(token) && !JSON.stringify(row).includes(PASSWORD));
     await refused(bed.send('POST', '/classes', { token: row.sessions.tokenHash }), 'signedOut');
@@ -59,13 +70,20 @@ describe('accounts', () => {
   });
 
   it('deletes an account with its members and their duels, and leaves the class to the others', async () => {
-    const { code, teacher, pupils: [leaving, staying] } = await aClass(bed.send, 2);
+    const {
+      code,
+      teacher,
+      pupils: [leaving, staying],
+    } = await aClass(bed.send, 2);
     await accepted(leaving.challenge(staying));
     await accepted(leaving.parent.call('DELETE', '/auth/account'));
     await accepted(teacher.call('DELETE', '/auth/account'));
     await refused(leaving.duels(), 'signedOut');
     assert.equal(await bed.database.db.$count(users, eq(users.id, leaving.parent.userId)), 0);
-    assert.deepEqual((await accepted(staying.parent.members(code))).map(({ memberId }) => memberId), [staying.memberId]);
+    assert.deepEqual(
+      (await accepted(staying.parent.members(code))).map(({ memberId }) => memberId),
+      [staying.memberId],
+    );
     assert.deepEqual(await accepted(staying.duels()), []);
   });
 
@@ -73,16 +91,31 @@ describe('accounts', () => {
     const parent = await signUp(bed.send, 'secret.parent@example.org');
     const code = await parent.newClass();
     await accepted(parent.join(code, aCard({ nickname: 'Zéphyrine' })));
-    await refused(enter('login', 'secret.parent@example.org', 'a mistyped password'), 'wrongCredentials');
-    await bed.server.inject({ method: 'POST', url: '/auth/login', headers: { 'content-type': 'application/json' }, payload: `{"password": ${PASSWORD}` });
+    await refused(
+      enter('login', 'secret.parent@example.org', 'a mistyped password'),
+      'wrongCredentials',
+    );
+    await bed.server.inject({
+      method: 'POST',
+      url: '/auth/login',
+      headers: { 'content-type': 'application/json' },
+      payload: `{"password": ${PASSWORD}`,
+    });
     await bed.server.inject(`/nowhere/${code}`);
-    await bed.database.db.execute(sql`alter table members add constraint broken check (false) not valid`);
+    await bed.database.db.execute(
+      sql`alter table members add constraint broken check (false) not valid`,
+    );
     await refused(parent.join(code, aCard({ nickname: 'Zéphyrine' })), 'serverError');
     await bed.database.db.execute(sql`alter table members drop constraint broken`);
 
     const log = bed.log.join('');
     assert.match(log, /"route":"\/classes\/:code\/join"/);
     assert.match(log, /"code":"23514".*request failed/);
-    assert.deepEqual([PASSWORD, 'mistyped', parent.token, 'secret.parent', 'Zéphyrine', code, '127.0.0.1'].filter((secret) => log.includes(secret)), []);
+    assert.deepEqual(
+      [PASSWORD, 'mistyped', parent.token, 'secret.parent', 'Zéphyrine', code, '127.0.0.1'].filter(
+        (secret) => log.includes(secret),
+      ),
+      [],
+    );
   });
 });

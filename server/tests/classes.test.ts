@@ -17,8 +17,14 @@ describe('classes', () => {
     const parent = await signUp(bed.send);
     const code = await parent.newClass();
     const card = aCard();
-    const member = await accepted(parent.join(encodeURIComponent(` ${code.slice(0, 3)} ${code.slice(3)}`.toLowerCase()), card));
-    assert.deepEqual(member, { ...card, classCode: code, joinedAt: new Date(bed.now).toISOString() });
+    const member = await accepted(
+      parent.join(encodeURIComponent(` ${code.slice(0, 3)} ${code.slice(3)}`.toLowerCase()), card),
+    );
+    assert.deepEqual(member, {
+      ...card,
+      classCode: code,
+      joinedAt: new Date(bed.now).toISOString(),
+    });
     assert.deepEqual(await accepted(parent.members(code)), [member]);
   });
 
@@ -30,15 +36,26 @@ describe('classes', () => {
   });
 
   it('updates a member who joins again', async () => {
-    const { code, pupils: [{ parent, memberId }] } = await aClass(bed.send, 1);
+    const {
+      code,
+      pupils: [{ parent, memberId }],
+    } = await aClass(bed.send, 1);
     const [before] = await accepted(parent.members(code));
     bed.now += 1000;
-    await accepted(parent.join(code, { memberId, nickname: ' Zoé  B. ', avatarEquipped: { hat: 'crown' } }));
-    assert.deepEqual(await accepted(parent.members(code)), [{ ...before, nickname: 'Zoé B.', avatarEquipped: { hat: 'crown' } }]);
+    await accepted(
+      parent.join(code, { memberId, nickname: ' Zoé  B. ', avatarEquipped: { hat: 'crown' } }),
+    );
+    assert.deepEqual(await accepted(parent.members(code)), [
+      { ...before, nickname: 'Zoé B.', avatarEquipped: { hat: 'crown' } },
+    ]);
   });
 
   it('takes a child who joins another class out of the first', async () => {
-    const { code, teacher, pupils: [mover, stayer] } = await aClass(bed.send, 2);
+    const {
+      code,
+      teacher,
+      pupils: [mover, stayer],
+    } = await aClass(bed.send, 2);
     await accepted(mover.challenge(stayer));
     await enrol(mover.parent, await teacher.newClass(), aCard({ memberId: mover.memberId }));
     assert.equal((await accepted(stayer.parent.members(code))).length, 1);
@@ -63,11 +80,17 @@ describe('classes', () => {
   });
 
   it('removes a member with its duels, and takes the same removal twice', async () => {
-    const { code, pupils: [leaving, staying] } = await aClass(bed.send, 2);
+    const {
+      code,
+      pupils: [leaving, staying],
+    } = await aClass(bed.send, 2);
     const duel = await accepted(staying.challenge(leaving));
     await accepted(leaving.parent.remove(code, leaving.memberId));
     await accepted(leaving.parent.remove(code, leaving.memberId));
-    assert.deepEqual((await accepted(staying.parent.members(code))).map(({ memberId }) => memberId), [staying.memberId]);
+    assert.deepEqual(
+      (await accepted(staying.parent.members(code))).map(({ memberId }) => memberId),
+      [staying.memberId],
+    );
     await refused(staying.score(duel, 5), 'duelNotFound');
     await refused(leaving.parent.members(code), 'notYours');
   });
@@ -76,6 +99,7 @@ describe('classes', () => {
     const parent = await signUp(bed.send);
     const code = await parent.newClass();
     await refused(parent.join(code, aCard({ nickname: 'c0nnard' })), 'rudeNickname', 'nickname');
-    for (const nickname of ['Constance', 'Véronique', 'Hercule', 'محمد']) assert.equal((await accepted(parent.join(code, aCard({ nickname })))).nickname, nickname);
+    for (const nickname of ['Constance', 'Véronique', 'Hercule', 'محمد'])
+      assert.equal((await accepted(parent.join(code, aCard({ nickname })))).nickname, nickname);
   });
 });

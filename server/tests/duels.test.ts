@@ -15,12 +15,26 @@ describe('duels', () => {
   it('goes from pending to accepted to done, with the same questions for both', async () => {
     const [lea, tom, other] = await pupils(3);
     const duel = await accepted(lea.challenge(tom));
-    assert.deepEqual(duel, { id: duel.id, classCode: lea.classCode, fromMemberId: lea.memberId, toMemberId: tom.memberId, questionIds: QUESTION_IDS, fromScore: null, toScore: null, status: 'pending', createdAt: new Date(bed.now).toISOString() });
+    assert.deepEqual(duel, {
+      id: duel.id,
+      classCode: lea.classCode,
+      fromMemberId: lea.memberId,
+      toMemberId: tom.memberId,
+      questionIds: QUESTION_IDS,
+      fromScore: null,
+      toScore: null,
+      status: 'pending',
+      createdAt: new Date(bed.now).toISOString(),
+    });
     assert.equal((await accepted(lea.score(duel, 0))).status, 'pending');
     assert.equal((await accepted(tom.accept(duel))).status, 'accepted');
     const done = await accepted(tom.score(duel, 8));
     assert.deepEqual(done, { ...duel, fromScore: 0, toScore: 8, status: 'done' });
-    assert.deepEqual(await Promise.all([lea, tom, other].map((pupil) => accepted(pupil.duels()))), [[done], [done], []]);
+    assert.deepEqual(await Promise.all([lea, tom, other].map((pupil) => accepted(pupil.duels()))), [
+      [done],
+      [done],
+      [],
+    ]);
     assert.deepEqual(await accepted(tom.accept(duel)), done);
   });
 
@@ -28,7 +42,11 @@ describe('duels', () => {
     const [lea, tom] = await pupils();
     const duel = await accepted(lea.challenge(tom));
     await accepted(tom.score(duel, 3));
-    assert.deepEqual(await accepted(tom.score(duel, 8)), { ...duel, toScore: 3, status: 'accepted' });
+    assert.deepEqual(await accepted(tom.score(duel, 8)), {
+      ...duel,
+      toScore: 3,
+      status: 'accepted',
+    });
   });
 
   it('keeps both of two simultaneous scores, in 28 duels at once', async () => {
@@ -39,19 +57,34 @@ describe('duels', () => {
         await Promise.all([from.score(duel, 6), to.accept(duel), to.score(duel, 4)].map(accepted));
       }),
     );
-    for (const pupil of all) assert.deepEqual((await accepted(pupil.duels())).map(({ status, fromScore, toScore }) => [status, fromScore, toScore]), Array(7).fill(['done', 6, 4]));
+    for (const pupil of all)
+      assert.deepEqual(
+        (await accepted(pupil.duels())).map(({ status, fromScore, toScore }) => [
+          status,
+          fromScore,
+          toScore,
+        ]),
+        Array(7).fill(['done', 6, 4]),
+      );
   });
 
   it('acknowledges one score when a player sends several at once', async () => {
     const [lea, tom] = await pupils();
     const duel = await accepted(lea.challenge(tom));
     const answers = await atOnce(9, (score) => accepted(lea.score(duel, score)));
-    assert.equal(new Set([...answers, ...(await accepted(tom.duels()))].map(({ fromScore }) => fromScore)).size, 1);
+    assert.equal(
+      new Set([...answers, ...(await accepted(tom.duels()))].map(({ fromScore }) => fromScore))
+        .size,
+      1,
+    );
   });
 
   it('allows one open duel per pair, whoever challenges and however fast', async () => {
     const [lea, tom] = await pupils();
-    assert.deepEqual(tally(await atOnce(8, (i) => (i % 2 ? lea.challenge(tom) : tom.challenge(lea)))), { 200: 1, 409: 7 });
+    assert.deepEqual(
+      tally(await atOnce(8, (i) => (i % 2 ? lea.challenge(tom) : tom.challenge(lea)))),
+      { 200: 1, 409: 7 },
+    );
     await refused(tom.challenge(lea), 'duelOpen');
     const [duel] = await accepted(lea.duels());
     await Promise.all([lea.score(duel, 1), tom.score(duel, 2)]);
@@ -69,7 +102,11 @@ describe('duels', () => {
     await refused(tom.accept(duel), 'duelExpired');
     await refused(tom.score(duel, 8), 'duelExpired');
     await accepted(tom.challenge(lea));
-    assert.deepEqual(await accepted(lea.score(duel, 7)), { ...duel, fromScore: 7, status: 'expired' });
+    assert.deepEqual(await accepted(lea.score(duel, 7)), {
+      ...duel,
+      fromScore: 7,
+      status: 'expired',
+    });
   });
 
   it('never expires a finished duel', async () => {
@@ -102,7 +139,10 @@ describe('duels', () => {
 
   it('never fails when members leave while they challenge each other', async () => {
     const all = await pupils(6);
-    const answers = await Promise.all([...pairsOf(all).map(([from, to]) => from.challenge(to)), ...all.map(({ parent, classCode, memberId }) => parent.remove(classCode, memberId))]);
+    const answers = await Promise.all([
+      ...pairsOf(all).map(([from, to]) => from.challenge(to)),
+      ...all.map(({ parent, classCode, memberId }) => parent.remove(classCode, memberId)),
+    ]);
     assert.equal(tally(answers)[500], undefined);
     assert.equal(tally(answers)[204], 6);
   });

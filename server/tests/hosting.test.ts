@@ -29,23 +29,52 @@ describe('hosting', () => {
 
   it('will not start in production without PostgreSQL, or as the stand-in', async () => {
     await assert.rejects(startProcess({ NODE_ENV: 'production' }), /requires PostgreSQL/);
-    assert.throws(() => readSettings({ NODE_ENV: 'production', STAND_IN: '1', DATABASE_URL: 'postgres://localhost/royaume' }), /STAND_IN cannot/);
+    assert.throws(
+      () =>
+        readSettings({
+          NODE_ENV: 'production',
+          STAND_IN: '1',
+          DATABASE_URL: 'postgres://localhost/royaume',
+        }),
+      /STAND_IN cannot/,
+    );
   });
 
   it('leaves routes added beside the API free, has no failure switch, and answers only the listed origins', async (test) => {
-    const { server, send } = await serverWith(test, { ...(await lastingStorage()), CORS_ORIGINS: 'https://app.example.org' });
+    const { server, send } = await serverWith(test, {
+      ...(await lastingStorage()),
+      CORS_ORIGINS: 'https://app.example.org',
+    });
     server.get('/index.html', async () => 'page');
     server.setNotFoundHandler((_, reply) => reply.status(404).send({ own: true }));
     const page = await server.inject('/index.html');
     assert.deepEqual([page.body, page.headers['cache-control']], ['page', undefined]);
-    assert.deepEqual(await send('PUT', '/stand-in/failure', { body: { failing: true } }), { status: 404, body: { own: true } });
-    const allowed = async (origin) => (await server.inject({ method: 'OPTIONS', url: '/auth/account', headers: { origin, 'access-control-request-method': 'DELETE' } })).headers['access-control-allow-origin'];
-    assert.deepEqual([await allowed('https://app.example.org'), await allowed('https://other.example.org')], ['https://app.example.org', undefined]);
+    assert.deepEqual(await send('PUT', '/stand-in/failure', { body: { failing: true } }), {
+      status: 404,
+      body: { own: true },
+    });
+    const allowed = async (origin) =>
+      (
+        await server.inject({
+          method: 'OPTIONS',
+          url: '/auth/account',
+          headers: { origin, 'access-control-request-method': 'DELETE' },
+        })
+      ).headers['access-control-allow-origin'];
+    assert.deepEqual(
+      [await allowed('https://app.example.org'), await allowed('https://other.example.org')],
+      ['https://app.example.org', undefined],
+    );
   });
 
   it('runs as a stand-in with a fixed account and a failure switch', async (test) => {
     const { send } = await serverWith(test, { STAND_IN: '1' });
-    assert.deepEqual(await accepted(send('POST', '/auth/login', { body: { email: 'any@example.org', password: PASSWORD } })), STAND_IN_ACCOUNT);
+    assert.deepEqual(
+      await accepted(
+        send('POST', '/auth/login', { body: { email: 'any@example.org', password: PASSWORD } }),
+      ),
+      STAND_IN_ACCOUNT,
+    );
     const parent = await signUp(send);
     assert.equal(parent.token, STAND_IN_ACCOUNT.token);
     const code = await parent.newClass();
@@ -56,24 +85,35 @@ describe('hosting', () => {
     await accepted(lea.challenge(tom));
   });
 
-  it('keeps a second server out of an embedded database until the first has closed', { skip: !!CLUSTER_URL }, async (test) => {
-    const DATA_DIR = scratchFolder();
-    const { server } = await serverWith(test, { DATA_DIR });
-    await assert.rejects(openEmbedded(DATA_DIR), /in use/);
-    await assert.rejects(startProcess({ DATA_DIR }), /in use/);
-    await server.close();
-    const next = await startProcess({ DATA_DIR });
-    await next.stop('SIGTERM');
-    assert.match(next.url, /^http:\/\/127\.0\.0\.1:/);
-  });
+  it(
+    'keeps a second server out of an embedded database until the first has closed',
+    { skip: !!CLUSTER_URL },
+    async (test) => {
+      const DATA_DIR = scratchFolder();
+      const { server } = await serverWith(test, { DATA_DIR });
+      await assert.rejects(openEmbedded(DATA_DIR), /in use/);
+      await assert.rejects(startProcess({ DATA_DIR }), /in use/);
+      await server.close();
+      const next = await startProcess({ DATA_DIR });
+      await next.stop('SIGTERM');
+      assert.match(next.url, /^http:\/\/127\.0\.0\.1:/);
+    },
+  );
 
-  it('lets servers migrate together, and outlives dropped connections', { skip: !CLUSTER_URL }, async (test) => {
-    const storage = await lastingStorage();
-    const [{ send }] = await Promise.all([serverWith(test, storage), serverWith(test, storage)]);
-    const parent = await signUp(send);
-    await runSql(storage.DATABASE_URL, 'select pg_terminate_backend(pid, 5000) from pg_stat_activity where datname = current_database() and pid <> pg_backend_pid()');
-    await accepted(parent.call('POST', '/classes'));
-  });
+  it(
+    'lets servers migrate together, and outlives dropped connections',
+    { skip: !CLUSTER_URL },
+    async (test) => {
+      const storage = await lastingStorage();
+      const [{ send }] = await Promise.all([serverWith(test, storage), serverWith(test, storage)]);
+      const parent = await signUp(send);
+      await runSql(
+        storage.DATABASE_URL,
+        'select pg_terminate_backend(pid, 5000) from pg_stat_activity where datname = current_database() and pid <> pg_backend_pid()',
+      );
+      await accepted(parent.call('POST', '/classes'));
+    },
+  );
 
   it('loses no acknowledged score when it is killed', async () => {
     const { acknowledged, cutOff, lost } = await killMidRush(await lastingStorage(), 10, 0.4);
@@ -85,18 +125,42 @@ describe('hosting', () => {
     const dump = readFileSync(join(__dirname, 'format-1.sql'), 'utf8');
     const { DATABASE_URL, DATA_DIR } = await lastingStorage();
     if (DATABASE_URL) await runSql(DATABASE_URL, dump);
-    else await PGlite.create(join(DATA_DIR, 'pglite')).then((old) => old.exec(dump).finally(() => old.close()));
+    else
+      await PGlite.create(join(DATA_DIR, 'pglite')).then((old) =>
+        old.exec(dump).finally(() => old.close()),
+      );
     const database = await (DATABASE_URL ? openPostgres(DATABASE_URL) : openEmbedded(DATA_DIR));
-    const server = await buildServer({ settings: readSettings({ LOG_LEVEL: 'silent' }), database, now: () => new Date('2027-01-07') });
+    const server = await buildServer({
+      settings: readSettings({ LOG_LEVEL: 'silent' }),
+      database,
+      now: () => new Date('2027-01-07'),
+    });
     test.after(() => server.close());
 
     const send = sendTo(() => server);
-    const parent = parentWith(send, await accepted(send('POST', '/auth/login', { body: { email: 'tom@example.org', password: PASSWORD } })));
+    const parent = parentWith(
+      send,
+      await accepted(
+        send('POST', '/auth/login', { body: { email: 'tom@example.org', password: PASSWORD } }),
+      ),
+    );
     const members = await accepted(parent.members('CLASSE'));
-    assert.deepEqual(members.map(({ nickname, avatarEquipped }) => [nickname, avatarEquipped.pet]), [['Léa', 'fox'], ['Tom', 'fox']]);
+    assert.deepEqual(
+      members.map(({ nickname, avatarEquipped }) => [nickname, avatarEquipped.pet]),
+      [
+        ['Léa', 'fox'],
+        ['Tom', 'fox'],
+      ],
+    );
     const tom = pupilWith(parent, 'CLASSE', members[1].memberId);
     const duels = await accepted(tom.duels());
-    assert.deepEqual(duels.map(({ status, fromScore, toScore }) => [status, fromScore, toScore]), [['pending', 4, null], ['done', 7, 5]]);
+    assert.deepEqual(
+      duels.map(({ status, fromScore, toScore }) => [status, fromScore, toScore]),
+      [
+        ['pending', 4, null],
+        ['done', 7, 5],
+      ],
+    );
     assert.equal((await accepted(tom.score(duels[0], 6))).status, 'done');
   });
 });

@@ -7,13 +7,24 @@ describe('ownership', () => {
   const bed = testBed();
 
   async function scene() {
-    const { code, teacher, pupils: [lea, tom, third] } = await aClass(bed.send, 3);
+    const {
+      code,
+      teacher,
+      pupils: [lea, tom, third],
+    } = await aClass(bed.send, 3);
     const duel = await accepted(lea.challenge(tom));
     const state = () => Promise.all([accepted(tom.parent.members(code)), accepted(tom.duels())]);
     /** Every route that names a member, called for Tom by `parent`. */
     const asTom = (parent) => {
       const fake = pupilWith(parent, code, tom.memberId);
-      return [parent.join(code, aCard({ memberId: tom.memberId, nickname: 'Intrus' })), parent.remove(code, tom.memberId), fake.challenge(third), fake.duels(), fake.accept(duel), fake.score(duel, 0)];
+      return [
+        parent.join(code, aCard({ memberId: tom.memberId, nickname: 'Intrus' })),
+        parent.remove(code, tom.memberId),
+        fake.challenge(third),
+        fake.duels(),
+        fake.accept(duel),
+        fake.score(duel, 0),
+      ];
     };
     return { code, teacher, lea, tom, third, duel, state, asTom };
   }
@@ -23,7 +34,13 @@ describe('ownership', () => {
     const before = await state();
     for (const token of ['', 'made-up', 'stand-in-token']) {
       const nobody = parentWith(bed.send, { token, userId: '' });
-      const calls = [...asTom(nobody), nobody.members(code), nobody.call('POST', '/classes'), nobody.call('POST', '/auth/logout'), nobody.call('DELETE', '/auth/account')];
+      const calls = [
+        ...asTom(nobody),
+        nobody.members(code),
+        nobody.call('POST', '/classes'),
+        nobody.call('POST', '/auth/logout'),
+        nobody.call('DELETE', '/auth/account'),
+      ];
       await Promise.all(calls.map((call) => refused(call, 'signedOut')));
     }
     assert.deepEqual(await state(), before);
@@ -32,7 +49,8 @@ describe('ownership', () => {
   it('lets no other account act for a member: not a stranger, the class’s creator, a classmate or the rival', async () => {
     const { teacher, lea, third, state, asTom } = await scene();
     const before = await state();
-    for (const parent of [await signUp(bed.send), teacher, third.parent, lea.parent]) await Promise.all(asTom(parent).map((call) => refused(call, 'notYours')));
+    for (const parent of [await signUp(bed.send), teacher, third.parent, lea.parent])
+      await Promise.all(asTom(parent).map((call) => refused(call, 'notYours')));
     assert.deepEqual(await state(), before);
   });
 
@@ -55,7 +73,13 @@ describe('ownership', () => {
     const parent = await signUp(bed.send);
     const double = await enrol(parent, await parent.newClass(), aCard({ memberId: tom.memberId }));
     assert.deepEqual(await accepted(double.duels()), []);
-    await Promise.all([double.accept(duel), double.score(duel, 0), double.challenge(third, { classCode: code })].map((call) => refused(call, 'notYours')));
+    await Promise.all(
+      [
+        double.accept(duel),
+        double.score(duel, 0),
+        double.challenge(third, { classCode: code }),
+      ].map((call) => refused(call, 'notYours')),
+    );
     await accepted(parent.call('DELETE', '/auth/account'));
     assert.deepEqual(await state(), before);
   });

@@ -38,7 +38,9 @@ export function runAdBreak({ service, isDue, onShown }: AdBreak): Promise<boolea
     }
 
     isDue()
-      .then((due) => (due && !signal.aborted ? service.showInterstitial({ claim, signal }) : undefined))
+      .then((due) =>
+        due && !signal.aborted ? service.showInterstitial({ claim, signal }) : undefined,
+      )
       .then(end, end);
   });
 }

@@ -16,7 +16,8 @@ export const useShownAd = create<ShownAd | null>(() => null);
 export const bundledAds: AdService = {
   async showInterstitial({ claim, signal }) {
     const lastId = await AsyncStorage.getItem(KEYS.lastAd);
-    const ad: BundledAd | undefined = BUNDLED_ADS[(BUNDLED_ADS.findIndex(({ id }) => id === lastId) + 1) % BUNDLED_ADS.length];
+    const ad: BundledAd | undefined =
+      BUNDLED_ADS[(BUNDLED_ADS.findIndex(({ id }) => id === lastId) + 1) % BUNDLED_ADS.length];
     if (!ad || !claim()) return;
     const closed = new Promise<void>((resolve) => {
       const close = (): void => {

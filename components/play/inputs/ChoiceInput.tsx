@@ -8,7 +8,12 @@ import type { InputProps } from './types';
 /** Choices of this many characters or fewer sit side by side. */
 const SHORT = 3;
 
-export function ChoiceInput({ question, answer, onAnswer, children }: InputProps<'mcq'>): ReactElement {
+export function ChoiceInput({
+  question,
+  answer,
+  onAnswer,
+  children,
+}: InputProps<'mcq'>): ReactElement {
   const { tw } = useTheme();
   const sideBySide = question.choices.every((choice) => [...choice].length <= SHORT);
   return (

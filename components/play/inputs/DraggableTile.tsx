@@ -17,10 +17,20 @@ interface DraggableTileProps {
 }
 
 /** Follows the finger on the UI thread, and goes back unless its parent moves it. */
-export function DraggableTile({ label, spoken, state, locked, onTap, onLift, onDrop }: DraggableTileProps): ReactElement {
+export function DraggableTile({
+  label,
+  spoken,
+  state,
+  locked,
+  onTap,
+  onLift,
+  onDrop,
+}: DraggableTileProps): ReactElement {
   const offset = useSharedValue({ x: 0, y: 0 });
   const [dragged, setDragged] = useState(false);
-  const following = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get().x }, { translateY: offset.get().y }] }));
+  const following = useAnimatedStyle(() => ({
+    transform: [{ translateX: offset.get().x }, { translateY: offset.get().y }],
+  }));
 
   function lift(): void {
     setDragged(true);
@@ -35,7 +45,10 @@ export function DraggableTile({ label, spoken, state, locked, onTap, onLift, onD
     .minDistance(8)
     .onStart(() => scheduleOnRN(lift))
     .onUpdate(({ translationX, translationY }) => offset.set({ x: translationX, y: translationY }))
-    .onEnd(({ absoluteX, absoluteY }, completed) => completed && scheduleOnRN(onDrop, absoluteX, absoluteY))
+    .onEnd(
+      ({ absoluteX, absoluteY }, completed) =>
+        completed && scheduleOnRN(onDrop, absoluteX, absoluteY),
+    )
     .onFinalize(() => {
       offset.set({ x: 0, y: 0 });
       scheduleOnRN(release);
@@ -44,7 +57,13 @@ export function DraggableTile({ label, spoken, state, locked, onTap, onLift, onD
   return (
     <GestureDetector gesture={pan}>
       <Animated.View style={[{ maxWidth: '100%', zIndex: dragged ? 1 : 0 }, following]}>
-        <Tile testID="card" label={label} aria-label={spoken} state={state} onPress={() => !dragged && onTap()} />
+        <Tile
+          testID="card"
+          label={label}
+          aria-label={spoken}
+          state={state}
+          onPress={() => !dragged && onTap()}
+        />
       </Animated.View>
     </GestureDetector>
   );

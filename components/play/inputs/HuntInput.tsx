@@ -8,17 +8,38 @@ import { pickState, Tile } from './Tile';
 import type { InputProps } from './types';
 
 /** Punctuation stands beside its word, and cannot be tapped. Once answered, the faulty word gives way to its repair. */
-export function HuntInput({ question, answer, onAnswer, children }: InputProps<'findError'>): ReactElement {
+export function HuntInput({
+  question,
+  answer,
+  onAnswer,
+  children,
+}: InputProps<'findError'>): ReactElement {
   const { tw } = useTheme();
   return (
     <Board>
       {children}
-      <View style={tw`grow flex-row flex-wrap content-center items-center justify-center gap-x-2 gap-y-3`}>
+      <View
+        style={tw`grow flex-row flex-wrap content-center items-center justify-center gap-x-2 gap-y-3`}
+      >
         {tokenize(question.text).map(({ before, word, after }, i) => (
           <View key={i} style={tw`max-w-full flex-row items-center`}>
-            {before ? <Txt french kind="question">{before}</Txt> : null}
-            <Tile testID="word" label={answer && word === question.answer ? question.repair : word} state={pickState(word, question.answer, answer?.given)} onPress={() => onAnswer(word)} style={tw`min-h-14 shrink`} />
-            {after ? <Txt french kind="question" style={tw`pl-0.5`}>{after}</Txt> : null}
+            {before ? (
+              <Txt french kind="question">
+                {before}
+              </Txt>
+            ) : null}
+            <Tile
+              testID="word"
+              label={answer && word === question.answer ? question.repair : word}
+              state={pickState(word, question.answer, answer?.given)}
+              onPress={() => onAnswer(word)}
+              style={tw`min-h-14 shrink`}
+            />
+            {after ? (
+              <Txt french kind="question" style={tw`pl-0.5`}>
+                {after}
+              </Txt>
+            ) : null}
           </View>
         ))}
       </View>

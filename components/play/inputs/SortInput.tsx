@@ -14,20 +14,32 @@ function BinLabel({ bin, beginner }: { bin: WordClass; beginner: boolean }): Rea
   const { tw } = useTheme();
   const { picture, question, model } = BINS[bin];
   return (
-    <View aria-hidden style={[tw`min-h-12 max-w-full flex-row items-center gap-2`, { pointerEvents: 'none' }]}>
+    <View
+      aria-hidden
+      style={[tw`min-h-12 max-w-full flex-row items-center gap-2`, { pointerEvents: 'none' }]}
+    >
       <Emoji size={24}>{picture}</Emoji>
       <View style={tw`shrink`}>
-        <Txt french kind={beginner ? 'strong' : 'heading'} color="info">{beginner ? question : bin}</Txt>
+        <Txt french kind={beginner ? 'strong' : 'heading'} color="info">
+          {beginner ? question : bin}
+        </Txt>
         {beginner && <Txt french kind="small" color="info">{`${model} · ${bin}`}</Txt>}
       </View>
     </View>
   );
 }
 
-export function SortInput({ question, answer, onAnswer, children }: InputProps<'sort'>): ReactElement {
+export function SortInput({
+  question,
+  answer,
+  onAnswer,
+  children,
+}: InputProps<'sort'>): ReactElement {
   const { tw } = useTheme();
   const t = useWording();
-  const [bins, setBins] = useState<(WordClass | undefined)[]>(() => question.choices.map(() => undefined));
+  const [bins, setBins] = useState<(WordClass | undefined)[]>(() =>
+    question.choices.map(() => undefined),
+  );
   const [held, setHeld] = useState<number>();
   const views = useRef<Partial<Record<WordClass, View | null>>>({});
   const sorted = bins.filter((bin) => bin !== undefined);
@@ -40,7 +52,10 @@ export function SortInput({ question, answer, onAnswer, children }: InputProps<'
 
   function drop(card: number, x: number, y: number): void {
     for (const bin of WORD_CLASSES) {
-      views.current[bin]?.measure((_x, _y, width, height, left, top) => x >= left && x <= left + width && y >= top && y <= top + height && place(card, bin));
+      views.current[bin]?.measure(
+        (_x, _y, width, height, left, top) =>
+          x >= left && x <= left + width && y >= top && y <= top + height && place(card, bin),
+      );
     }
   }
 
@@ -51,32 +66,82 @@ export function SortInput({ question, answer, onAnswer, children }: InputProps<'
     else setHeld(card === held ? undefined : card);
   }
 
-  const stateOf = (card: number): TileState => (answer ? (bins[card] === question.answer[card] ? 'right' : 'wrong') : card === held ? 'selected' : 'idle');
+  const stateOf = (card: number): TileState =>
+    answer
+      ? bins[card] === question.answer[card]
+        ? 'right'
+        : 'wrong'
+      : card === held
+        ? 'selected'
+        : 'idle';
   const cardsIn = (bin: WordClass | undefined): (ReactElement | false)[] =>
     question.choices.map(
       (word, card) =>
-        bins[card] === bin && <DraggableTile key={word} label={word} spoken={[word, bin && t('play.bin', { name: bin }), card === held && t('play.inHand')].filter(Boolean).join(', ')} state={stateOf(card)} locked={!!answer} onTap={() => tap(card)} onLift={() => setHeld(card)} onDrop={(x, y) => drop(card, x, y)} />,
+        bins[card] === bin && (
+          <DraggableTile
+            key={word}
+            label={word}
+            spoken={[word, bin && t('play.bin', { name: bin }), card === held && t('play.inHand')]
+              .filter(Boolean)
+              .join(', ')}
+            state={stateOf(card)}
+            locked={!!answer}
+            onTap={() => tap(card)}
+            onLift={() => setHeld(card)}
+            onDrop={(x, y) => drop(card, x, y)}
+          />
+        ),
     );
-  const layerOf = (bin: WordClass | undefined): { zIndex: number } => ({ zIndex: held !== undefined && bins[held] === bin ? 1 : 0 });
+  const layerOf = (bin: WordClass | undefined): { zIndex: number } => ({
+    zIndex: held !== undefined && bins[held] === bin ? 1 : 0,
+  });
 
   const done = sorted.length === bins.length;
   return (
-    <Board footer={done ? <Button testID="submit" icon="checkmark" label={t('play.submit')} onPress={() => onAnswer(sorted)} /> : undefined}>
+    <Board
+      footer={
+        done ? (
+          <Button
+            testID="submit"
+            icon="checkmark"
+            label={t('play.submit')}
+            onPress={() => onAnswer(sorted)}
+          />
+        ) : undefined
+      }
+    >
       {children}
-      {!done && <View style={[tw`flex-row flex-wrap justify-center gap-2`, layerOf(undefined)]}>{cardsIn(undefined)}</View>}
+      {!done && (
+        <View style={[tw`flex-row flex-wrap justify-center gap-2`, layerOf(undefined)]}>
+          {cardsIn(undefined)}
+        </View>
+      )}
       {WORD_CLASSES.map((bin) => (
         <View
           key={bin}
           ref={(view) => void (views.current[bin] = view)}
           collapsable={false}
-          style={[tw`grow flex-row flex-wrap content-center items-center gap-2 rounded-2xl border-2 bg-infotint px-3 py-1.5 ${held === undefined ? 'border-infotint' : 'border-dashed border-info'}`, layerOf(bin)]}
+          style={[
+            tw`grow flex-row flex-wrap content-center items-center gap-2 rounded-2xl border-2 bg-infotint px-3 py-1.5 ${held === undefined ? 'border-infotint' : 'border-dashed border-info'}`,
+            layerOf(bin),
+          ]}
         >
-          <Tap testID={`bin-${bin}`} aria-label={t('play.bin', { name: bin })} accessibilityHint={t('play.sortHelp')} onPress={() => place(held, bin)} style={StyleSheet.absoluteFill} />
+          <Tap
+            testID={`bin-${bin}`}
+            aria-label={t('play.bin', { name: bin })}
+            accessibilityHint={t('play.sortHelp')}
+            onPress={() => place(held, bin)}
+            style={StyleSheet.absoluteFill}
+          />
           <BinLabel bin={bin} beginner={question.grade === 'CP'} />
           {cardsIn(bin)}
         </View>
       ))}
-      {sorted.length === 0 && <Txt kind="small" color="soft" centered>{t('play.sortHelp')}</Txt>}
+      {sorted.length === 0 && (
+        <Txt kind="small" color="soft" centered>
+          {t('play.sortHelp')}
+        </Txt>
+      )}
     </Board>
   );
 }

@@ -28,15 +28,33 @@ interface TileProps extends Omit<TapProps, 'children'> {
 }
 
 /** A word or a choice to tap. Its verdict is a badge on the corner, so that nothing moves when it shows. */
-export function Tile({ label, state = 'idle', kind = 'tile', style, ...rest }: TileProps): ReactElement {
+export function Tile({
+  label,
+  state = 'idle',
+  kind = 'tile',
+  style,
+  ...rest
+}: TileProps): ReactElement {
   const { tw } = useTheme();
   const { box, ink } = STATES[state];
   return (
-    <Tap style={[tw`min-h-12 min-w-12 max-w-full items-center justify-center rounded-2xl border-2 px-3 py-1 ${box}`, style]} {...rest}>
-      <Txt french kind={kind} color={ink} centered>{label}</Txt>
+    <Tap
+      style={[
+        tw`min-h-12 min-w-12 max-w-full items-center justify-center rounded-2xl border-2 px-3 py-1 ${box}`,
+        style,
+      ]}
+      {...rest}
+    >
+      <Txt french kind={kind} color={ink} centered>
+        {label}
+      </Txt>
       {(state === 'right' || state === 'wrong') && (
         <View style={tw`absolute -right-1.5 -top-2 rounded-full bg-card`}>
-          <Icon name={state === 'right' ? 'checkmark-circle' : 'close-circle'} color={ink} size={22} />
+          <Icon
+            name={state === 'right' ? 'checkmark-circle' : 'close-circle'}
+            color={ink}
+            size={22}
+          />
         </View>
       )}
     </Tap>

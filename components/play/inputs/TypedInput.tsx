@@ -25,7 +25,11 @@ export function TypedInput({ answer, onAnswer, children }: InputProps<'type'>): 
     field.current?.focus();
   }, []);
   const submit = (): void => void (canSubmitTyped(typed) && onAnswer(typed));
-  const look = !answer ? 'border-warm bg-card' : answer.verdict.correct ? 'border-good bg-goodtint' : 'border-bad bg-badtint';
+  const look = !answer
+    ? 'border-warm bg-card'
+    : answer.verdict.correct
+      ? 'border-good bg-goodtint'
+      : 'border-bad bg-badtint';
 
   const footer = (
     <View style={tw`gap-1.5`}>
@@ -49,7 +53,13 @@ export function TypedInput({ answer, onAnswer, children }: InputProps<'type'>): 
           spellCheck={false}
           style={[text, tw`min-h-14 min-w-0 flex-1 rounded-xl border-2 px-3 ${look}`]}
         />
-        <Button testID="submit" label="OK" aria-label={t('play.submit')} disabled={!canSubmitTyped(typed)} onPress={submit} />
+        <Button
+          testID="submit"
+          label="OK"
+          aria-label={t('play.submit')}
+          disabled={!canSubmitTyped(typed)}
+          onPress={submit}
+        />
       </View>
       <LetterKeys onLetter={onLetter} onErase={onErase} />
     </View>
