@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from '@playwright/test';
-import { pickDuelQuestions } from '@/domain/duelQuestions';
+import { pickDuelQuestions } from '@/domain/duels/duelQuestions';
 import { accepted, aCard, enrol, PASSWORD, signUp } from '@/server/testing/client';
 import { banks, button, byId, child, enterCode, launch, text } from './support';
 

@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { mistakesOf } from '@/content/checks/mistakes';
-import { keyOf, mark } from '@/domain/marking';
+import { keyOf, mark } from '@/domain/questions/marking';
 import { QUESTION_TYPES } from '@/types/content';
 import { doubleText, expectAccessible, expectLargeTargets, expectNothingClipped } from './layout';
 import {

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { newChild } from '@/domain/child';
+import { newChild } from '@/domain/family/child';
 
 export const CODE = '2468';
 export const RECOVERY_KEY = 'ABCD-EFGH-JKMN';

@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
 import { mistakesOf } from '@/content/checks/mistakes';
-import { openBank } from '@/domain/bank';
-import { keyOf } from '@/domain/marking';
+import { openBank } from '@/domain/questions/bank';
+import { keyOf } from '@/domain/questions/marking';
 import { GRADES } from '@/types/content';
 import { child, CODE, device, storageOf } from './saves';
 

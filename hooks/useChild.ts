@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import type { Child, Device } from '@/domain/save';
+import type { Child, Device } from '@/domain/saves';
 import { useFamily } from '@/store/family';
 
 /** Provided by the screens' guard, so that a screen below it always has a child. */

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import type { Child } from '@/domain/save';
+import type { Child } from '@/domain/saves';
 import { failureOf, type Failure } from '@/lib/http';
 import { createClass, fetchMembers, joinClass } from '@/store/accountClasses';
 import { useAction, type Action } from './useAccount';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { lockSecondsLeft, triesLeft } from '@/domain/gate';
+import { lockSecondsLeft, triesLeft } from '@/domain/family/gate';
 import { trySecret, type SecretName } from '@/store/parent';
 import { useDevice } from './useChild';
 import { useClock } from './useClock';

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import type { Bank } from '@/domain/bank';
+import type { Bank } from '@/domain/questions/bank';
 import { loadBank, useLibrary } from '@/store/library';
 import type { Grade } from '@/types/content';
 

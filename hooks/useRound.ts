@@ -1,7 +1,7 @@
 import { router, useNavigation } from 'expo-router';
 import { useEffect, useLayoutEffect, useState } from 'react';
-import { refusalOf, type Refusal } from '@/domain/access';
-import { isBoss } from '@/domain/road';
+import { refusalOf, type Refusal } from '@/domain/family/access';
+import { isBoss } from '@/domain/rewards/road';
 import { loadForPlay, useLibrary } from '@/store/library';
 import { leaveRound, startRound, usePlay, type Session } from '@/store/play';
 import type { RoundRequest } from '@/types/play';

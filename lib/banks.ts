@@ -1,4 +1,4 @@
-import { openBank, type Bank } from '@/domain/bank';
+import { openBank, type Bank } from '@/domain/questions/bank';
 import type { BankFile, Grade } from '@/types/content';
 
 const FILES: Record<Grade, () => Promise<{ default: BankFile }>> = {

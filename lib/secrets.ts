@@ -1,5 +1,5 @@
 import { CryptoDigestAlgorithm, digestStringAsync, getRandomBytes } from 'expo-crypto';
-import { foldSecret, RECOVERY_KEY_LENGTH, spellRecoveryKey } from '@/domain/gate';
+import { foldSecret, RECOVERY_KEY_LENGTH, spellRecoveryKey } from '@/domain/family/gate';
 
 export const hashSecret = (salt: string, secret: string): Promise<string> =>
   digestStringAsync(CryptoDigestAlgorithm.SHA256, `${salt}:${foldSecret(secret)}`);

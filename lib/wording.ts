@@ -1,6 +1,6 @@
 import { I18n } from 'i18n-js';
 import { wordingIn, type Language, type WordingKey } from '@/constants/wording';
-import { NBSP } from '@/domain/text';
+import { NBSP } from '@/domain/common/text';
 
 export type Translate = (key: WordingKey, values?: Record<string, string | number>) => string;
 

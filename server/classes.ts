@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { and, eq } from 'drizzle-orm';
-import { CLASS_SIZE, drawClassCode } from '../domain/classCode';
-import { hasRudeWord } from '../domain/rudeWords';
+import { CLASS_SIZE, drawClassCode } from '../domain/duels/classCode';
+import { hasRudeWord } from '../domain/family/rudeWords';
 import type { ClassMember, MemberCard } from '../types/api';
 import { transact, type Db } from './database';
 import type { Records } from './records';

@@ -1,5 +1,5 @@
 import { and, desc, eq, inArray, or } from 'drizzle-orm';
-import { duelAt, isOpen, type Move } from '../domain/duel';
+import { duelAt, isOpen, type Move } from '../domain/duels/duel';
 import type { Challenge, Duel } from '../types/api';
 import { classOfOwn, isMember } from './classes';
 import { transact } from './database';

@@ -1,6 +1,6 @@
 import type { RateLimitOptions } from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import { credentialsInput } from '../domain/classInputs';
+import { credentialsInput } from '../domain/duels/classInputs';
 import type { Fault } from '../types/api';
 import { checked, Refusal } from './refusals';
 

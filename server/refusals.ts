@@ -1,6 +1,6 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import type { ZodMiniType } from 'zod/mini';
-import { readInput } from '../domain/classInputs';
+import { readInput } from '../domain/duels/classInputs';
 import { FAULT_STATUS, type Fault, type FaultBody } from '../types/api';
 import { sqlStateOf } from './database';
 

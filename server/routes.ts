@@ -9,8 +9,8 @@ import {
   memberPath,
   noInput,
   scoreInput,
-} from '../domain/classInputs';
-import { afterAccept, afterScore } from '../domain/duel';
+} from '../domain/duels/classInputs';
+import { afterAccept, afterScore } from '../domain/duels/duel';
 import { deleteAccount, ownerOfToken, revokeToken, type Doors } from './accounts';
 import {
   createClass,

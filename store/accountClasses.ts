@@ -1,5 +1,5 @@
-import { cardOf, cardUpdate, hasRefusedNickname, withoutClass } from '@/domain/classMember';
-import type { Child } from '@/domain/save';
+import { cardOf, cardUpdate, hasRefusedNickname, withoutClass } from '@/domain/duels/classMember';
+import type { Child } from '@/domain/saves';
 import { CallError, failureOf, type Failure } from '@/lib/http';
 import type { ClassMember } from '@/types/api';
 import { asParent, forgetAccount } from './account';

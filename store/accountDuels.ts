@@ -1,6 +1,6 @@
-import type { Bank } from '@/domain/bank';
-import { withDuelRound, withoutEndedRounds, type ClassNews } from '@/domain/duelBoard';
-import { pickDuelQuestions } from '@/domain/duelQuestions';
+import type { Bank } from '@/domain/questions/bank';
+import { withDuelRound, withoutEndedRounds, type ClassNews } from '@/domain/duels/duelBoard';
+import { pickDuelQuestions } from '@/domain/duels/duelQuestions';
 import { currentMoment } from '@/lib/clock';
 import type { ClassMember, Duel } from '@/types/api';
 import { asParent } from './account';

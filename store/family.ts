@@ -1,8 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
-import { MOST_CHILDREN, newChild, type Profile } from '@/domain/child';
-import { childSave, deviceSave, type Child, type Device, type SaveFault } from '@/domain/save';
-import { streakOn } from '@/domain/streak';
+import { MOST_CHILDREN, newChild, type Profile } from '@/domain/family/child';
+import { childSave, deviceSave, type Child, type Device, type SaveProblem } from '@/domain/saves';
+import { streakOn } from '@/domain/rewards/streak';
 import { currentMoment } from '@/lib/clock';
 import { onForegroundChange } from '@/lib/foreground';
 import { claimSaves } from '@/lib/soleWindow';
@@ -18,7 +18,7 @@ interface Family {
   /** Oldest first. */
   children: Child[];
   /** Why each stored record that could not be opened was left aside, by key. */
-  leftAside: Record<string, SaveFault>;
+  leftAside: Record<string, SaveProblem>;
   saveFailed: boolean;
 }
 

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
-import type { Bank } from '@/domain/bank';
-import { emptyHistory, fold, needsFold } from '@/domain/history';
-import { historySave, type Child, type History } from '@/domain/save';
+import type { Bank } from '@/domain/questions/bank';
+import { emptyHistory, fold, needsFold } from '@/domain/learner/history';
+import { historySave, type Child, type History } from '@/domain/saves';
 import { readBank } from '@/lib/banks';
 import { KEYS, openRecord } from '@/lib/storage';
 import type { Grade } from '@/types/content';

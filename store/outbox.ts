@@ -1,4 +1,4 @@
-import type { Device } from '@/domain/save';
+import type { Device } from '@/domain/saves';
 import { failureOf, type Failure } from '@/lib/http';
 import { asParent, loadToken } from './account';
 import { findChild, updateChild, updateDevice, useFamily } from './family';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
-import { trialEnd } from '@/domain/access';
-import { afterTry, lockSecondsLeft } from '@/domain/gate';
-import { SAVE_VERSION, type Device } from '@/domain/save';
+import { trialEnd } from '@/domain/family/access';
+import { afterTry, lockSecondsLeft } from '@/domain/family/gate';
+import { deviceSave, type Device } from '@/domain/saves';
 import { hashSecret } from '@/lib/secrets';
 import { saveDevice, updateDevice, useFamily, writer } from './family';
 
@@ -20,7 +20,7 @@ export async function installDevice(
   ]);
   const now = Date.now();
   saveDevice({
-    version: SAVE_VERSION,
+    version: deviceSave.version,
     salt,
     parentCodeHash,
     recoveryKeyHash,

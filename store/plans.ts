@@ -1,5 +1,5 @@
-import { longerOf, tierOf } from '@/domain/access';
-import type { Entitlement } from '@/domain/save';
+import { longerOf, tierOf } from '@/domain/family/access';
+import type { Entitlement } from '@/domain/saves';
 import { billing } from '@/services/billing';
 import type { PaidPlan } from '@/types/play';
 import { updateDevice, useFamily } from './family';

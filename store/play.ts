@@ -1,11 +1,11 @@
 import { create } from 'zustand';
-import { countsTowardLimit, isAdDue, refusalOf } from '@/domain/access';
-import type { Verdict } from '@/domain/marking';
-import { TIMED_MS } from '@/domain/modes';
-import { finishRound, type Outcome } from '@/domain/outcome';
-import { answerQuestion, askNext, isComplete, openRound, type Play } from '@/domain/round';
-import type { Child, Round } from '@/domain/save';
-import { elapsed, setRunning, STOPPED } from '@/domain/stopwatch';
+import { countsTowardLimit, isAdDue, refusalOf } from '@/domain/family/access';
+import type { Verdict } from '@/domain/questions/marking';
+import { TIMED_MS } from '@/domain/round/modes';
+import { finishRound, type Outcome } from '@/domain/round/outcome';
+import { answerQuestion, askNext, isComplete, openRound, type Play } from '@/domain/round/round';
+import type { Child, Round } from '@/domain/saves';
+import { elapsed, setRunning, STOPPED } from '@/domain/round/stopwatch';
 import { currentMoment, tick } from '@/lib/clock';
 import { isInForeground, onForegroundChange } from '@/lib/foreground';
 import { isOnline } from '@/lib/network';

@@ -1,6 +1,6 @@
 import { phone, wait } from '@/testing/world';
 import { readFileSync } from 'node:fs';
-import { wear } from '@/domain/avatar';
+import { wear } from '@/domain/rewards/avatar';
 import { child, device } from '@/e2e/saves';
 import { billing } from '@/services/billing';
 import { install, playing, respond, restart, session } from '@/testing/app';

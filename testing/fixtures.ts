@@ -1,8 +1,8 @@
 import { compile } from '@/content/pipeline/compile';
 import { stampIds } from '@/content/pipeline/ids';
-import { openBank } from '@/domain/bank';
-import { newChild } from '@/domain/child';
-import { keyOf } from '@/domain/marking';
+import { openBank } from '@/domain/questions/bank';
+import { newChild } from '@/domain/family/child';
+import { keyOf } from '@/domain/questions/marking';
 import { LEVELS, QUESTION_TYPES } from '@/types/content';
 
 export const at = (date, time = '10:00') => ({ now: Date.parse(`${date}T${time}:00Z`), date });

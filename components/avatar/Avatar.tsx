@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Svg, { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
 import { Emoji } from '@/components/ui';
 import { PAINTS } from '@/constants/theme';
-import { lookOf } from '@/domain/avatar';
+import { lookOf } from '@/domain/rewards/avatar';
 import { FACES, HATS, OUTFITS, PETS, SCENERY } from './clothes';
 import { HAIRS } from './hair';
 

@@ -4,7 +4,7 @@ import { Purse } from '@/components/home/Purse';
 import { TopBar } from '@/components/shell/TopBar';
 import { Button, Dialog, Options, Pill, Screen, Tap, Txt } from '@/components/ui';
 import { SLOTS, type Item, type Slot } from '@/constants/wardrobe';
-import { itemsOf, lookOf, owns, priceOf, wear } from '@/domain/avatar';
+import { itemsOf, lookOf, owns, priceOf, wear } from '@/domain/rewards/avatar';
 import { useChild } from '@/hooks/useChild';
 import { useWording } from '@/hooks/useWording';
 import { useTheme } from '@/lib/theme';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Button, Card, Notice, Section, Txt } from '@/components/ui';
-import { CLASS_SIZE } from '@/domain/classCode';
+import { CLASS_SIZE } from '@/domain/duels/classCode';
 import { useClassCreation } from '@/hooks/useClass';
 import { useWording } from '@/hooks/useWording';
 import { useTheme } from '@/lib/theme';

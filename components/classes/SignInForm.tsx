@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { Button, Field, Notice, Options, Toggle, Txt } from '@/components/ui';
-import { emailInput, PASSWORD_LENGTH, passwordInput, readInput } from '@/domain/classInputs';
+import { emailInput, PASSWORD_LENGTH, passwordInput, readInput } from '@/domain/duels/classInputs';
 import { useSignIn } from '@/hooks/useAccount';
 import { useWording } from '@/hooks/useWording';
 import type { Door } from '@/services/backend';

@@ -1,6 +1,6 @@
 import { duels } from '@/constants/wording/duels';
-import { CLASS_CODE_LENGTH, CLASS_SIZE } from '@/domain/classCode';
-import { PASSWORD_LENGTH } from '@/domain/classInputs';
+import { CLASS_CODE_LENGTH, CLASS_SIZE } from '@/domain/duels/classCode';
+import { PASSWORD_LENGTH } from '@/domain/duels/classInputs';
 import type { Failure } from '@/lib/http';
 import type { Translate } from '@/lib/wording';
 

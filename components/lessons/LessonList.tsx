@@ -4,7 +4,7 @@ import { TopBar } from '@/components/shell/TopBar';
 import { Waiting } from '@/components/shell/Waiting';
 import { IconTile, Pill, Row, Screen, Txt } from '@/components/ui';
 import { SUBJECT_BADGES } from '@/constants/modes';
-import { isWeak } from '@/domain/learner';
+import { isWeak } from '@/domain/learner/learner';
 import { useChild } from '@/hooks/useChild';
 import { useFirstFrame } from '@/hooks/useFirstFrame';
 import { useBank } from '@/hooks/useLoaded';

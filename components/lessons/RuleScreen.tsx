@@ -5,7 +5,7 @@ import { LostScreen } from '@/components/shell/Mishaps';
 import { TopBar } from '@/components/shell/TopBar';
 import { Waiting } from '@/components/shell/Waiting';
 import { Button, Card, Screen, Txt } from '@/components/ui';
-import { speakable } from '@/domain/reading';
+import { speakable } from '@/domain/questions/reading';
 import { useBank } from '@/hooks/useLoaded';
 import { useWording } from '@/hooks/useWording';
 import { goBack } from '@/lib/navigation';

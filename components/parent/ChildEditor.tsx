@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { ProfileForm } from '@/components/setup/ProfileForm';
 import { tell } from '@/components/shell/toast';
 import { Button, Notice } from '@/components/ui';
-import { MOST_CHILDREN, withProfile, type Profile } from '@/domain/child';
+import { MOST_CHILDREN, withProfile, type Profile } from '@/domain/family/child';
 import { useVoice } from '@/hooks/useSpeech';
 import { useWording } from '@/hooks/useWording';
 import { goBack } from '@/lib/navigation';

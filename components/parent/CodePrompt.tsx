@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button, Dialog, DigitBoxes, FieldError, Notice } from '@/components/ui';
-import { PARENT_CODE_DIGITS } from '@/domain/gate';
+import { PARENT_CODE_DIGITS } from '@/domain/family/gate';
 import { useGate } from '@/hooks/useGate';
 import { useWording } from '@/hooks/useWording';
 import { useTheme } from '@/lib/theme';

@@ -3,7 +3,7 @@ import { NewCode } from '@/components/setup/NewCode';
 import { TopBar } from '@/components/shell/TopBar';
 import { tell } from '@/components/shell/toast';
 import { Button, Field, Screen, Txt } from '@/components/ui';
-import { foldSecret, RECOVERY_KEY_LENGTH } from '@/domain/gate';
+import { foldSecret, RECOVERY_KEY_LENGTH } from '@/domain/family/gate';
 import { useGate } from '@/hooks/useGate';
 import { useWording } from '@/hooks/useWording';
 import { onBackground } from '@/lib/foreground';

@@ -6,7 +6,7 @@ import { TopBar } from '@/components/shell/TopBar';
 import { tell } from '@/components/shell/toast';
 import { Button, Icon, Options, Row, Screen, Section, type IconName } from '@/components/ui';
 import type { WordingKey } from '@/constants/wording';
-import { MOST_CHILDREN } from '@/domain/child';
+import { MOST_CHILDREN } from '@/domain/family/child';
 import { useFirstFrame } from '@/hooks/useFirstFrame';
 import { switchLanguage, useLanguage, useWording } from '@/hooks/useWording';
 import { useFamily } from '@/store/family';

@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { TopBar } from '@/components/shell/TopBar';
 import { tell } from '@/components/shell/toast';
 import { Button, Card, Notice, Row, Screen, Section, Txt } from '@/components/ui';
-import { FREE_ROUNDS_A_DAY, tierOf } from '@/domain/access';
+import { FREE_ROUNDS_A_DAY, tierOf } from '@/domain/family/access';
 import { useDevice } from '@/hooks/useChild';
 import { useClock } from '@/hooks/useClock';
 import { useLanguage, useWording } from '@/hooks/useWording';

@@ -3,9 +3,14 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Waiting } from '@/components/shell/Waiting';
 import { Card, Meter, Notice, Pill, Row, Section, Txt } from '@/components/ui';
-import { scoreOf, WEAK_BELOW } from '@/domain/learner';
-import { adviceFor, masteryBySubject, weakestNotions, type SubjectMastery } from '@/domain/report';
-import type { Child } from '@/domain/save';
+import { scoreOf, WEAK_BELOW } from '@/domain/learner/learner';
+import {
+  adviceFor,
+  masteryBySubject,
+  weakestNotions,
+  type SubjectMastery,
+} from '@/domain/learner/report';
+import type { Child } from '@/domain/saves';
 import { useBank } from '@/hooks/useLoaded';
 import { useWording } from '@/hooks/useWording';
 import { useTheme } from '@/lib/theme';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, COLUMN, KEYBOARD_SCROLLS, useAnnouncement } from '@/components/ui';
-import type { Verdict } from '@/domain/marking';
+import type { Verdict } from '@/domain/questions/marking';
 import { usePaging } from '@/hooks/usePaging';
 import { useWording } from '@/hooks/useWording';
 import { useTheme } from '@/lib/theme';

@@ -1,7 +1,7 @@
 import { fireEvent, render, screen, within } from '@testing-library/react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { EasyReading } from '@/components/ui';
-import { mark } from '@/domain/marking';
+import { mark } from '@/domain/questions/marking';
 import { TRANSLATORS } from '@/lib/wording';
 import { questionFrom } from '@/testing/fixtures';
 import { QuestionView } from './QuestionView';

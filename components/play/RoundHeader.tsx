@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { COLUMN, Meter, RoundButton, Txt } from '@/components/ui';
-import { MODE_RULES, TIMED_MS } from '@/domain/modes';
+import { MODE_RULES, TIMED_MS } from '@/domain/round/modes';
 import { useWording } from '@/hooks/useWording';
 import { useTheme } from '@/lib/theme';
 import { advance, timedMsLeft, type Session } from '@/store/play';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, Dialog, TapShield } from '@/components/ui';
-import { MODE_RULES } from '@/domain/modes';
+import { MODE_RULES } from '@/domain/round/modes';
 import { useGuardedBack } from '@/hooks/useGuardedBack';
 import { useWording } from '@/hooks/useWording';
 import { goBack } from '@/lib/navigation';

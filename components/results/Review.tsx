@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { Explanation } from '@/components/play/Explanation';
 import { Card, IconTile, Row, Section, Txt } from '@/components/ui';
-import { mark } from '@/domain/marking';
-import type { Outcome } from '@/domain/outcome';
-import type { Round } from '@/domain/save';
+import { mark } from '@/domain/questions/marking';
+import type { Outcome } from '@/domain/round/outcome';
+import type { Round } from '@/domain/saves';
 import { useChild } from '@/hooks/useChild';
 import { useBank } from '@/hooks/useLoaded';
 import { useWording } from '@/hooks/useWording';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 import { TopBar } from '@/components/shell/TopBar';
 import { Emoji, Icon, Screen, Stars, Tap, Txt } from '@/components/ui';
-import { bossOf, clearedStages, currentStage, isStageOpen, STAGES } from '@/domain/road';
+import { bossOf, clearedStages, currentStage, isStageOpen, STAGES } from '@/domain/rewards/road';
 import { useChild } from '@/hooks/useChild';
 import { useWording } from '@/hooks/useWording';
 import { useTheme } from '@/lib/theme';

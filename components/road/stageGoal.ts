@@ -1,4 +1,4 @@
-import { STAGES, starsToClear } from '@/domain/road';
+import { STAGES, starsToClear } from '@/domain/rewards/road';
 import type { Translate } from '@/lib/wording';
 
 /** Says how many stars clear a stage. */

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Crest } from '@/components/shell/Crest';
 import { LeftAside } from '@/components/shell/Mishaps';
 import { Button, Screen, StepDots, Txt } from '@/components/ui';
-import type { Profile } from '@/domain/child';
+import type { Profile } from '@/domain/family/child';
 import { switchLanguage, useLanguage, useWording } from '@/hooks/useWording';
 import { APP_TITLE } from '@/lib/identity';
 import { newRecoveryKey } from '@/lib/secrets';

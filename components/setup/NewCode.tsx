@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { DigitBoxes, FieldError, Txt } from '@/components/ui';
-import { PARENT_CODE_DIGITS } from '@/domain/gate';
+import { PARENT_CODE_DIGITS } from '@/domain/family/gate';
 import { useWording } from '@/hooks/useWording';
 import { useTheme } from '@/lib/theme';
 

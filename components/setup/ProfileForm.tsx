@@ -1,8 +1,8 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { TopBar } from '@/components/shell/TopBar';
 import { Button, Dialog, Field, Notice, Options, Screen, Toggle } from '@/components/ui';
-import type { Profile } from '@/domain/child';
-import { NICKNAME_LIMIT, nicknameFault } from '@/domain/nickname';
+import type { Profile } from '@/domain/family/child';
+import { NICKNAME_LIMIT, nicknameFault } from '@/domain/family/nickname';
 import { useGuardedBack } from '@/hooks/useGuardedBack';
 import { useWording } from '@/hooks/useWording';
 import { GRADES } from '@/types/content';

@@ -1,6 +1,6 @@
-import { isTypable, TYPED_LIMIT } from '@/domain/keys';
-import { explanationLimit, keyOf, mark } from '@/domain/marking';
-import { wordAround } from '@/domain/text';
+import { isTypable, TYPED_LIMIT } from '@/domain/questions/keyboard';
+import { explanationLimit, keyOf, mark } from '@/domain/questions/marking';
+import { wordAround } from '@/domain/common/text';
 import type { Question } from '@/types/content';
 import { acceptedSpellings } from '../pipeline/spellings';
 import { mistakesOf } from './mistakes';

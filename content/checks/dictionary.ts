@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { loadModule } from 'hunspell-asm';
-import { BLANK, wordsOf } from '@/domain/text';
+import { BLANK, wordsOf } from '@/domain/common/text';
 import type { Question } from '@/types/content';
 import { explanationsOf, rightText } from './texts';
 

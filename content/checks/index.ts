@@ -1,4 +1,4 @@
-import { openBank } from '@/domain/bank';
+import { openBank } from '@/domain/questions/bank';
 import { SOURCES, type Compiled } from '../pipeline/compile';
 import type { Fault } from '../pipeline/fault';
 import { checkAnswers } from './answers';

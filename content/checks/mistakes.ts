@@ -1,4 +1,4 @@
-import { stripAccents, wordAround } from '@/domain/text';
+import { stripAccents, wordAround } from '@/domain/common/text';
 import { WORD_CLASSES, type Given, type Question } from '@/types/content';
 
 function nearMisses(word: string): string[] {

@@ -1,5 +1,5 @@
-import { mark } from '@/domain/marking';
-import { wordsOf } from '@/domain/text';
+import { mark } from '@/domain/questions/marking';
+import { wordsOf } from '@/domain/common/text';
 import type { Grade, Question } from '@/types/content';
 import { mistakesOf } from './mistakes';
 

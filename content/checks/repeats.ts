@@ -1,4 +1,4 @@
-import { wordsOf } from '@/domain/text';
+import { wordsOf } from '@/domain/common/text';
 import type { Notion, Question } from '@/types/content';
 import { rightText } from './texts';
 

@@ -1,4 +1,4 @@
-import type { Bank } from '@/domain/bank';
+import type { Bank } from '@/domain/questions/bank';
 import {
   LEVELS,
   QUESTION_TYPES,

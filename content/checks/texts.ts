@@ -1,5 +1,5 @@
-import { isRudeWord } from '@/domain/rudeWords';
-import { BLANK, stripAccents, wordsOf } from '@/domain/text';
+import { isRudeWord } from '@/domain/family/rudeWords';
+import { BLANK, stripAccents, wordsOf } from '@/domain/common/text';
 import type { Grade, Notion, Question } from '@/types/content';
 
 const LONGEST_SENTENCE: Record<Grade, number> = { CP: 6, CE1: 8, CE2: 10, CM1: 12, CM2: 15 };

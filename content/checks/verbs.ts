@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { BLANK } from '@/domain/text';
+import { BLANK } from '@/domain/common/text';
 import type { Question } from '@/types/content';
 import { acceptedSpellings } from '../pipeline/spellings';
 

@@ -1,4 +1,4 @@
-import { hashText } from '@/domain/random';
+import { hashText } from '@/domain/common/random';
 import { readSource } from './source';
 
 const ID_LENGTH = 5;

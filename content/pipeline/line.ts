@@ -1,4 +1,4 @@
-import { BLANK } from '@/domain/text';
+import { BLANK } from '@/domain/common/text';
 import { refuse } from './fault';
 import { typeset } from './typography';
 

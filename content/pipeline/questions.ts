@@ -1,6 +1,6 @@
-import { seededRandom, shuffled } from '@/domain/random';
-import { describeSlip } from '@/domain/slips';
-import { BLANK, wordAround, wordsOf } from '@/domain/text';
+import { seededRandom, shuffled } from '@/domain/common/random';
+import { describeSlip } from '@/domain/questions/slips';
+import { BLANK, wordAround, wordsOf } from '@/domain/common/text';
 import type { Notion, QuestionBody } from '@/types/content';
 import { refuse } from './fault';
 import {

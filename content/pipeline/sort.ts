@@ -1,5 +1,5 @@
-import { explanationLimit } from '@/domain/marking';
-import { seededRandom, shuffled } from '@/domain/random';
+import { explanationLimit } from '@/domain/questions/marking';
+import { seededRandom, shuffled } from '@/domain/common/random';
 import { WORD_CLASSES, type QuestionBody } from '@/types/content';
 import { refuse } from './fault';
 import { splitFields } from './line';

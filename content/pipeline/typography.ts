@@ -1,4 +1,4 @@
-import { curlApostrophes, NBSP } from '@/domain/text';
+import { curlApostrophes, NBSP } from '@/domain/common/text';
 
 /** Makes a source line the same whatever editor saved it. */
 export const cleanLine = (line: string): string =>

@@ -1,10 +1,10 @@
 import { mistakesOf } from '@/content/checks/mistakes';
 import { secondsFor } from '@/content/checks/pace';
 import { compileBanks } from '@/content/pipeline/compile';
-import { openBank } from '@/domain/bank';
-import { mark } from '@/domain/marking';
-import { MODE_RULES } from '@/domain/modes';
-import { seededRandom, shuffled } from '@/domain/random';
+import { openBank } from '@/domain/questions/bank';
+import { mark } from '@/domain/questions/marking';
+import { MODE_RULES } from '@/domain/round/modes';
+import { seededRandom, shuffled } from '@/domain/common/random';
 import { QUESTION_TYPES, type Question } from '@/types/content';
 import type { Mode } from '@/types/play';
 

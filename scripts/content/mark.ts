@@ -1,8 +1,8 @@
 import { createInterface } from 'node:readline';
 import { z } from 'zod';
 import { compileBanks } from '@/content/pipeline/compile';
-import { openBank } from '@/domain/bank';
-import { mark } from '@/domain/marking';
+import { openBank } from '@/domain/questions/bank';
+import { mark } from '@/domain/questions/marking';
 
 const request = z.object({ id: z.string(), given: z.union([z.string(), z.array(z.string())]) });
 const questions = new Map(compileBanks().flatMap((bank) => [...openBank(bank).questionById]));

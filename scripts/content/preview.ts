@@ -1,8 +1,8 @@
 import { mistakesOf } from '@/content/checks/mistakes';
 import { compile, readSourceFiles } from '@/content/pipeline/compile';
 import { shownText } from '@/content/pipeline/exported';
-import { openBank } from '@/domain/bank';
-import { mark } from '@/domain/marking';
+import { openBank } from '@/domain/questions/bank';
+import { mark } from '@/domain/questions/marking';
 import { isSelected } from './selection';
 
 /** Prints the selected files' questions with what a child reads after a mistake. */

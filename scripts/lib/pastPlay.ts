@@ -1,12 +1,12 @@
-import type { Bank } from '@/domain/bank';
-import { dateOfDay } from '@/domain/calendar';
-import { emptyHistory, fold, needsFold } from '@/domain/history';
-import { keyOf } from '@/domain/marking';
-import { finishRound } from '@/domain/outcome';
-import { seededRandom } from '@/domain/random';
-import { currentStage } from '@/domain/road';
-import { answerQuestion, askNext, openRound, type Play, type World } from '@/domain/round';
-import type { Child, History } from '@/domain/save';
+import type { Bank } from '@/domain/questions/bank';
+import { dateOfDay } from '@/domain/common/calendar';
+import { emptyHistory, fold, needsFold } from '@/domain/learner/history';
+import { keyOf } from '@/domain/questions/marking';
+import { finishRound } from '@/domain/round/outcome';
+import { seededRandom } from '@/domain/common/random';
+import { currentStage } from '@/domain/rewards/road';
+import { answerQuestion, askNext, openRound, type Play, type World } from '@/domain/round/round';
+import type { Child, History } from '@/domain/saves';
 import type { Mode } from '@/types/play';
 
 const OTHER_MODES: Mode[] = ['road', 'puzzle', 'sort', 'hunt', 'quiz'];

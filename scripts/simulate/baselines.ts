@@ -1,8 +1,8 @@
-import { isWeak } from '@/domain/learner';
-import { poolsOf, type Pool } from '@/domain/pools';
-import { shuffled } from '@/domain/random';
-import { WEAK_CYCLE, type Picker, type Situation } from '@/domain/selection';
-import { FRESH_AFTER_DAYS } from '@/domain/shortlist';
+import { isWeak } from '@/domain/learner/learner';
+import { poolsOf, type Pool } from '@/domain/selection/pools';
+import { shuffled } from '@/domain/common/random';
+import { WEAK_CYCLE, type Picker, type Situation } from '@/domain/selection/selection';
+import { FRESH_AFTER_DAYS } from '@/domain/selection/shortlist';
 import type { Question } from '@/types/content';
 
 const NEVER_SEEN_AGE = 1e5;

@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { compileBanks } from '@/content/pipeline/compile';
-import { openBank } from '@/domain/bank';
+import { openBank } from '@/domain/questions/bank';
 import { readOptions } from './options';
 import { report } from './report';
 import { simulate, type PupilMaker } from './simulate';

@@ -1,4 +1,4 @@
-import { isWeak } from '@/domain/learner';
+import { isWeak } from '@/domain/learner/learner';
 import type { Played } from './play';
 import type { ModelPupil } from './pupils';
 

@@ -1,5 +1,5 @@
 import type { ExportedQuestion } from '@/content/pipeline/exported';
-import { seededRandom, type Random } from '@/domain/random';
+import { seededRandom, type Random } from '@/domain/common/random';
 import type { Mode } from '@/types/play';
 
 export interface Turn {

@@ -1,5 +1,5 @@
-import type { Bank } from '@/domain/bank';
-import type { Picker } from '@/domain/selection';
+import type { Bank } from '@/domain/questions/bank';
+import type { Picker } from '@/domain/selection/selection';
 import { literalSpec, randomDraw } from './baselines';
 import { measure } from './measure';
 import type { Options } from './options';

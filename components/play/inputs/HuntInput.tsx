@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Txt } from '@/components/ui';
-import { tokenize } from '@/domain/text';
+import { tokenize } from '@/domain/common/text';
 import { useTheme } from '@/lib/theme';
 import { Board } from './Board';
 import { pickState, Tile } from './Tile';

@@ -1,7 +1,7 @@
 import { memo, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, Tap, Txt } from '@/components/ui';
-import { KEY_ROWS } from '@/domain/keys';
+import { KEY_ROWS } from '@/domain/questions/keyboard';
 import { useWording } from '@/hooks/useWording';
 import { useTheme } from '@/lib/theme';
 

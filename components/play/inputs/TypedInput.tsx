@@ -1,8 +1,8 @@
 import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
 import { Button, useTextStyle } from '@/components/ui';
-import { TYPED_LIMIT } from '@/domain/keys';
-import { canSubmitTyped } from '@/domain/marking';
+import { TYPED_LIMIT } from '@/domain/questions/keyboard';
+import { canSubmitTyped } from '@/domain/questions/marking';
 import { useWording } from '@/hooks/useWording';
 import { useTheme } from '@/lib/theme';
 import { Board } from './Board';

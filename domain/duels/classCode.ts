@@ -1,0 +1,11 @@
+import type { Random } from '../common/random';
+import { CLEAR_ALPHABET } from '../common/text';
+
+export const CLASS_CODE_LENGTH = 6;
+export const CLASS_SIZE = 40;
+
+export const drawClassCode = (random: Random): string =>
+  Array.from(
+    { length: CLASS_CODE_LENGTH },
+    () => CLEAR_ALPHABET[Math.floor(random() * CLEAR_ALPHABET.length)],
+  ).join('');

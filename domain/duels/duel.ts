@@ -1,0 +1,44 @@
+import { addHours } from 'date-fns/addHours';
+import type { Duel } from '../../types/api';
+import { MODE_RULES } from '../round/modes';
+
+export const DUEL_LENGTH = MODE_RULES.duel.length;
+const DUEL_HOURS = 72;
+
+export const isOpen = ({ status }: Duel): boolean => status === 'pending' || status === 'accepted';
+
+/** The duel as it stands at `now`: one still open after 72 hours has expired. */
+export const duelAt = (duel: Duel, now: number): Duel =>
+  isOpen(duel) && now >= addHours(duel.createdAt, DUEL_HOURS).getTime()
+    ? { ...duel, status: 'expired' }
+    : duel;
+
+export const scoreBy = (duel: Duel, memberId: string): number | null =>
+  memberId === duel.fromMemberId ? duel.fromScore : duel.toScore;
+
+export const rivalOf = (duel: Duel, memberId: string): string =>
+  memberId === duel.fromMemberId ? duel.toMemberId : duel.fromMemberId;
+
+/** What a player's move makes of a duel, or why it is refused. */
+export type Move = Duel | 'notYours' | 'duelExpired';
+
+/** The challenged child starts. Doing so again changes nothing. */
+export function afterAccept(duel: Duel, memberId: string): Move {
+  if (memberId !== duel.toMemberId) return 'notYours';
+  if (duel.status === 'expired') return 'duelExpired';
+  return duel.status === 'pending' ? { ...duel, status: 'accepted' } : duel;
+}
+
+/** A player's first score stands, so that sending one again is harmless, even after expiry. */
+export function afterScore(duel: Duel, memberId: string, score: number): Move {
+  if (memberId !== duel.fromMemberId && memberId !== duel.toMemberId) return 'notYours';
+  if (scoreBy(duel, memberId) !== null) return duel;
+  if (duel.status === 'expired') return 'duelExpired';
+  const scored: Duel =
+    memberId === duel.fromMemberId
+      ? { ...duel, fromScore: score }
+      : { ...duel, toScore: score, status: 'accepted' };
+  return scored.fromScore !== null && scored.toScore !== null
+    ? { ...scored, status: 'done' }
+    : scored;
+}

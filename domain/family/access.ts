@@ -1,0 +1,73 @@
+import { addHours } from 'date-fns/addHours';
+import type { Mode, Moment, PaidPlan, RoundRequest } from '@/types/play';
+import { MODE_RULES } from '../round/modes';
+import { isStageOpen } from '../rewards/road';
+import { findUnfinished } from '../round/round';
+import type { Child, Device, Entitlement } from '../saves';
+import { isChallengeDone } from '../rewards/streak';
+
+const TRIAL_DAYS = 7;
+export const FREE_ROUNDS_A_DAY = 10;
+
+export type Tier = 'free' | 'trial' | PaidPlan;
+export type Refusal = 'limit' | 'challengeDone' | 'stageLocked' | 'noDuel';
+type Terms = Pick<Device, 'trialEndsAt' | 'entitlement'>;
+
+export const trialEnd = (installedAt: number): string =>
+  addHours(installedAt, TRIAL_DAYS * 24).toISOString();
+
+function lastsUntil({ plan, expiresAt }: Entitlement): number {
+  if (plan === 'family') return Infinity;
+  return plan !== 'none' && expiresAt ? Date.parse(expiresAt) : -Infinity;
+}
+
+/** The one that lasts longer, so that neither a purchase nor a restore can shorten a plan. */
+export const longerOf = (held: Entitlement, other: Entitlement): Entitlement =>
+  lastsUntil(other) > lastsUntil(held) ? other : held;
+
+export function tierOf({ trialEndsAt, entitlement }: Terms, now: number): Tier {
+  if (entitlement.plan !== 'none' && now < lastsUntil(entitlement)) return entitlement.plan;
+  return now < Date.parse(trialEndsAt) ? 'trial' : 'free';
+}
+
+export const countsTowardLimit = (mode: Mode, terms: Terms, now: number): boolean =>
+  tierOf(terms, now) === 'free' && !MODE_RULES[mode].special;
+
+/** Infinity in the trial and on a plan. */
+export function roundsLeft(child: Child, terms: Terms, { now, date }: Moment): number {
+  return tierOf(terms, now) === 'free'
+    ? Math.max(0, FREE_ROUNDS_A_DAY - (child.days[date]?.counted ?? 0))
+    : Infinity;
+}
+
+/** Why a round may not start, or null if it may. Every way into a round asks this. */
+export function refusalOf(
+  request: RoundRequest,
+  child: Child,
+  terms: Terms,
+  moment: Moment,
+): Refusal | null {
+  if (request.mode === 'daily' && isChallengeDone(child, moment.date)) return 'challengeDone';
+  if (request.mode === 'duel' && !findUnfinished(child, request, moment.date)) return 'noDuel';
+  if (request.mode === 'road' && !isStageOpen(child.roadStars, request.stage ?? 0))
+    return 'stageLocked';
+  if (countsTowardLimit(request.mode, terms, moment.now) && roundsLeft(child, terms, moment) === 0)
+    return 'limit';
+  return null;
+}
+
+export interface Exit {
+  /** False when the child quits a round, or leaves a start card. */
+  fromResults: boolean;
+  online: boolean;
+  inForeground: boolean;
+}
+
+/** Whether an ad is due at this exit. Every way out of Results asks this, once. */
+export function isAdDue(
+  { fromResults, online, inForeground }: Exit,
+  terms: Terms,
+  now: number,
+): boolean {
+  return fromResults && online && inForeground && tierOf(terms, now) === 'free';
+}

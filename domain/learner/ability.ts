@@ -1,0 +1,52 @@
+import type { Question } from '@/types/content';
+import type { Mastery } from '../saves';
+
+/** The level at which the child knows half of a notion's questions, and the variance of that estimate. */
+export type Ability = NonNullable<Mastery['ability']>;
+
+export const UNKNOWN_ABILITY: Ability = { level: 3, doubt: 1.4 };
+const LOWEST = 0;
+const HIGHEST = 6.5;
+/** Log-odds of knowing lost for each level of difficulty. */
+const SLOPE = 1.1;
+const SLIP = 0.03;
+/** Children learn and forget, so the estimate never settles. */
+const DOUBT_PER_ANSWER = 0.02;
+
+/** Where `value` lies between `from` (0) and `to` (1). */
+const ramp = (value: number, from: number, to: number): number =>
+  Math.min(1, Math.max(0, (value - from) / (to - from)));
+
+export const abilityOf = (mastery: Mastery | undefined): Ability =>
+  mastery?.ability ?? UNKNOWN_ABILITY;
+
+/** From 0 to 1: how much a notion looks like a weakness that no flag has shown yet. */
+export const suspicion = (mastery: Mastery | undefined): number =>
+  mastery?.wasWeak ? 0 : ramp(abilityOf(mastery).level, 4.1, 2.4);
+
+/** From 0 to 1: how much a notion looks known. */
+export const confidence = (mastery: Mastery | undefined): number =>
+  ramp(abilityOf(mastery).level, 3.1, 4.1);
+
+/** The chance of a right answer from a child who doesn't know. It is negligible for typing, tiles and bins. */
+export const guessChance = (question: Question): number =>
+  question.type === 'mcq' || question.type === 'findError'
+    ? 1 / Math.max(2, question.choices.length)
+    : 0;
+
+/** One Kalman step: an answer moves the estimate as far as it is surprising, and less when it may be a guess. */
+export function reviseAbility(
+  { level, doubt }: Ability,
+  question: Question,
+  correct: boolean,
+): Ability {
+  const guess = guessChance(question);
+  const known = 1 / (1 + Math.exp(SLOPE * (question.difficulty - level)));
+  const expected = guess + (1 - guess - SLIP) * known;
+  const sensitivity = (1 - guess - SLIP) * SLOPE * known * (1 - known);
+  const gain = (doubt * sensitivity) / (doubt * sensitivity ** 2 + expected * (1 - expected));
+  return {
+    level: Math.min(HIGHEST, Math.max(LOWEST, level + gain * (Number(correct) - expected))),
+    doubt: Math.min(UNKNOWN_ABILITY.doubt, doubt * (1 - gain * sensitivity) + DOUBT_PER_ANSWER),
+  };
+}

@@ -1,0 +1,55 @@
+import * as fc from 'fast-check';
+import { aChild } from '@/testing/fixtures';
+import { dateOfDay } from '../common/calendar';
+import { afterChallenge, isChallengeDone, streakOn } from './streak';
+
+const onStreak = (streak, date) =>
+  aChild({ streak, lastChallengeDate: date, lastChallengeTry: date });
+
+test('streak 4 on 27 March 2027, then passes on the 28th, when the clocks change, and the 29th: 6', () => {
+  expect(
+    afterChallenge(afterChallenge(onStreak(4, '2027-03-27'), '2027-03-28', 5), '2027-03-29', 8)
+      .streak,
+  ).toBe(6);
+});
+
+test('a pass on Tuesday in Paris, then Monday in Martinique: the streak is kept and there is no second challenge', () => {
+  const child = afterChallenge(onStreak(4, '2027-03-08'), '2027-03-09', 6);
+  expect(
+    ['2027-03-08', '2027-03-09', '2027-03-10'].map((date) => [
+      streakOn(child, date),
+      isChallengeDone(child, date),
+    ]),
+  ).toEqual([
+    [5, true],
+    [5, true],
+    [5, false],
+  ]);
+});
+
+test('under 5 right uses the day’s attempt and leaves the streak and its date', () => {
+  const child = afterChallenge(onStreak(4, '2027-03-09'), '2027-03-10', 4);
+  expect(child).toMatchObject({ streak: 4, lastChallengeDate: '2027-03-09' });
+  expect([isChallengeDone(child, '2027-03-10'), streakOn(child, '2027-03-11')]).toEqual([true, 0]);
+});
+
+test('a clock that was set years ahead does not close the challenge until then', () => {
+  expect(isChallengeDone(onStreak(1, '2031-01-01'), '2027-03-10')).toBe(false);
+});
+
+test('the streak is the number of days passed in a row', () => {
+  fc.assert(
+    fc.property(
+      fc.integer({ min: 20_000, max: 22_000 }),
+      fc.array(fc.option(fc.nat(8)), { maxLength: 40 }),
+      (first, scores) => {
+        let [child, run] = [aChild(), 0];
+        scores.forEach((score, i) => {
+          if (score !== null) child = afterChallenge(child, dateOfDay(first + i), score);
+          run = score >= 5 ? run + 1 : 0;
+          expect(streakOn(child, dateOfDay(first + i + 1))).toBe(run);
+        });
+      },
+    ),
+  );
+});

@@ -1,0 +1,26 @@
+import * as z from 'zod/mini';
+import { MODES } from '@/types/play';
+import { between, date, given, score } from './fields';
+
+const attempt = z.object({
+  questionId: z.string(),
+  notionId: z.string(),
+  correct: z.boolean(),
+  given,
+  scoreBefore: score,
+});
+
+export const round = z.object({
+  mode: z.enum(MODES),
+  /** The local date on which it started. */
+  date,
+  countsTowardLimit: z.boolean(),
+  attempts: z.array(attempt),
+  /** The question on screen, and whether its answer moves the weak cycle on. */
+  current: z.optional(z.object({ questionId: z.string(), inWeakCycle: z.boolean() })),
+  stage: z.optional(between(1, 100)),
+  duel: z.optional(z.object({ id: z.string(), questionIds: z.array(z.string()) })),
+});
+
+export type Round = z.infer<typeof round>;
+export type Attempt = z.infer<typeof attempt>;
