@@ -17,7 +17,7 @@ export const aChild = (changes = {}) => ({
 });
 
 export const LESSON =
-  'title: Titre\nposition: 1\nrule: Règle.\ncheck: Astuce.\nexample: Un.\nexample: Deux.\nexample: Trois.\nprompt: Réponds.\nwhy: Explication.\n';
+  'title: Titre\nperiod: 1\nposition: 1\nrule: Règle.\ncheck: Astuce.\nexample: Un.\nexample: Deux.\nexample: Trois.\nprompt: Réponds.\nwhy: Explication.\n';
 
 /** Compiles one line of the source format into a question. */
 export function questionFrom(heading, line, notionId = 'ce2.spelling.essai') {
@@ -52,6 +52,7 @@ export function madeUpBankFile({
     grade,
     subject,
     title: `Notion ${i}`,
+    period: 1,
     ruleText: 'Règle.',
     check: 'Astuce.',
     examples: [],

@@ -19,11 +19,16 @@ export type WordClass = (typeof WORD_CLASSES)[number];
 
 export const LEVELS = [1, 2, 3, 4, 5] as const;
 
+/** The five parts of the school year, from 1 September. */
+export const PERIODS = [1, 2, 3, 4, 5] as const;
+export type Period = (typeof PERIODS)[number];
+
 export interface Notion {
   id: string;
   grade: Grade;
   subject: Subject;
   title: string;
+  period: Period;
   /** Markdown. */
   ruleText: string;
   /** The teacher's check, in markdown. */
@@ -42,6 +47,10 @@ interface Shown {
   hint?: string;
   /** Start and end, in `text`, of the words that the prompt asks about. */
   target?: [number, number];
+  /** Set when the question waits for a later period than its notion's. */
+  period?: Period;
+  /** A word heard and written whole. Once missed, it comes back until it is right. */
+  dictation?: true;
   explanation: string;
   solution: string;
 }
@@ -78,6 +87,7 @@ export type Question = QuestionBody & {
   grade: Grade;
   subject: Subject;
   difficulty: number;
+  period: Period;
 };
 
 export type QuestionOf<T extends QuestionType> = Extract<Question, { type: T }>;

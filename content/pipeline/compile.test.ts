@@ -33,16 +33,16 @@ test.each([
 });
 
 test.each([
-  ['## mcq 1 @aaaaa\nLéa [a|à un vélo. @bbbbb', 11, 'bracket'],
-  ['## mcq 1 @aaaaa\nLéa [a|à] un vélo.', 11, 'no id'],
-  ['## mcq 1 @aaaaa\nLéa [a|a] un vélo. @bbbbb', 11, 'twice'],
-  ['## mcq 1 @aaaaa\nLéa [a|à] un vélo. @aaaaa', 11, 'also at'],
-  ['## mcq 9 @aaaaa', 10, 'heading'],
-  ['titel: Oups', 10, 'known field'],
-  ['## findError 1 @aaaaa\nIl [a|à] mal à la main. @bbbbb', 11, 'occurs twice'],
-  ['## mcq 1 @aaaaa\nwhy: Voir {1}.\nLéa [a|à] un vélo. @bbbbb', 12, 'no value'],
-  ['## mcq 1 @aaaaa\nL\ufffda [a|à] un vélo. @bbbbb', 11, 'UTF-8'],
-  ['## order 1 @aaaaa\nIl dort. = Il court. @bbbbb', 11, 'same tiles'],
+  ['## mcq 1 @aaaaa\nLéa [a|à un vélo. @bbbbb', 12, 'bracket'],
+  ['## mcq 1 @aaaaa\nLéa [a|à] un vélo.', 12, 'no id'],
+  ['## mcq 1 @aaaaa\nLéa [a|a] un vélo. @bbbbb', 12, 'twice'],
+  ['## mcq 1 @aaaaa\nLéa [a|à] un vélo. @aaaaa', 12, 'also at'],
+  ['## mcq 9 @aaaaa', 11, 'heading'],
+  ['titel: Oups', 11, 'known field'],
+  ['## findError 1 @aaaaa\nIl [a|à] mal à la main. @bbbbb', 12, 'occurs twice'],
+  ['## mcq 1 @aaaaa\nwhy: Voir {1}.\nLéa [a|à] un vélo. @bbbbb', 13, 'no value'],
+  ['## mcq 1 @aaaaa\nL\ufffda [a|à] un vélo. @bbbbb', 12, 'UTF-8'],
+  ['## order 1 @aaaaa\nIl dort. = Il court. @bbbbb', 12, 'same tiles'],
 ])('%j fails at line %i', (body, line, message) => {
   expect(compile({ [FILE]: LESSON + body }).faults.map(formatFault)).toContainEqual(
     expect.stringMatching(new RegExp(`^${FILE}:${line}: .*${message}`)),

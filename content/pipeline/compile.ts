@@ -2,6 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import {
   GRADES,
+  PERIODS,
   SUBJECTS,
   type BankFile,
   type Exercise,
@@ -44,6 +45,8 @@ function readNotion({ file, lesson }: Source): Notion {
     refuse('a lesson has one "title:" and one "check:"');
   if (lesson.position.length !== 1 || !/^\d+$/.test(lesson.position[0].body))
     refuse('a lesson has one "position:", a whole number');
+  const period = PERIODS.find((number) => `${number}` === lesson.period[0]?.body);
+  if (!period) refuse('a lesson has one "period:", from 1 to 5');
   if (lesson.rule.length < 1 || lesson.example.length < 3)
     refuse('a lesson has a "rule:" and three "example:" lines or more');
   const set = (lines: SourceLine[]): string[] => lines.map((line) => typeset(line.body));
@@ -52,6 +55,7 @@ function readNotion({ file, lesson }: Source): Notion {
     grade,
     subject,
     title: set(lesson.title)[0],
+    period,
     ruleText: set(lesson.rule).join('\n\n'),
     check: set(lesson.check)[0],
     examples: set(lesson.example),

@@ -34,6 +34,7 @@ export function exported(question: Question) {
     answer,
     explanation,
     solution,
+    period: question.period,
   };
 }
 

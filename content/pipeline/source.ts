@@ -27,7 +27,7 @@ export interface SourceExercise extends SourceLine {
   questions: SourceLine[];
 }
 
-const LESSON_FIELDS = ['title', 'position', 'rule', 'check', 'example', 'allow'] as const;
+const LESSON_FIELDS = ['title', 'period', 'position', 'rule', 'check', 'example', 'allow'] as const;
 type LessonField = (typeof LESSON_FIELDS)[number];
 
 export interface Source {
@@ -84,7 +84,7 @@ function readLine(source: Source, text: string, place: Place): void {
 export function readSource(file: string, text: string, faults: Fault[]): Source {
   const source: Source = {
     file,
-    lesson: { title: [], position: [], rule: [], check: [], example: [], allow: [] },
+    lesson: { title: [], period: [], position: [], rule: [], check: [], example: [], allow: [] },
     wording: { why: [], if: [] },
     exercises: [],
   };

@@ -14,8 +14,9 @@ export function openBank({ grade, notions, exercises }: BankFile): Bank {
   const notionById = new Map(notions.map((notion) => [notion.id, notion]));
   const questions = exercises.flatMap(
     ({ id: exerciseId, notionId, difficulty, questions: bodies }) => {
-      const { subject } = notionById.get(notionId)!;
+      const { subject, period } = notionById.get(notionId)!;
       return bodies.map((body): Question => ({
+        period,
         ...body,
         exerciseId,
         notionId,
