@@ -10,6 +10,7 @@ export const MODE_BADGES = {
   sort: { icon: 'file-tray-stacked', color: 'purple' },
   hunt: { icon: 'search', color: 'teal' },
   quiz: { icon: 'bulb', color: 'pink' },
+  practice: { icon: 'barbell', color: 'hero' },
   duel: { icon: 'people', color: 'indigo' },
 } as const satisfies Record<Mode, { icon: string; color: ColorName }>;
 

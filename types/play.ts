@@ -1,5 +1,8 @@
+/** The eight games of Home. */
 export const MODES = ['daily', 'timed', 'puzzle', 'sort', 'hunt', 'quiz', 'road', 'duel'] as const;
-export type Mode = (typeof MODES)[number];
+/** Practice starts from a notion instead. */
+export const ALL_MODES = [...MODES, 'practice'] as const;
+export type Mode = (typeof ALL_MODES)[number];
 
 export const PAID_PLANS = ['monthly', 'yearly', 'family'] as const;
 export type PaidPlan = (typeof PAID_PLANS)[number];
@@ -16,4 +19,5 @@ export interface RoundRequest {
   mode: Mode;
   stage?: number;
   duelId?: string;
+  notionId?: string;
 }

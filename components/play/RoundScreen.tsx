@@ -22,7 +22,7 @@ function lingerMs({ round, question, answer }: Session): number {
   const showsAnotherForm =
     question.type === 'findError' ||
     (question.type === 'type' && answer?.given !== answer?.verdict.expected);
-  return round.mode === 'timed' ? 350 : showsAnotherForm ? 1300 : 750;
+  return MODE_RULES[round.mode].timeLimitMs ? 350 : showsAnotherForm ? 1300 : 750;
 }
 
 function quit(): void {
@@ -87,7 +87,7 @@ export function RoundScreen({ session }: { session: Session }): ReactElement {
       {showsCard && (
         <ExplanationSheet question={question} verdict={answer.verdict} onNext={advance} />
       )}
-      {paused && <QuitDialog resumable={!!MODE_RULES[round.mode].special} />}
+      {paused && <QuitDialog resumable={MODE_RULES[round.mode].resumes} />}
     </GestureHandlerRootView>
   );
 }

@@ -33,9 +33,9 @@ function Exits({ round: { mode, stage }, onAgain }: Omit<ResultsProps, 'outcome'
   const child = useChild();
   const device = useDevice();
   const atLimit = useClock(
-    (moment) => !MODE_RULES[mode].special && roundsLeft(child, device, moment) === 0,
+    (moment) => MODE_RULES[mode].limited && roundsLeft(child, device, moment) === 0,
   );
-  const replayable = !MODE_RULES[mode].special && !atLimit;
+  const replayable = MODE_RULES[mode].replayable && !atLimit;
   const nextStage =
     replayable && stage !== undefined && isStageOpen(child.roadStars, stage + 1)
       ? stage + 1

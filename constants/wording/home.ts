@@ -27,6 +27,7 @@ const fr = {
     sort: { name: 'Tri des mots', about: 'Range chaque mot dans sa boîte' },
     hunt: { name: 'Chasse aux erreurs', about: 'Trouve le mot mal écrit' },
     quiz: { name: 'Quiz des mots', about: 'Découvre de nouveaux mots' },
+    practice: { name: 'Entraînement', about: '8 questions sur une seule leçon' },
     duel: { name: 'Duels', about: 'Joue contre ta classe' },
   },
   ranks: {
@@ -84,6 +85,7 @@ const en: typeof fr = {
     sort: { name: 'Word sort', about: 'Put each word in its box' },
     hunt: { name: 'Error hunt', about: 'Find the misspelt word' },
     quiz: { name: 'Word quiz', about: 'Discover new words' },
+    practice: { name: 'Practice', about: '8 questions on one lesson' },
     duel: { name: 'Duels', about: 'Play against your class' },
   },
   ranks: {

@@ -31,7 +31,7 @@ export function tierOf({ trialEndsAt, entitlement }: Terms, now: number): Tier {
 }
 
 export const countsTowardLimit = (mode: Mode, terms: Terms, now: number): boolean =>
-  tierOf(terms, now) === 'free' && !MODE_RULES[mode].special;
+  tierOf(terms, now) === 'free' && MODE_RULES[mode].limited;
 
 /** Infinity in the trial and on a plan. */
 export function roundsLeft(child: Child, terms: Terms, { now, date }: Moment): number {
@@ -47,10 +47,10 @@ export function refusalOf(
   terms: Terms,
   moment: Moment,
 ): Refusal | null {
-  if (request.mode === 'daily' && isChallengeDone(child, moment.date)) return 'challengeDone';
-  if (request.mode === 'duel' && !findUnfinished(child, request, moment.date)) return 'noDuel';
-  if (request.mode === 'road' && !isStageOpen(child.roadStars, request.stage ?? 0))
-    return 'stageLocked';
+  const { keepsStreak, about } = MODE_RULES[request.mode];
+  if (keepsStreak && isChallengeDone(child, moment.date)) return 'challengeDone';
+  if (about === 'duel' && !findUnfinished(child, request, moment.date)) return 'noDuel';
+  if (about === 'stage' && !isStageOpen(child.roadStars, request.stage ?? 0)) return 'stageLocked';
   if (countsTowardLimit(request.mode, terms, moment.now) && roundsLeft(child, terms, moment) === 0)
     return 'limit';
   return null;

@@ -52,7 +52,9 @@ describe('mastery', () => {
           learner = learnFrom(learner, asked, correct, at('2027-01-04'));
           expect(scoreOf(learner, asked.notionId)).toBe(expected);
         }
-        expect(childSave.shape.learner.parse(JSON.parse(JSON.stringify(learner)))).toEqual(learner);
+        expect(childSave.schema.shape.learner.parse(JSON.parse(JSON.stringify(learner)))).toEqual(
+          learner,
+        );
       }),
     );
   });

@@ -160,8 +160,8 @@ test('the largest saves that five years can make stay under 1 MB a key and 3 MB 
     emptyHistory(),
   );
   const sizes = [
-    JSON.stringify(childSave.parse(child)).length,
-    JSON.stringify(historySave.parse(history)).length,
+    JSON.stringify(childSave.schema.parse(child)).length,
+    JSON.stringify(historySave.schema.parse(history)).length,
   ];
   expect(Math.max(...sizes)).toBeLessThan(1e6);
   expect(3 * (sizes[0] + sizes[1])).toBeLessThan(3e6);

@@ -1,6 +1,7 @@
 import { scoreOf } from '../learner/learner';
 import { coinsFor, rankOf, starsFor } from '../rewards/rewards';
 import { clearedStages, STAGES, withBestStars } from '../rewards/road';
+import { MODE_RULES } from './modes';
 import { addToDay, withoutRound, type Play } from './round';
 import type { Child } from '../saves';
 import { afterChallenge, PASS_MARK } from '../rewards/streak';
@@ -51,7 +52,8 @@ export function finishRound(play: Play): { child: Child; outcome: Outcome } {
     stars: before.stars + stars,
   };
   if (total > 0) child = addToDay(child, round.date, { rounds: 1 });
-  if (round.mode === 'daily') child = afterChallenge(child, round.date, correct);
+  const { keepsStreak } = MODE_RULES[round.mode];
+  if (keepsStreak) child = afterChallenge(child, round.date, correct);
   if (round.stage)
     child = { ...child, roadStars: withBestStars(child.roadStars, round.stage, stars) };
   if (round.duel)
@@ -61,7 +63,7 @@ export function finishRound(play: Play): { child: Child; outcome: Outcome } {
     };
 
   const newRank = rankOf(child.xp) > rankOf(before.xp) ? rankOf(child.xp) : undefined;
-  const newStreak = round.mode === 'daily' && correct >= PASS_MARK ? child.streak : undefined;
+  const newStreak = keepsStreak && correct >= PASS_MARK ? child.streak : undefined;
   const endsRoad =
     clearedStages(child.roadStars) === STAGES && clearedStages(before.roadStars) < STAGES;
   return {

@@ -35,7 +35,7 @@ export const withoutRound = (child: Child, round: Round): Child => ({
 
 /** Keeps a daily challenge or a duel in the child's save, so that it can be picked up again. */
 export function keepRound({ child, round }: Play): Play {
-  if (!MODE_RULES[round.mode].special) return { child, round };
+  if (!MODE_RULES[round.mode].resumes) return { child, round };
   return {
     child: { ...child, unfinished: [...withoutRound(child, round).unfinished, round] },
     round,
@@ -50,7 +50,8 @@ export function findUnfinished(
 ): Round | undefined {
   return child.unfinished.find(
     (round) =>
-      round.mode === mode && (mode === 'duel' ? round.duel?.id === duelId : round.date === today),
+      round.mode === mode &&
+      (MODE_RULES[mode].about === 'duel' ? round.duel?.id === duelId : round.date === today),
   );
 }
 
@@ -74,7 +75,8 @@ export function openRound(
   if (!kept)
     return {
       mode: request.mode,
-      stage: request.mode === 'road' ? request.stage : undefined,
+      stage: request.stage,
+      notionId: request.notionId,
       date: today,
       countsTowardLimit,
       attempts: [],
@@ -104,6 +106,7 @@ function chooseNext(
     asked,
     learner: child.learner,
     mode: round.mode,
+    notionId: round.notionId,
     today: dayNumber(moment.date),
   });
   return picked && { questionId: picked.question.id, inWeakCycle: picked.inWeakCycle };

@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { MODES } from '@/types/play';
+import { ALL_MODES } from '@/types/play';
 import { between, date, given, score } from './fields';
 
 const attempt = z.object({
@@ -11,7 +11,7 @@ const attempt = z.object({
 });
 
 export const round = z.object({
-  mode: z.enum(MODES),
+  mode: z.enum(ALL_MODES),
   /** The local date on which it started. */
   date,
   countsTowardLimit: z.boolean(),
@@ -19,6 +19,8 @@ export const round = z.object({
   /** The question on screen, and whether its answer moves the weak cycle on. */
   current: z.optional(z.object({ questionId: z.string(), inWeakCycle: z.boolean() })),
   stage: z.optional(between(1, 100)),
+  /** The notion of a practice round. */
+  notionId: z.optional(z.string()),
   duel: z.optional(z.object({ id: z.string(), questionIds: z.array(z.string()) })),
 });
 

@@ -3,6 +3,7 @@ import type { Mode } from '@/types/play';
 import type { Bank } from '../questions/bank';
 import { IN_THIS_ROUND, lastSeenDays } from './lastSeen';
 import { isWeak } from '../learner/learner';
+import { MODE_RULES } from '../round/modes';
 import { offerOf } from './offer';
 import { poolsOf, type Pool, type Shelf } from './pools';
 import { urgency, type Scene } from './priority';
@@ -13,7 +14,6 @@ import { shortlist, TIERS, type Shortlist, type Standing } from './shortlist';
 /** Two questions in every five come from weak notions. */
 export const WEAK_CYCLE = [true, false, true, false, false];
 
-const MIXED_MODES: Mode[] = ['daily', 'road', 'duel'];
 /** Points of chance added to each notion's urgency, so that two children don't get the same rounds. */
 const JITTER = 0.3;
 
@@ -22,6 +22,8 @@ export interface Situation {
   learner: Learner;
   history: History;
   mode: Mode;
+  /** The one notion of a practice round. */
+  notionId?: string;
   /** Ids already asked in this round. */
   asked: string[];
   /** Today's day number. */
@@ -84,7 +86,7 @@ export function pickQuestion({
   const scene: Scene = {
     learner,
     today,
-    mixed: MIXED_MODES.includes(mode),
+    mixed: MODE_RULES[mode].mixed,
     subjects: earlier.map(({ subject }) => subject),
     types: earlier.map(({ type }) => type),
   };
