@@ -1,5 +1,6 @@
 import type { Question } from '@/types/content';
 import type { Mastery } from '../saves';
+import { guessChance } from './guess';
 
 /** The level at which the child knows half of a notion's questions, and the variance of that estimate. */
 export type Ability = NonNullable<Mastery['ability']>;
@@ -27,12 +28,6 @@ export const suspicion = (mastery: Mastery | undefined): number =>
 /** From 0 to 1: how much a notion looks known. */
 export const confidence = (mastery: Mastery | undefined): number =>
   ramp(abilityOf(mastery).level, 3.1, 4.1);
-
-/** The chance of a right answer from a child who doesn't know. It is negligible for typing, tiles and bins. */
-export const guessChance = (question: Question): number =>
-  question.type === 'mcq' || question.type === 'findError'
-    ? 1 / Math.max(2, question.choices.length)
-    : 0;
 
 /** One Kalman step: an answer moves the estimate as far as it is surprising, and less when it may be a guess. */
 export function reviseAbility(

@@ -12,7 +12,10 @@ const question = (notionId = first, type = 'mcq', difficulty = 3) =>
 
 /** `answers` reads like "RRW": right, right, wrong. */
 const after = (answers, { from = newLearner('CE2'), on = question(), date = '2027-01-04' } = {}) =>
-  [...answers].reduce((learner, answer) => learnFrom(learner, on, answer === 'R', at(date)), from);
+  [...answers].reduce(
+    (learner, answer) => learnFrom(learner, on, { correct: answer === 'R', given: 'à' }, at(date)),
+    from,
+  );
 
 describe('mastery', () => {
   test.each([
@@ -49,7 +52,7 @@ describe('mastery', () => {
         let learner = newLearner('CE2');
         for (const [asked, correct] of played) {
           const expected = 0.7 * scoreOf(learner, asked.notionId) + 0.3 * Number(correct);
-          learner = learnFrom(learner, asked, correct, at('2027-01-04'));
+          learner = learnFrom(learner, asked, { correct, given: 'à' }, at('2027-01-04'));
           expect(scoreOf(learner, asked.notionId)).toBe(expected);
         }
         expect(childSave.schema.shape.learner.parse(JSON.parse(JSON.stringify(learner)))).toEqual(

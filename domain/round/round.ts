@@ -3,11 +3,12 @@ import type { Moment, RoundRequest } from '@/types/play';
 import type { Bank } from '../questions/bank';
 import { dayNumber } from '../common/calendar';
 import { learnFrom, scoreOf } from '../learner/learner';
+import { withPractised } from '../learner/openNotions';
 import { mark, type Verdict } from '../questions/marking';
 import { MODE_RULES } from './modes';
 import type { Random } from '../common/random';
 import type { Child, DayTotal, History, Round } from '../saves';
-import { pickQuestion, WEAK_CYCLE, type Picker } from '../selection/selection';
+import { pickQuestion, WEAK_CYCLE, type Selector } from '../selection/selection';
 
 /** A child who walks away from a question is not learning. */
 const LONGEST_ANSWER_MS = 120_000;
@@ -23,7 +24,7 @@ export interface World {
   moment: Moment;
   random: Random;
   /** Replaces the app's selector, so that the simulator can compare it with others. */
-  pick?: Picker;
+  pick?: Selector;
 }
 
 const isSameSlot = (a: Round, b: Round): boolean => a.mode === b.mode && a.duel?.id === b.duel?.id;
@@ -142,7 +143,8 @@ export function answerQuestion(
   };
   const weakTurn =
     (child.learner.weakTurn + (round.current?.inWeakCycle ? 1 : 0)) % WEAK_CYCLE.length;
-  const learner = { ...learnFrom(child.learner, question, correct, moment), weakTurn };
+  const taught = { ...learnFrom(child.learner, question, attempt, moment), weakTurn };
+  const learner = round.notionId ? withPractised(taught, round.notionId) : taught;
   const counted = round.countsTowardLimit && round.attempts.length === 0 ? 1 : 0;
   const updated = addToDay({ ...child, learner }, round.date, {
     counted,

@@ -1,6 +1,6 @@
-import type { Notion, Question, QuestionType } from '@/types/content';
+import type { Notion, Period, Question, QuestionType } from '@/types/content';
 import type { Mode } from '@/types/play';
-import { guessChance } from '../learner/ability';
+import { guessChance } from '../learner/guess';
 import type { Bank } from '../questions/bank';
 import { MODE_RULES } from '../round/modes';
 
@@ -23,7 +23,7 @@ export interface Pool {
   shelves: Shelf[];
 }
 
-const indexes = new WeakMap<Bank, Partial<Record<Mode, Pool[]>>>();
+const indexes = new WeakMap<Bank, Map<string, Pool[]>>();
 
 function shelve({ questions, shelves }: Pool, question: Question, place: number): void {
   const { type, difficulty } = question;
@@ -34,7 +34,7 @@ function shelve({ questions, shelves }: Pool, question: Question, place: number)
   shelf.guess += (guessChance(question) - shelf.guess) / shelf.places.length;
 }
 
-function indexMode(bank: Bank, mode: Mode): Pool[] {
+function buildPools(bank: Bank, mode: Mode, period: Period): Pool[] {
   const pools = new Map(
     bank.notions.map((notion, position): [string, Pool] => [
       notion.id,
@@ -42,14 +42,21 @@ function indexMode(bank: Bank, mode: Mode): Pool[] {
     ]),
   );
   bank.questions.forEach((question, place) => {
-    if (MODE_RULES[mode].accepts(question)) shelve(pools.get(question.notionId)!, question, place);
+    const pool = pools.get(question.notionId)!;
+    const waits = question.period > Math.max(period, pool.notion.period);
+    if (!waits && MODE_RULES[mode].accepts(question)) shelve(pool, question, place);
   });
   return [...pools.values()].filter((pool) => pool.questions.length > 0);
 }
 
-/** A pool for each notion that the mode can ask about, in teaching order. A bank never changes, so they are built once. */
-export function poolsOf(bank: Bank, mode: Mode): Pool[] {
-  const index = indexes.get(bank) ?? {};
-  indexes.set(bank, index);
-  return (index[mode] ??= indexMode(bank, mode));
+/**
+ * A pool for each notion that the mode can ask about, in teaching order, without the questions that
+ * wait for a later period. A bank never changes, so they are built once.
+ */
+export function poolsOf(bank: Bank, mode: Mode, period: Period): Pool[] {
+  const index = indexes.get(bank) ?? new Map<string, Pool[]>();
+  const name = `${mode} ${period}`;
+  const pools = index.get(name) ?? buildPools(bank, mode, period);
+  indexes.set(bank, index.set(name, pools));
+  return pools;
 }

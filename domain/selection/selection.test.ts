@@ -124,7 +124,7 @@ describe('in any course, with full, tiny or exhausted pools', () => {
       }
     }));
 
-  test('freshness comes first, at most one level up; then, in the notion, nearest difficulty and longest unseen', () =>
+  test('freshness comes first, at most one level up; then, in the notion, nearest difficulty and longest unseen; among old questions, longest unseen first', () =>
     holds(({ bank, turns }) => {
       for (const turn of turns) {
         const { question, learner, history, today } = turn;
@@ -138,11 +138,20 @@ describe('in any course, with full, tiny or exhausted pools', () => {
           (questions) => questions.length,
         );
         const rivals = allowed.filter(({ notionId }) => notionId === question.notionId);
-        const better = rivals.filter(
-          (other) =>
-            distance(other) < distance(question) ||
-            (distance(other) === distance(question) && age(other) > age(question)),
-        );
+        const isOld = inReach.length > 0 && allowed === inReach;
+        const better = isOld
+          ? allowed.filter(
+              (other) =>
+                age(other) > age(question) ||
+                (rivals.includes(other) &&
+                  age(other) === age(question) &&
+                  distance(other) < distance(question)),
+            )
+          : rivals.filter(
+              (other) =>
+                distance(other) < distance(question) ||
+                (distance(other) === distance(question) && age(other) > age(question)),
+            );
         expect([allowed.includes(question), better]).toEqual([true, []]);
       }
     }));
@@ -170,7 +179,7 @@ describe('one pick', () => {
   test.each([
     ['a question is fresh again after 60 days', { 1: 5, 2: 60 }, 2],
     ['after 59 days, a fresh one a level up comes first', { 1: 5, 2: 59 }, 3],
-    ['an old question comes before a fresh one two levels up', { 1: 5, 2: 1, 3: 5 }, 2],
+    ['an old question comes before a fresh one two levels up', { 1: 5, 2: 1, 3: 4 }, 1],
     ['at the same distance, the longest unseen comes first', { 1: 70, 2: 1, 3: 90 }, 3],
   ])('%s', (_, ages, level) => {
     expect(pick(ages).question.id).toBe(sortAt(level));
@@ -322,7 +331,7 @@ describe('what a child feels', () => {
     const record = { ...weakRecord, score: 0.35, attempts: 1, ability: { level: 2, doubt: 1 } };
     const learner = {
       ...newLearner('CE2'),
-      answered: 9,
+      answered: 19,
       mastery: { [byChoice]: record, [byTyping]: record },
     };
     forSeeds((seed) => {

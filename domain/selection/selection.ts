@@ -1,97 +1,71 @@
 import type { Question } from '@/types/content';
-import type { Mode } from '@/types/play';
-import type { Bank } from '../questions/bank';
-import { IN_THIS_ROUND, lastSeenDays } from './lastSeen';
-import { isWeak } from '../learner/learner';
 import { MODE_RULES } from '../round/modes';
-import { offerOf } from './offer';
-import { poolsOf, type Pool, type Shelf } from './pools';
-import { urgency, type Scene } from './priority';
-import type { Random } from '../common/random';
-import type { History, Learner } from '../saves';
-import { shortlist, TIERS, type Shortlist, type Standing } from './shortlist';
+import { openPools, takeTurn } from './eligible';
+import { lastSeenDays } from './lastSeen';
+import { dueWord } from './missedWords';
+import type { Pool, Shelf } from './pools';
+import { proposalOf } from './proposal';
+import { shortlist, TIERS, type Shortlist } from './shortlist';
+import type { Selection, Situation } from './situation';
+import { urgency, type RoundContext } from './urgency';
 
-/** Two questions in every five come from weak notions. */
-export const WEAK_CYCLE = [true, false, true, false, false];
+export { WEAK_CYCLE } from './eligible';
+export type { Selection, Selector, Situation } from './situation';
 
 /** Points of chance added to each notion's urgency, so that two children don't get the same rounds. */
 const JITTER = 0.3;
 
-export interface Situation {
-  bank: Bank;
-  learner: Learner;
-  history: History;
-  mode: Mode;
-  /** The one notion of a practice round. */
-  notionId?: string;
-  /** Ids already asked in this round. */
-  asked: string[];
-  /** Today's day number. */
-  today: number;
-  random: Random;
+interface Candidate {
+  shelf: Shelf;
+  list: Shortlist;
+  points: number;
 }
 
-export interface Pick {
-  question: Question;
-  /** True when a weak notion could be asked, so that this question takes a place in the cycle of five. */
-  inWeakCycle: boolean;
-}
-
-export type Picker = (situation: Situation) => Pick | undefined;
-
-/** The index of the question to ask. Freshness comes first, so points only decide between the notions of the best tier. */
-function bestPlace(
-  pools: Pool[],
-  standing: Standing,
-  scene: Scene,
-  random: Random,
-): number | undefined {
-  const ranked = pools
-    .map((pool) => ({ pool, points: urgency(pool, scene) + JITTER * random() }))
-    .sort((a, b) => b.points - a.points);
-  let best: { shelf: Shelf; list: Shortlist; worth: number } | undefined;
-  for (const { pool, points } of ranked) {
-    // An offer only takes points off, so no later notion can win.
-    if (best?.list.tier === TIERS.fresh && best.worth >= points) break;
-    const list = shortlist(pool, standing);
-    if (!list) continue;
-    const { shelf, cost } = offerOf(pool, list, scene);
-    const worth = points - cost;
-    if (!best || (best.list.tier - list.tier || worth - best.worth) > 0)
-      best = { shelf, list, worth };
-  }
-  const ties = best?.shelf.places.filter((place) => standing.lastSeen[place] === best.list.seenOn);
-  return ties?.[Math.floor(random() * ties.length)];
-}
-
-/** The next question, or nothing when the mode has none left for this round. */
-export function pickQuestion({
-  bank,
-  learner,
-  history,
-  mode,
-  asked,
-  today,
-  random,
-}: Situation): Pick | undefined {
-  const lastSeen = lastSeenDays(bank, history, learner, asked);
-  const pools = poolsOf(bank, mode).filter(({ shelves }) =>
-    shelves.some(({ places }) => places.some((place) => lastSeen[place] !== IN_THIS_ROUND)),
-  );
-  const weak = pools.filter(({ notion }) => isWeak(learner.mastery[notion.id]));
-  const others = pools.filter((pool) => !weak.includes(pool));
-  const side = (weak.length && WEAK_CYCLE[learner.weakTurn]) || !others.length ? weak : others;
-
+function contextOf({ bank, learner, mode, asked, today }: Situation): RoundContext {
   const earlier = asked.flatMap((id) => bank.questionById.get(id) ?? []);
-  const scene: Scene = {
+  return {
     learner,
     today,
     mixed: MODE_RULES[mode].mixed,
     subjects: earlier.map(({ subject }) => subject),
     types: earlier.map(({ type }) => type),
   };
-  const place = bestPlace(side, { level: learner.level, today, lastSeen }, scene, random);
-  return place === undefined
-    ? undefined
-    : { question: bank.questions[place], inWeakCycle: weak.length > 0 };
+}
+
+/** Freshness comes first. Once every notion has run out, the longest unseen does. Points decide the rest. */
+function isBetter(a: Candidate, b: Candidate): boolean {
+  if (a.list.tier !== b.list.tier) return a.list.tier < b.list.tier;
+  if (a.list.tier === TIERS.old && a.list.seenOn !== b.list.seenOn)
+    return a.list.seenOn < b.list.seenOn;
+  return a.points > b.points;
+}
+
+function bestQuestion(pools: Pool[], situation: Situation): Question | undefined {
+  const { bank, learner, history, asked, today, random } = situation;
+  const context = contextOf(situation);
+  const lastSeen = lastSeenDays(bank, history, learner, asked);
+  const ranked = pools
+    .map((pool) => ({ pool, need: urgency(pool, context) + JITTER * random() }))
+    .sort((a, b) => b.need - a.need);
+
+  let best: Candidate | undefined;
+  for (const { pool, need } of ranked) {
+    // A proposal only takes points off, so no later notion can win.
+    if (best?.list.tier === TIERS.fresh && best.points >= need) break;
+    const list = shortlist(pool, { level: learner.level, today, lastSeen });
+    if (!list) continue;
+    const { shelf, cost } = proposalOf(pool, list, context);
+    const candidate = { shelf, list, points: need - cost };
+    if (!best || isBetter(candidate, best)) best = candidate;
+  }
+
+  const ties = best?.shelf.places.filter((place) => lastSeen[place] === best.list.seenOn);
+  return ties && bank.questions[ties[Math.floor(random() * ties.length)]];
+}
+
+/** The next question, or nothing when the mode has none left for this round. */
+export function pickQuestion(situation: Situation): Selection | undefined {
+  const { pools, inWeakCycle } = takeTurn(openPools(situation), situation);
+  const question = dueWord(pools, situation) ?? bestQuestion(pools, situation);
+  return question && { question, inWeakCycle };
 }

@@ -7,7 +7,8 @@ export const FRESH_AFTER_DAYS = 60;
 /** Best first. A question is within reach when it is at most one level above the child's. */
 export const TIERS = { fresh: 0, old: 1, outOfReach: 2 };
 
-export interface Standing {
+/** What decides whether a question is fresh and within reach. */
+export interface Reach {
   level: number;
   today: number;
   lastSeen: Float64Array;
@@ -24,10 +25,22 @@ export interface Shortlist {
   reserve: Record<QuestionType, number>;
 }
 
-/** Unseen for 60 days, then nearest difficulty, then longest unseen. Gives nothing when the round has asked them all. */
+type Rank = Pick<Shortlist, 'tier' | 'seenOn' | 'distance'>;
+
+/**
+ * Negative when `a` comes first. Among old questions the longest unseen comes before the nearest
+ * difficulty, so that a child goes through a whole pool before meeting a question a third time.
+ */
+function compareRanks(a: Rank, b: Rank): number {
+  const byAge = a.seenOn === b.seenOn ? 0 : a.seenOn - b.seenOn;
+  const byDistance = a.distance - b.distance;
+  return a.tier - b.tier || (a.tier === TIERS.old ? byAge || byDistance : byDistance || byAge);
+}
+
+/** Gives nothing when the round has asked them all. */
 export function shortlist(
   { shelves }: Pool,
-  { level, today, lastSeen }: Standing,
+  { level, today, lastSeen }: Reach,
 ): Shortlist | undefined {
   const reserve = { mcq: 0, order: 0, findError: 0, sort: 0, type: 0 };
   let best: Shortlist | undefined;
@@ -43,11 +56,7 @@ export function shortlist(
     const tier = shelf.difficulty > level + 1 ? TIERS.outOfReach : fresh ? TIERS.fresh : TIERS.old;
     const distance = Math.abs(shelf.difficulty - level);
     if (tier === TIERS.fresh) reserve[shelf.type] += fresh;
-    const lead = best
-      ? best.tier - tier ||
-        best.distance - distance ||
-        (best.seenOn === seenOn ? 0 : best.seenOn - seenOn)
-      : 1;
+    const lead = best ? compareRanks(best, { tier, seenOn, distance }) : 1;
     if (lead > 0) best = { shelves: [shelf], seenOn, tier, distance, reserve };
     else if (lead === 0) best?.shelves.push(shelf);
   }

@@ -1,21 +1,17 @@
-import { isWeak } from '@/domain/learner/learner';
-import { poolsOf, type Pool } from '@/domain/selection/pools';
 import { shuffled } from '@/domain/common/random';
-import { WEAK_CYCLE, type Picker, type Situation } from '@/domain/selection/selection';
+import { openPools, takeTurn } from '@/domain/selection/eligible';
+import type { Pool } from '@/domain/selection/pools';
+import type { Selector, Situation } from '@/domain/selection/selection';
 import { FRESH_AFTER_DAYS } from '@/domain/selection/shortlist';
 import type { Question } from '@/types/content';
 
 const NEVER_SEEN_AGE = 1e5;
 
-/** The notions that the mode can still ask about in this round, in a random order. */
-function drawPools({ bank, mode, asked, random }: Situation): Pool[] {
-  return shuffled(poolsOf(bank, mode), random).filter((pool) =>
-    pool.questions.some(({ id }) => !asked.includes(id)),
-  );
-}
+const drawPools = (situation: Situation): Pool[] =>
+  shuffled(openPools(situation), situation.random);
 
-/** Any notion of the grade, then any of its questions, at any level. */
-export const randomDraw: Picker = (situation) => {
+/** Any open notion, then any of its questions, at any level. */
+export const randomDraw: Selector = (situation) => {
   const questions = drawPools(situation)[0]?.questions.filter(
     ({ id }) => !situation.asked.includes(id),
   );
@@ -28,12 +24,9 @@ export const randomDraw: Picker = (situation) => {
 };
 
 /** The weak share, the 60-day preference and the nearest difficulty, with notions drawn evenly. */
-export const literalSpec: Picker = (situation) => {
+export const literalSpec: Selector = (situation) => {
   const { learner, history, asked, today, random } = situation;
-  const pools = drawPools(situation);
-  const weak = pools.filter(({ notion }) => isWeak(learner.mastery[notion.id]));
-  const others = pools.filter((pool) => !weak.includes(pool));
-  const side = (weak.length && WEAK_CYCLE[learner.weakTurn]) || !others.length ? weak : others;
+  const { pools: side, inWeakCycle } = takeTurn(drawPools(situation), situation);
 
   const age = ({ id }: Question): number =>
     Math.min(today - (learner.seen[id] ?? history.seen[id] ?? -Infinity), NEVER_SEEN_AGE);
@@ -52,5 +45,5 @@ export const literalSpec: Picker = (situation) => {
       age(question) +
       random(),
   );
-  return { question: candidates[costs.indexOf(Math.min(...costs))], inWeakCycle: weak.length > 0 };
+  return { question: candidates[costs.indexOf(Math.min(...costs))], inWeakCycle };
 };

@@ -9,7 +9,7 @@ import { seededRandom } from '@/domain/common/random';
 import { clearedStages, STAGES } from '@/domain/rewards/road';
 import { answerQuestion, askNext, openRound, type Play, type World } from '@/domain/round/round';
 import type { Child } from '@/domain/saves';
-import type { Picker } from '@/domain/selection/selection';
+import type { Selector } from '@/domain/selection/selection';
 import type { Given, Question } from '@/types/content';
 import type { Mode, Moment } from '@/types/play';
 import type { Pupil, Turn } from './pupils';
@@ -81,7 +81,7 @@ export function* playCourse(
   course: Course,
   pupil: Pupil,
   seed: number,
-  pick?: Picker,
+  pick?: Selector,
 ): Generator<Played> {
   const { bank } = course;
   const random = seededRandom(`app ${seed}`);

@@ -1,5 +1,5 @@
 import type { Bank } from '@/domain/questions/bank';
-import type { Picker } from '@/domain/selection/selection';
+import type { Selector } from '@/domain/selection/selection';
 import { literalSpec, randomDraw } from './baselines';
 import { measure } from './measure';
 import type { Options } from './options';
@@ -10,7 +10,7 @@ import type { Run } from './report';
 /** The default export of a `--pupil` file. */
 export type PupilMaker = (setup: { seed: number; notionIds: string[] }) => Pupil;
 
-const BASELINES: [string, Picker][] = [
+const BASELINES: [string, Selector][] = [
   ['literal spec', literalSpec],
   ['random draw', randomDraw],
 ];
@@ -33,7 +33,7 @@ export function simulate(bank: Bank, options: Options, makePupil?: PupilMaker): 
   const course = { bank, days: options.days, modes: options.modes };
   const notionIds = bank.notions.map(({ id }) => id);
 
-  function playPupil(index: number, pick?: Picker): Run['pupils'][number] {
+  function playPupil(index: number, pick?: Selector): Run['pupils'][number] {
     const seed = options.seed + index;
     if (makePupil)
       return {
@@ -51,7 +51,7 @@ export function simulate(bank: Bank, options: Options, makePupil?: PupilMaker): 
     };
   }
 
-  const run = (name: string, pick?: Picker): Run => ({
+  const run = (name: string, pick?: Selector): Run => ({
     name,
     pupils: Array.from({ length: options.pupils }, (_, index) => playPupil(index, pick)),
   });

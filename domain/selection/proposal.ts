@@ -3,12 +3,12 @@ import { abilityOf, confidence, suspicion } from '../learner/ability';
 import { NEVER } from './lastSeen';
 import { isStuck } from '../learner/learner';
 import type { Pool, Shelf } from './pools';
-import { countOf, type Scene } from './priority';
-import type { Mastery } from '../saves';
-import { FRESH_AFTER_DAYS, type Shortlist } from './shortlist';
+import { countOf, type RoundContext } from './urgency';
+import type { Learner, Mastery } from '../saves';
+import type { Shortlist } from './shortlist';
 
 /** What a notion would ask, and the points that this takes off its urgency. */
-export interface Offer {
+export interface Proposal {
   shelf: Shelf;
   cost: number;
 }
@@ -21,7 +21,6 @@ const SHELF_COSTS = {
   /** Times the chance of a guess short of one in two. */
   unguessableKnown: 4,
   noChoicesWhenStuck: 15,
-  typingForBeginner: 15,
   stepUpWhenBehind: 1,
   typeJustAsked: 0.7,
   typeInRound: 0.25,
@@ -34,8 +33,6 @@ const NOTION_COSTS = {
   /** Times the chance of a guess, in the modes that have other inputs to offer. */
   guessableSuspect: 13,
   seenBefore: 3,
-  /** Times the logarithm of how many times too soon the question comes back. */
-  seenRecently: 3,
   scarce: 70,
   scarceInMixed: 7,
 };
@@ -53,8 +50,18 @@ const DEMAND: Record<QuestionType, number> = {
 const AMPLE_RESERVE = 60;
 const AMPLE_RESERVE_IN_MIXED = 25;
 
-/** The keyboard is avoided until a CP child has given this many answers. */
-const BEGINNER_ANSWERS = 16;
+/** A new child starts on multiple choice, and meets the keyboard after a first round, or two in CP. */
+const GENTLE_START = { choicesOnly: 3, noTyping: 10, noTypingInCP: 18 };
+/** More than any notion's urgency, so that only the fixed rules come before it. */
+const ROUGH_START_COST = 1000;
+
+function roughStartCost(type: QuestionType, { grade }: Notion, { answered }: Learner): number {
+  const noTyping = grade === 'CP' ? GENTLE_START.noTypingInCP : GENTLE_START.noTyping;
+  const drawbacks =
+    Number(answered < GENTLE_START.choicesOnly && type !== 'mcq') +
+    Number(answered < noTyping && type === 'type');
+  return drawbacks * ROUGH_START_COST;
+}
 
 const scarcity = (left: number, ample: number): number => Math.max(0, 1 - left / ample);
 
@@ -62,23 +69,28 @@ const scarcity = (left: number, ample: number): number => Math.max(0, 1 - left /
 function inputCost(
   { type, guess }: Shelf,
   mastery: Mastery | undefined,
-  { learner }: Scene,
+  { learner }: RoundContext,
 ): number {
   if (isStuck(learner)) return type === 'mcq' ? 0 : SHELF_COSTS.noChoicesWhenStuck;
+  if (learner.answered < GENTLE_START.noTyping) return 0;
   return (
     guess * (SHELF_COSTS.guessable + SHELF_COSTS.guessableSuspect * suspicion(mastery)) +
     (0.5 - guess) * SHELF_COSTS.unguessableKnown * confidence(mastery)
   );
 }
 
-function shelfCost(shelf: Shelf, notion: Notion, { reserve }: Shortlist, scene: Scene): number {
-  const { learner, types } = scene;
+function shelfCost(
+  shelf: Shelf,
+  notion: Notion,
+  { reserve }: Shortlist,
+  context: RoundContext,
+): number {
+  const { learner, types } = context;
   const { type, difficulty } = shelf;
   const mastery: Mastery | undefined = learner.mastery[notion.id];
-  const isBeginner = notion.grade === 'CP' && learner.answered < BEGINNER_ANSWERS;
   return (
-    inputCost(shelf, mastery, scene) +
-    (isBeginner && type === 'type' ? SHELF_COSTS.typingForBeginner : 0) +
+    inputCost(shelf, mastery, context) +
+    roughStartCost(type, notion, learner) +
     (difficulty > learner.level && abilityOf(mastery).level < learner.level
       ? SHELF_COSTS.stepUpWhenBehind
       : 0) +
@@ -88,30 +100,25 @@ function shelfCost(shelf: Shelf, notion: Notion, { reserve }: Shortlist, scene: 
   );
 }
 
-function repeatCost(seenOn: number, today: number): number {
-  if (seenOn === NEVER) return 0;
-  const tooSoon = FRESH_AFTER_DAYS / Math.max(1, today - seenOn + 1);
-  return NOTION_COSTS.seenBefore + NOTION_COSTS.seenRecently * Math.log(Math.max(1, tooSoon));
-}
-
 /** The cost is never negative. */
-export function offerOf({ notion }: Pool, list: Shortlist, scene: Scene): Offer {
-  const costs = list.shelves.map((shelf) => shelfCost(shelf, notion, list, scene));
+export function proposalOf({ notion }: Pool, list: Shortlist, context: RoundContext): Proposal {
+  const costs = list.shelves.map((shelf) => shelfCost(shelf, notion, list, context));
   const shelf = list.shelves[costs.indexOf(Math.min(...costs))];
   const left = list.reserve[shelf.type];
-  const sparing = scene.mixed
+  const sparing = context.mixed
     ? NOTION_COSTS.scarceInMixed * DEMAND[shelf.type] * scarcity(left, AMPLE_RESERVE_IN_MIXED)
     : NOTION_COSTS.scarce * scarcity(left, AMPLE_RESERVE);
   const guessing =
-    scene.mixed && !isStuck(scene.learner)
-      ? NOTION_COSTS.guessableSuspect * shelf.guess * suspicion(scene.learner.mastery[notion.id])
+    context.mixed && !isStuck(context.learner)
+      ? NOTION_COSTS.guessableSuspect * shelf.guess * suspicion(context.learner.mastery[notion.id])
       : 0;
   return {
     shelf,
     cost:
       NOTION_COSTS.offLevel * list.distance ** 2 +
       guessing +
-      repeatCost(list.seenOn, scene.today) +
+      roughStartCost(shelf.type, notion, context.learner) +
+      (list.seenOn === NEVER ? 0 : NOTION_COSTS.seenBefore) +
       sparing,
   };
 }

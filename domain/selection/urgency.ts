@@ -5,7 +5,7 @@ import type { Pool } from './pools';
 import type { Learner, Mastery } from '../saves';
 
 /** What the choice of a notion and of an input depends on. */
-export interface Scene {
+export interface RoundContext {
   learner: Learner;
   today: number;
   /** True in the modes that can ask any question of the grade. */
@@ -52,7 +52,7 @@ export const countOf = <T>(items: T[], item: T): number =>
   items.reduce((total, other) => total + Number(other === item), 0);
 
 /** Every notion comes back in the end, the well known ones later, and each when the child's level suits it. */
-function practice(mastery: Mastery, { learner, today }: Scene): number {
+function practice(mastery: Mastery, { learner, today }: RoundContext): number {
   const waited = Math.max(0, learner.answered - mastery.askedAt);
   const { level } = abilityOf(mastery);
   return (
@@ -68,13 +68,13 @@ function practice(mastery: Mastery, { learner, today }: Scene): number {
 /** One right answer just after the explanation would often lift the flag before Results could show it. */
 const isFirstFlaggedInRound = (
   { firstWeakAt = -Infinity }: Mastery,
-  { learner, subjects }: Scene,
+  { learner, subjects }: RoundContext,
 ): boolean => learner.answered - firstWeakAt < subjects.length;
 
 /** Hard questions bring a weak notion to light, but they would also flag one that the child knows. */
-function diagnosis(mastery: Mastery, scene: Scene): number {
-  const { learner } = scene;
-  if (isWeak(mastery)) return isFirstFlaggedInRound(mastery, scene) ? POINTS.justFlagged : 0;
+function diagnosis(mastery: Mastery, context: RoundContext): number {
+  const { learner } = context;
+  if (isWeak(mastery)) return isFirstFlaggedInRound(mastery, context) ? POINTS.justFlagged : 0;
   if (isStuck(learner)) return 0;
   const hardness = learner.level - MIDDLE_LEVEL;
   return (
@@ -85,11 +85,11 @@ function diagnosis(mastery: Mastery, scene: Scene): number {
 }
 
 /** How much the child needs a question on this notion now, in points. */
-export function urgency({ notion, position }: Pool, scene: Scene): number {
-  const { learner, subjects } = scene;
+export function urgency({ notion, position }: Pool, context: RoundContext): number {
+  const { learner, subjects } = context;
   const mastery: Mastery | undefined = learner.mastery[notion.id];
   const need = mastery
-    ? practice(mastery, scene) + diagnosis(mastery, scene)
+    ? practice(mastery, context) + diagnosis(mastery, context)
     : POINTS.untried + position * (notion.grade === 'CP' ? POINTS.laterInCP : POINTS.later);
   return (
     need +
