@@ -4,24 +4,28 @@ import { compileBanks } from '@/content/pipeline/compile';
 import { openBank } from '@/domain/questions/bank';
 import { readOptions } from './options';
 import { report } from './report';
-import { simulate, type PupilMaker } from './simulate';
+import { simulate, type Guests } from './simulate';
 
-async function loadPupil(file: string): Promise<PupilMaker> {
+async function loadFunction<T>(flag: string, file: string, name: string): Promise<T> {
   // npm runs scripts from the project's root, and keeps the caller's folder in INIT_CWD.
-  const { default: makePupil } = await import(
-    pathToFileURL(path.resolve(process.env.INIT_CWD ?? '', file)).href
-  );
-  if (typeof makePupil !== 'function')
-    throw new Error(`--pupil: the default export of ${file} must be a function`);
-  return makePupil;
+  const exports = await import(pathToFileURL(path.resolve(process.env.INIT_CWD ?? '', file)).href);
+  if (typeof exports[name] !== 'function')
+    throw new Error(`--${flag}: the ${name} export of ${file} must be a function`);
+  return exports[name];
 }
 
 async function main(): Promise<void> {
   const options = readOptions(process.argv.slice(2));
-  const makePupil = options.pupilFile ? await loadPupil(options.pupilFile) : undefined;
+  const { pupilFile, selectorFile } = options;
+  const guests: Guests = {
+    makePupil: pupilFile ? await loadFunction('pupil', pupilFile, 'default') : undefined,
+    selector: selectorFile
+      ? await loadFunction('compare', selectorFile, 'pickQuestion')
+      : undefined,
+  };
   const files = compileBanks().filter(({ grade }) => options.grades.includes(grade));
   for (const file of files)
-    console.log(`${report(file.grade, simulate(openBank(file), options, makePupil), options)}\n`);
+    console.log(`${report(file.grade, simulate(openBank(file), options, guests), options)}\n`);
 }
 
 main().catch((error: unknown) => {

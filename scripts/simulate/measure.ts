@@ -1,4 +1,7 @@
 import { isWeak } from '@/domain/learner/learner';
+import { pointOfDate } from '@/domain/learner/schoolYear';
+import { FRESH_AFTER_DAYS } from '@/domain/selection/shortlist';
+import { PERIODS, type Period } from '@/types/content';
 import type { Played } from './play';
 import type { ModelPupil } from './pupils';
 
@@ -6,12 +9,20 @@ const MASTERED_FROM = 0.8;
 const TRULY_WEAK_BELOW = 0.35;
 const NOTIONS_TO_MASTER = 0.8;
 
+/** The answers of one period of the calendar. */
+export interface Counts {
+  answers: number;
+  right: number;
+  /** On a notion that the pupil's class had not taught. */
+  untaught: number;
+  /** To a question of the last 60 days, other than a missed word brought back on purpose. */
+  repeats: number;
+}
+
 /** What one pupil's course showed. Counts that need the pupil's true knowledge stay at 0 without it. */
 export interface Tally {
   rounds: number;
-  answers: number;
-  right: number;
-  firstRepeatDay?: number;
+  byPeriod: Record<Period, Counts>;
   /** Times that a notion became weak. */
   flags: number;
   /** The round after which 80% of the notions were mastered at once. */
@@ -29,16 +40,18 @@ export interface Tally {
   masteredShownWeak: number;
 }
 
+const noCounts = (): Counts => ({ answers: 0, right: 0, untaught: 0, repeats: 0 });
+
 export function measure(
   course: Iterable<Played>,
   notionIds: string[],
-  knows?: ModelPupil['knows'],
+  truth?: Pick<ModelPupil, 'knows' | 'isTaught'>,
 ): Tally {
+  const knows = truth?.knows;
   const hidden = new Set(notionIds.filter((id) => knows && knows(id, 0) < TRULY_WEAK_BELOW));
   const tally: Tally = {
     rounds: 0,
-    answers: 0,
-    right: 0,
+    byPeriod: { 1: noCounts(), 2: noCounts(), 3: noCounts(), 4: noCounts(), 5: noCounts() },
     flags: 0,
     trulyWeak: hidden.size,
     waited: 0,
@@ -48,17 +61,23 @@ export function measure(
     mastered: 0,
     masteredShownWeak: 0,
   };
-  const seen = new Set<string>();
+  const seenOn = new Map<string, number>();
+  let missedWords: Record<string, number> = {};
   let flagged: string[] = [];
 
   for (const { child, round, slot } of course) {
     tally.rounds++;
-    for (const { questionId, correct } of round.attempts) {
-      tally.answers++;
-      if (correct) tally.right++;
-      if (seen.has(questionId)) tally.firstRepeatDay ??= slot.day;
-      seen.add(questionId);
+    const counts = tally.byPeriod[pointOfDate(round.date).period];
+    for (const { questionId, notionId, correct } of round.attempts) {
+      const isRecent = slot.day - (seenOn.get(questionId) ?? -Infinity) < FRESH_AFTER_DAYS;
+      counts.answers++;
+      if (correct) counts.right++;
+      if (truth && !truth.isTaught(notionId, slot.day)) counts.untaught++;
+      if (isRecent && !(questionId in missedWords)) counts.repeats++;
+      seenOn.set(questionId, slot.day);
     }
+    missedWords = child.learner.missedWords ?? {};
+
     const before = flagged;
     flagged = notionIds.filter((id) => isWeak(child.learner.mastery[id]));
     const raised = flagged.filter((id) => !before.includes(id));
@@ -91,17 +110,18 @@ export interface Summary {
   caught: number;
   /** Stricter: the rounds waited by the notions never flagged count too. */
   roundsWaitedPerFlag: number;
-  success: number;
   flagsPer100Rounds: number;
   falseFlagsPer100Rounds: number;
   masteredShownWeak: number;
-  /** The share of pupils with no repeat in that many days. */
-  noRepeat: (days: number) => number;
+  /** A count's share of the answers, over those periods or the whole run. */
+  share: (count: keyof Counts, periods?: readonly Period[]) => number;
 }
 
 export function summarise(tallies: Tally[]): Summary {
   const sum = (read: (tally: Tally) => number | boolean): number =>
     tallies.reduce((total, tally) => total + Number(read(tally)), 0);
+  const total = (count: keyof Counts, periods: readonly Period[]): number =>
+    sum(({ byPeriod }) => periods.reduce((all, period) => all + byPeriod[period][count], 0));
   const rounds = sum((tally) => tally.rounds);
   return {
     roundsToMaster: sum((tally) => tally.masteredAt ?? tally.rounds) / tallies.length,
@@ -109,10 +129,9 @@ export function summarise(tallies: Tally[]): Summary {
     roundsToFlag: sum((tally) => tally.caughtAfter) / sum((tally) => tally.caught),
     caught: sum((tally) => tally.caught) / sum((tally) => tally.trulyWeak),
     roundsWaitedPerFlag: sum((tally) => tally.waited) / sum((tally) => tally.caught),
-    success: sum((tally) => tally.right) / sum((tally) => tally.answers),
     flagsPer100Rounds: (100 * sum((tally) => tally.flags)) / rounds,
     falseFlagsPer100Rounds: (100 * sum((tally) => tally.falseFlags)) / rounds,
     masteredShownWeak: sum((tally) => tally.masteredShownWeak) / sum((tally) => tally.mastered),
-    noRepeat: (days) => sum((tally) => (tally.firstRepeatDay ?? Infinity) >= days) / tallies.length,
+    share: (count, periods = PERIODS) => total(count, periods) / total('answers', periods),
   };
 }

@@ -1,4 +1,5 @@
 import { parseArgs } from 'node:util';
+import * as z from 'zod/mini';
 import { GRADES, type Grade } from '@/types/content';
 import { MODES, type Mode } from '@/types/play';
 import { KINDS, SETTINGS, type Family, type Kind } from './pupils';
@@ -10,11 +11,17 @@ export interface Options {
   pupils: number;
   days: number;
   modes: Mode[];
+  /** The first day, on which the child is created. */
+  start: string;
+  /** Every notion is open and has been taught. */
+  wholeGrade: boolean;
   /** The first pupil's seed. The others count up from it. */
   seed: number;
   kinds: Kind[];
   family: Family;
   pupilFile?: string;
+  /** A module whose `pickQuestion` is played as one more baseline. */
+  selectorFile?: string;
   baselines: boolean;
 }
 
@@ -34,6 +41,12 @@ function wholeNumber(flag: string, text: string, least: number): number {
   return Number(text);
 }
 
+function date(flag: string, text: string): string {
+  if (!z.iso.date().safeParse(text).success)
+    throw new Error(`--${flag}: "${text}" is not a date such as 2026-09-01`);
+  return text;
+}
+
 export function readOptions(args: string[]): Options {
   const { values } = parseArgs({
     args,
@@ -42,6 +55,9 @@ export function readOptions(args: string[]): Options {
       pupils: { type: 'string', default: '36' },
       days: { type: 'string', default: '60' },
       modes: { type: 'string', default: 'daily,road' },
+      start: { type: 'string', default: '2026-09-01' },
+      'whole-grade': { type: 'boolean', default: false },
+      compare: { type: 'string' },
       seed: { type: 'string', default: '0' },
       kinds: { type: 'string', default: 'all' },
       settings: { type: 'string', default: 'held-out' },
@@ -54,6 +70,9 @@ export function readOptions(args: string[]): Options {
     pupils: wholeNumber('pupils', values.pupils, 1),
     days: wholeNumber('days', values.days, 1),
     modes: someOf('modes', values.modes, SOLO_MODES),
+    start: date('start', values.start),
+    wholeGrade: values['whole-grade'],
+    selectorFile: values.compare,
     seed: wholeNumber('seed', values.seed, 0),
     kinds: someOf('kinds', values.kinds, Object.keys(KINDS) as Kind[]),
     family: oneOf('settings', values.settings, Object.keys(SETTINGS) as Family[]),

@@ -3,6 +3,7 @@ import type { Bank } from '@/domain/questions/bank';
 import { dateOfDay, dayNumber } from '@/domain/common/calendar';
 import { newChild } from '@/domain/family/child';
 import { emptyHistory, fold, needsFold } from '@/domain/learner/history';
+import type { Placement } from '@/domain/learner/schoolYear';
 import { keyOf } from '@/domain/questions/marking';
 import { finishRound } from '@/domain/round/outcome';
 import { seededRandom } from '@/domain/common/random';
@@ -17,12 +18,13 @@ import type { Pupil, Turn } from './pupils';
 const ROUNDS_A_DAY = 3;
 const TIMED_QUESTIONS = 15;
 const ANSWER_MS = 12_000;
-const FIRST_DAY = dayNumber('2027-01-04');
 
 export interface Course {
   bank: Bank;
   days: number;
   modes: Mode[];
+  start: string;
+  wholeGrade?: boolean;
 }
 
 export type Slot = Omit<Turn, 'question'>;
@@ -31,7 +33,7 @@ export type Slot = Omit<Turn, 'question'>;
 export type Played = Play & { slot: Slot };
 
 /** Each day opens with the daily challenge if it is listed, and the other modes take turns. */
-export function timetable({ days, modes }: Omit<Course, 'bank'>): Slot[] {
+export function timetable({ days, modes }: Pick<Course, 'days' | 'modes'>): Slot[] {
   const others = modes.filter((mode) => mode !== 'daily');
   const slots: Slot[] = [];
   let turn = 0;
@@ -49,8 +51,8 @@ function wrongAnswer(question: Question): Given {
   return question.choices.find((choice) => choice !== question.answer)!;
 }
 
-function momentOf(day: number): Moment {
-  const date = dateOfDay(FIRST_DAY + day);
+function momentOf({ start }: Course, day: number): Moment {
+  const date = dateOfDay(dayNumber(start) + day);
   return { date, now: Date.parse(`${date}T17:00:00Z`) };
 }
 
@@ -85,10 +87,11 @@ export function* playCourse(
 ): Generator<Played> {
   const { bank } = course;
   const random = seededRandom(`app ${seed}`);
+  const placement: Placement = { date: course.start, period: course.wholeGrade ? 5 : undefined };
   let child = newChild(
     `pupil-${seed}`,
-    { nickname: 'Pupil', grade: bank.grade, crown: 'queen', easyReading: false },
-    momentOf(0).now,
+    { nickname: 'Pupil', grade: bank.grade, crown: 'queen', easyReading: false, placement },
+    momentOf(course, 0).now,
   );
   let history = emptyHistory();
   for (const slot of timetable(course)) {
@@ -97,7 +100,7 @@ export function* playCourse(
       history,
       random,
       pick,
-      moment: momentOf(slot.day),
+      moment: momentOf(course, slot.day),
     });
     child = finishRound(play).child;
     if (needsFold(child)) ({ child, history } = fold(child, history));

@@ -1,6 +1,8 @@
 import type { ExportedQuestion } from '@/content/pipeline/exported';
 import { seededRandom, type Random } from '@/domain/common/random';
+import { guessChance } from '@/domain/learner/guess';
 import type { Mode } from '@/types/play';
+import type { Syllabus } from './classroom';
 
 export interface Turn {
   day: number;
@@ -17,6 +19,7 @@ export interface Pupil {
 export interface ModelPupil extends Pupil {
   /** The share of a notion's level-3 questions known without guessing. */
   knows: (notionId: string, day: number) => number;
+  isTaught: (notionId: string, day: number) => boolean;
 }
 
 /** Mean starting ability: the level at which half of the questions are known. */
@@ -119,22 +122,16 @@ export function traitsOf(index: number, family: Family, kinds: Kind[]): Traits {
 const normal = (random: Random): number =>
   Math.sqrt(-2 * Math.log(1 - random())) * Math.cos(2 * Math.PI * random());
 
-const factorial = (n: number): number => (n < 2 ? 1 : n * factorial(n - 1));
-
-function guessChance({ type, choices = [] }: ExportedQuestion): number {
-  if (type === 'type') return 0;
-  if (type === 'sort') return 3 ** -choices.length;
-  return 1 / (type === 'order' ? factorial(choices.length) : choices.length);
-}
-
 /** 1 at the ideal chance of knowing, falling to 0 for a question that is certain or hopeless. */
 const teaching = (chance: number, ideal: number): number =>
   (chance / ideal) ** (2 * ideal) * ((1 - chance) / (1 - ideal)) ** (2 - 2 * ideal);
 
+/** Until the syllabus teaches a notion, the pupil only guesses at it and learns nothing. Without one, all are taught. */
 export function modelPupil(
   seed: number,
   notionIds: string[],
   { kind, pace, setting }: Traits,
+  syllabus?: Syllabus,
 ): ModelPupil {
   const random = seededRandom(`pupil ${seed}`);
   const newSkill = (): Skill => ({
@@ -150,9 +147,16 @@ export function modelPupil(
   const chanceOf = (skill: Skill, day: number, level: number): number =>
     1 / (1 + Math.exp(setting.slope * (level - skill.start - retained(skill, day))));
 
+  const isTaught = (notionId: string, day: number): boolean =>
+    day >= (syllabus?.get(notionId) ?? 0);
+
   return {
-    knows: (notionId, day) => chanceOf(skills.get(notionId)!, day, 3),
+    isTaught,
+    knows: (notionId, day) =>
+      isTaught(notionId, day) ? chanceOf(skills.get(notionId)!, day, 3) : 0,
     answer({ day, question }) {
+      if (!isTaught(question.notionId, day)) return random() < guessChance(question);
+
       const skill = skills.get(question.notionId)!;
       if (day !== skill.lastDay)
         Object.assign(skill, {

@@ -1,20 +1,18 @@
+import type { Period } from '@/types/content';
 import { summarise, type Summary, type Tally } from './measure';
 import type { Options } from './options';
+import type { Kind, Traits } from './pupils';
 
-/** One selector's tallies, with the group of each pupil. */
+/** One selector's tallies. Only built-in pupils have traits. */
 export interface Run {
   name: string;
-  pupils: { group: string; tally: Tally }[];
+  pupils: { traits?: Traits; tally: Tally }[];
 }
 
-interface Row {
-  label: string;
-  show: (summary: Summary) => string;
-  /** Only the built-in pupils' true knowledge can be read. */
-  needsTruth?: true;
-}
+/** A label, and what to print for one run. */
+type Row = [string, (run: Run) => string];
 
-const REPEAT_SPANS = [60, 90];
+const AUTUMN: Period[] = [1, 2];
 const LABEL_WIDTH = 48;
 const CELL_WIDTH = 14;
 
@@ -24,94 +22,73 @@ const percent = (share: number): string => figure(100 * share, 1, '%');
 const line = (label: string, cells: string[]): string =>
   label.padEnd(LABEL_WIDTH) + cells.map((cell) => cell.padStart(CELL_WIDTH)).join('');
 
-const ROWS: Row[] = [
-  {
-    label: 'Rounds to master 80% of notions',
-    show: (summary) => figure(summary.roundsToMaster, 1),
-    needsTruth: true,
-  },
-  {
-    label: 'Pupils who got there',
-    show: (summary) => percent(summary.reachedMastery),
-    needsTruth: true,
-  },
-  {
-    label: 'Rounds to flag a truly weak notion',
-    show: (summary) => figure(summary.roundsToFlag, 1),
-    needsTruth: true,
-  },
-  {
-    label: 'Truly weak notions flagged',
-    show: (summary) => percent(summary.caught),
-    needsTruth: true,
-  },
-  {
-    label: 'Rounds waited per flag, unflagged included',
-    show: (summary) => figure(summary.roundsWaitedPerFlag, 1),
-    needsTruth: true,
-  },
-  { label: 'Success rate', show: (summary) => percent(summary.success) },
-  { label: 'Weak flags in 100 rounds', show: (summary) => figure(summary.flagsPer100Rounds, 1) },
-  {
-    label: 'Of which on a mastered notion',
-    show: (summary) => figure(summary.falseFlagsPer100Rounds, 1),
-    needsTruth: true,
-  },
-  {
-    label: 'Mastered notions shown as weak',
-    show: (summary) => percent(summary.masteredShownWeak),
-    needsTruth: true,
-  },
-];
-
-const summaryOf = (run: Run, group?: string): Summary =>
+const summaryOf = ({ pupils }: Run, kind?: Kind): Summary =>
   summarise(
-    run.pupils.filter((pupil) => !group || pupil.group === group).map(({ tally }) => tally),
+    pupils.filter(({ traits }) => !kind || traits?.kind === kind).map(({ tally }) => tally),
   );
 
-function speedLines([app, ...baselines]: Run[]): string[] {
-  const speeds = (
-    measure: 'roundsToMaster' | 'roundsToFlag' | 'roundsWaitedPerFlag',
-    group?: string,
-  ): string[] => [
-    '',
-    ...baselines.map((run) =>
-      figure(summaryOf(run, group)[measure] / summaryOf(app, group)[measure], 2, '×'),
-    ),
-  ];
-  const groups = [...new Set(app.pupils.map(({ group }) => group))].sort();
+const ANY_PUPIL_ROWS: Row[] = [
+  ['Success rate', (run) => percent(summaryOf(run).share('right'))],
+  ['Weak flags in 100 rounds', (run) => figure(summaryOf(run).flagsPer100Rounds, 1)],
+  ['Repeats within 60 days, period 1', (run) => percent(summaryOf(run).share('repeats', [1]))],
+  [
+    'Repeats within 60 days, later periods',
+    (run) => percent(summaryOf(run).share('repeats', [2, 3, 4, 5])),
+  ],
+];
+
+const schoolYearRows = (kinds: Kind[]): Row[] => [
+  [
+    'Not taught yet, September to December',
+    (run) => percent(summaryOf(run).share('untaught', AUTUMN)),
+  ],
+  ...kinds.map((kind): Row => [
+    `Success, September to December, ${kind}`,
+    (run) => percent(summaryOf(run, kind).share('right', AUTUMN)),
+  ]),
+];
+
+function wholeGradeRows(app: Run, kinds: Kind[]): Row[] {
+  const speed =
+    (measure: 'roundsToMaster' | 'roundsWaitedPerFlag', kind?: Kind) =>
+    (run: Run): string =>
+      run === app
+        ? ''
+        : figure(summaryOf(run, kind)[measure] / summaryOf(app, kind)[measure], 2, '×');
   return [
-    line('The app’s speed to flag, against', speeds('roundsWaitedPerFlag')),
-    ...groups.map((group) => line(`  ${group}`, speeds('roundsWaitedPerFlag', group))),
-    line('The same, flagged notions only', speeds('roundsToFlag')),
-    line('The app’s speed to master, against', speeds('roundsToMaster')),
-    ...groups.map((group) => line(`  ${group}`, speeds('roundsToMaster', group))),
+    ['Rounds to master 80% of notions', (run) => figure(summaryOf(run).roundsToMaster, 1)],
+    ['Pupils who got there', (run) => percent(summaryOf(run).reachedMastery)],
+    ['Rounds to flag a truly weak notion', (run) => figure(summaryOf(run).roundsToFlag, 1)],
+    ['Truly weak notions flagged', (run) => percent(summaryOf(run).caught)],
+    [
+      'Rounds waited per flag, unflagged included',
+      (run) => figure(summaryOf(run).roundsWaitedPerFlag, 1),
+    ],
+    [
+      'Flags on a mastered notion in 100 rounds',
+      (run) => figure(summaryOf(run).falseFlagsPer100Rounds, 1),
+    ],
+    ['Mastered notions shown as weak', (run) => percent(summaryOf(run).masteredShownWeak)],
+    ['The app’s speed to flag, against', speed('roundsWaitedPerFlag')],
+    ['The app’s speed to master, against', speed('roundsToMaster')],
+    ...kinds.map((kind): Row => [`  ${kind}`, speed('roundsToMaster', kind)]),
   ];
 }
 
+/** These need the pupils' true knowledge, which a pupil from a file does not give. */
+function truthRows([app]: Run[], { pupilFile, wholeGrade, kinds }: Options): Row[] {
+  if (pupilFile) return [];
+  return wholeGrade ? wholeGradeRows(app, kinds) : schoolYearRows(kinds);
+}
+
 /** A table with a column for each run, the app's first. */
-export function report(
-  grade: string,
-  runs: Run[],
-  { pupils, days, modes, pupilFile, family }: Options,
-): string {
-  const summaries = runs.map((run) => summaryOf(run));
-  const spans = [...new Set(REPEAT_SPANS.map((span) => Math.min(span, days)))];
+export function report(grade: string, runs: Run[], options: Options): string {
+  const { pupils, days, modes, pupilFile, family, start, wholeGrade } = options;
+  const who = `${pupils} simulated pupils (${pupilFile ?? `${family} settings`})`;
+  const when = wholeGrade ? 'with the whole grade open' : `from ${start}`;
+  const rows: Row[] = [['', (run) => run.name], ...ANY_PUPIL_ROWS, ...truthRows(runs, options)];
   return [
-    `${grade}: ${pupils} simulated pupils (${pupilFile ?? `${family} settings`}), ${days} days of ${modes.join(', ')}`,
-    line(
-      '',
-      runs.map((run) => run.name),
-    ),
-    ...ROWS.filter((row) => !pupilFile || !row.needsTruth).map((row) =>
-      line(row.label, summaries.map(row.show)),
-    ),
-    ...spans.map((span) =>
-      line(
-        `Pupils with no repeat in ${span} days`,
-        summaries.map((summary) => percent(summary.noRepeat(span))),
-      ),
-    ),
-    ...(runs.length > 1 ? speedLines(runs) : []),
+    `${grade}: ${who}, ${days} days of ${modes.join(', ')} ${when}`,
+    ...rows.map(([label, show]) => line(label, runs.map(show))),
   ].join('\n');
 }

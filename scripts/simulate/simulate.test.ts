@@ -34,9 +34,11 @@ test('a pupil from a file is fed once, by the app only, and marked as it answers
     'daily,timed,road',
   ]);
   const turns = [];
-  const runs = simulate(bank, options, ({ seed }) => ({
-    answer: (turn) => turns.push({ seed, ...turn }) > 0 && seed === 0,
-  }));
+  const runs = simulate(bank, options, {
+    makePupil: ({ seed }) => ({
+      answer: (turn) => turns.push({ seed, ...turn }) > 0 && seed === 0,
+    }),
+  });
   expect(runs.map(({ name }) => name)).toEqual(['app']);
   expect(turns).toHaveLength(2 * (8 + 15 + 10));
   expect(turns[8]).toMatchObject({
@@ -46,7 +48,7 @@ test('a pupil from a file is fed once, by the app only, and marked as it answers
     mode: 'timed',
     question: { grade: 'CE2', type: 'mcq' },
   });
-  expect(runs[0].pupils.map(({ tally }) => tally.right)).toEqual([33, 0]);
+  expect(runs[0].pupils.map(({ tally }) => tally.byPeriod[1].right)).toEqual([33, 0]);
   expect(report('CE2', runs, options)).toMatch(/Success rate +50\.0%/);
 });
 
@@ -62,25 +64,34 @@ test('flags, mastery and repeats are dated by the round that brought them', () =
   const weak = { score: 0.2, attempts: 3 };
   const masteries = [{}, { a: weak }, { a: weak, c: weak }, {}];
   const course = masteries.map((mastery, day) => ({
-    child: { learner: { mastery } },
-    round: { attempts: [{ questionId: `q${day % 2}`, correct: day > 0 }] },
+    child: { learner: { mastery, missedWords: { q1: 0 } } },
+    round: {
+      date: day < 3 ? '2026-10-31' : '2026-11-01',
+      attempts: [{ questionId: `q${day % 2}`, notionId: 'a', correct: day > 0 }],
+    },
     slot: { day },
   }));
-  const tally = measure(course, ['a', 'b', 'c'], (id, day) =>
-    id === 'c' || day === 3 ? 0.9 : 0.2,
-  );
-  expect(tally).toMatchObject({ masteredAt: 4, firstRepeatDay: 2, flags: 2, falseFlags: 1 });
+  const tally = measure(course, ['a', 'b', 'c'], {
+    knows: (id, day) => (id === 'c' || day === 3 ? 0.9 : 0.2),
+    isTaught: (_, day) => day > 0,
+  });
+  expect(tally).toMatchObject({ masteredAt: 4, flags: 2, falseFlags: 1 });
   expect(summarise([tally])).toMatchObject({
     roundsToFlag: 2,
     roundsWaitedPerFlag: 6,
     caught: 0.5,
-    success: 0.75,
   });
+  expect(tally.byPeriod).toMatchObject({
+    1: { answers: 3, right: 2, untaught: 1, repeats: 1 },
+    2: { answers: 1, right: 1, untaught: 0, repeats: 0 },
+  });
+  expect(summarise([tally]).share('right')).toBe(0.75);
 });
 
 test.each([
   [['--grade', 'CE3'], '--grade: "CE3" is not one of'],
   [['--modes', 'daily,duel'], '--modes: "duel" is not one of'],
+  [['--start', '2026-02-30'], '--start: "2026-02-30" is not a date'],
   [['--days', '0'], '--days: "0" is not a whole number'],
 ])('%j is refused', (args, message) => {
   expect(() => readOptions(args)).toThrow(message);

@@ -1,6 +1,7 @@
 import type { Bank } from '@/domain/questions/bank';
 import type { Selector } from '@/domain/selection/selection';
 import { literalSpec, randomDraw } from './baselines';
+import { calendarSyllabus, classSyllabus } from './classroom';
 import { measure } from './measure';
 import type { Options } from './options';
 import { playCourse } from './play';
@@ -9,6 +10,12 @@ import type { Run } from './report';
 
 /** The default export of a `--pupil` file. */
 export type PupilMaker = (setup: { seed: number; notionIds: string[] }) => Pupil;
+
+/** What `--pupil` and `--compare` bring. */
+export interface Guests {
+  makePupil?: PupilMaker;
+  selector?: Selector;
+}
 
 const BASELINES: [string, Selector][] = [
   ['literal spec', literalSpec],
@@ -28,27 +35,23 @@ function checked(pupil: Pupil): Pupil {
   };
 }
 
-/** Plays one class with the app's selector, then the same class afresh with each baseline. */
-export function simulate(bank: Bank, options: Options, makePupil?: PupilMaker): Run[] {
-  const course = { bank, days: options.days, modes: options.modes };
+/** Plays the pupils with the app's selector, then the same pupils afresh with each baseline. */
+export function simulate(bank: Bank, options: Options, guests: Guests = {}): Run[] {
+  const course = { ...options, bank };
   const notionIds = bank.notions.map(({ id }) => id);
+  const calendar = calendarSyllabus(bank.notions, options.start);
 
   function playPupil(index: number, pick?: Selector): Run['pupils'][number] {
     const seed = options.seed + index;
-    if (makePupil)
-      return {
-        group: 'own',
-        tally: measure(
-          playCourse(course, checked(makePupil({ seed, notionIds: [...notionIds] })), seed, pick),
-          notionIds,
-        ),
-      };
+    if (guests.makePupil) {
+      const pupil = checked(guests.makePupil({ seed, notionIds: [...notionIds] }));
+      return { tally: measure(playCourse(course, pupil, seed, pick), notionIds) };
+    }
+
     const traits = traitsOf(index, options.family, options.kinds);
-    const pupil = modelPupil(seed, notionIds, traits);
-    return {
-      group: `${traits.kind}, ${traits.pace}`,
-      tally: measure(playCourse(course, pupil, seed, pick), notionIds, pupil.knows),
-    };
+    const syllabus = options.wholeGrade ? undefined : classSyllabus(seed, bank.notions, calendar);
+    const pupil = modelPupil(seed, notionIds, traits, syllabus);
+    return { traits, tally: measure(playCourse(course, pupil, seed, pick), notionIds, pupil) };
   }
 
   const run = (name: string, pick?: Selector): Run => ({
@@ -57,6 +60,7 @@ export function simulate(bank: Bank, options: Options, makePupil?: PupilMaker): 
   });
   return [
     run('app'),
+    ...(guests.selector ? [run('compared', guests.selector)] : []),
     ...(options.baselines ? BASELINES.map(([name, pick]) => run(name, pick)) : []),
   ];
 }
