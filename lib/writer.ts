@@ -1,13 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { logError } from './log';
 
 /** Long enough for the frame that shows a verdict to be painted first. */
 const DELAY_MS = 40;
 
 export interface Writer {
-  /** Queues a record, or its removal if null. Records reach the storage in the order of their last change. */
+  /** Queues a record, or its removal if null. Records are tried in the order of their last change. */
   put: (key: string, record: object | null) => void;
-  /** Writes what is queued. Resolves to false if the storage refused, in which case it stays queued. */
+  /** Tries all that is queued. Resolves to false if the storage refused some, which stays queued. */
   flush: () => Promise<boolean>;
+  /** Flushes, and says whether this record is now in the storage as it was last put. */
+  confirm: (key: string) => Promise<boolean>;
   /** Stops writing for good. */
   close: () => void;
 }
@@ -18,22 +21,31 @@ export function createWriter(onResult: (saved: boolean) => void): Writer {
   let running = Promise.resolve(true);
   let closed = false;
 
-  async function write(key: string, record: object | null): Promise<void> {
-    await (record
-      ? AsyncStorage.setItem(key, JSON.stringify(record))
-      : AsyncStorage.removeItem(key));
-    if (queue.get(key) === record) queue.delete(key);
-  }
-
-  async function drain(): Promise<boolean> {
+  async function write(key: string): Promise<boolean> {
+    const record = queue.get(key);
+    if (closed) return false;
     try {
-      while (queue.size > 0 && !closed) await write(...queue.entries().next().value!);
-    } catch {
-      onResult(false);
+      if (record) await AsyncStorage.setItem(key, JSON.stringify(record));
+      else await AsyncStorage.removeItem(key);
+    } catch (error) {
+      logError('saves.write', error);
       return false;
     }
-    onResult(true);
+    if (queue.get(key) === record) queue.delete(key);
     return true;
+  }
+
+  /** A refused record holds up no other, and is tried again after any that may have made room. */
+  async function drain(): Promise<boolean> {
+    let progressed = true;
+    while (queue.size > 0 && progressed) {
+      progressed = false;
+      for (const key of [...queue.keys()]) {
+        if (await write(key)) progressed = true;
+      }
+    }
+    onResult(queue.size === 0);
+    return queue.size === 0;
   }
 
   function flush(): Promise<boolean> {
@@ -49,6 +61,10 @@ export function createWriter(onResult: (saved: boolean) => void): Writer {
       queue.delete(key);
       queue.set(key, record);
       timer ??= setTimeout(flush, DELAY_MS);
+    },
+    async confirm(key) {
+      await flush();
+      return !queue.has(key);
     },
     close() {
       closed = true;

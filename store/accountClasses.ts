@@ -3,8 +3,16 @@ import type { Child } from '@/domain/saves';
 import { CallError, failureOf, type Failure } from '@/lib/http';
 import type { ClassMember } from '@/types/api';
 import { asParent, forgetAccount } from './account';
-import { findChild, updateChild, useFamily, writer } from './family';
-import { dropRemoval, inTurn, isQueued, queueRemoval, sendRemovals } from './outbox';
+import {
+  dropRemoval,
+  isQueued,
+  queueRemoval,
+  findChild,
+  updateChild,
+  useFamily,
+  writer,
+} from './family';
+import { inTurn, sendRemovals } from './outbox';
 
 /** After these, the server may have done what was asked all the same. */
 const UNCERTAIN: Failure[] = ['unreachable', 'serverError'];

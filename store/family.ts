@@ -1,12 +1,16 @@
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
-import { MOST_CHILDREN, newChild, type Profile } from '@/domain/family/child';
-import { childSave, deviceSave, type Child, type Device, type SaveProblem } from '@/domain/saves';
-import { streakOn } from '@/domain/rewards/streak';
-import { currentMoment } from '@/lib/clock';
+import type { Item, Slot } from '@/constants/wardrobe';
+import { MOST_CHILDREN, newChild, withProfile, type Profile } from '@/domain/family/child';
+import { mendedDevice } from '@/domain/family/device';
+import { needsTrialRestart } from '@/domain/family/trial';
+import { unlikeSiblings, wear } from '@/domain/rewards/avatar';
+import type { Child, Device, SaveProblem } from '@/domain/saves';
 import { onForegroundChange } from '@/lib/foreground';
+import { logError } from '@/lib/log';
+import { readFamilySaves } from '@/lib/familySaves';
 import { claimSaves } from '@/lib/soleWindow';
-import { KEYS, openRecord, readRecord, storedKeys } from '@/lib/storage';
+import { baseKeyOf, KEYS, storedKeys, type LeftAside } from '@/lib/storage';
 import { createWriter } from '@/lib/writer';
 
 interface Family {
@@ -14,17 +18,19 @@ interface Family {
   status: 'loading' | 'ready' | 'failed' | 'elsewhere';
   /** Missing until the first launch is complete. */
   device?: Device;
-  deviceKey: string;
+  /** What is left of a device record that lost both its secrets, until a new code is chosen. */
+  deviceRemains?: Partial<Device>;
+  deviceStorageKey: string;
   /** Oldest first. */
   children: Child[];
-  /** Why each stored record that could not be opened was left aside, by key. */
+  /** Why each stored record that could not be opened was left aside, by storage key. */
   leftAside: Record<string, SaveProblem>;
   saveFailed: boolean;
 }
 
 export const useFamily = create<Family>(() => ({
   status: 'loading',
-  deviceKey: KEYS.device,
+  deviceStorageKey: KEYS.device,
   children: [],
   leftAside: {},
   saveFailed: false,
@@ -44,13 +50,18 @@ export const findChild = (id: string): Child | undefined =>
 
 export function saveDevice(device: Device): void {
   useFamily.setState({ device });
-  writer.put(useFamily.getState().deviceKey, device);
+  writer.put(useFamily.getState().deviceStorageKey, device);
+  writer.put(KEYS.deviceCopy, device);
 }
 
 export function updateDevice(change: (device: Device) => Partial<Device>): void {
   const { device } = useFamily.getState();
   if (device) saveDevice({ ...device, ...change(device) });
 }
+
+/** Whether the device's record, as it now stands, has reached the storage. */
+export const confirmDevice = (): Promise<boolean> =>
+  writer.confirm(useFamily.getState().deviceStorageKey);
 
 export function updateChild(id: string, change: (child: Child) => Child): void {
   const before = findChild(id);
@@ -66,7 +77,7 @@ export function updateChild(id: string, change: (child: Child) => Child): void {
 export function addChild(profile: Profile): Child | undefined {
   const { children } = useFamily.getState();
   if (children.length >= MOST_CHILDREN) return undefined;
-  const child = newChild(randomUUID(), profile, Date.now());
+  const child = unlikeSiblings(newChild(randomUUID(), profile, Date.now()), children);
   useFamily.setState({ children: [...children, child] });
   writer.put(KEYS.child + child.id, child);
   return child;
@@ -74,26 +85,93 @@ export function addChild(profile: Profile): Child | undefined {
 
 export const chooseChild = (id: string): void => updateDevice(() => ({ activeChildId: id }));
 
-/** A history whose child is gone is what an interrupted deletion leaves behind. */
-function removeOrphans(keys: readonly string[]): void {
-  for (const key of keys.filter((name) => name.startsWith(KEYS.history))) {
-    if (!keys.includes(key.replace(KEYS.history, KEYS.child).replace(/\+*$/, '')))
-      writer.put(key, null);
-  }
+export const editProfile = (id: string, profile: Profile): void =>
+  updateChild(id, (child) => withProfile(child, profile));
+
+/** Buys the item first if the child does not own it. */
+export const wearItem = (id: string, slot: Slot, item: Item): void =>
+  updateChild(id, (child) => wear(child, slot, item));
+
+export function restartTrialIfMisdated(): void {
+  const { device } = useFamily.getState();
+  if (device && needsTrialRestart(device, Date.now()))
+    updateDevice(() => ({ trialRestartedAt: new Date().toISOString() }));
 }
 
-/** The removal of the child's own key is the deletion: before it nothing is lost, and after it the next launch finishes the job. */
-export async function deleteChild(id: string): Promise<void> {
+export function noteLeftAside(records: LeftAside[]): void {
+  const problems = Object.fromEntries(records.map(({ key, problem }) => [key, problem]));
+  if (records.length > 0)
+    useFamily.setState(({ leftAside }) => ({ leftAside: { ...leftAside, ...problems } }));
+}
+
+/** The histories whose child is gone, which a deletion removes last. */
+export const orphansAmong = (keys: readonly string[]): string[] =>
+  keys.filter(
+    (key) =>
+      key.startsWith(KEYS.history) &&
+      !keys.includes(baseKeyOf(key).replace(KEYS.history, KEYS.child)),
+  );
+
+type Removal = Device['unsentRemovals'][number];
+
+const isSame = (a: Removal, b: Removal): boolean =>
+  a.classCode === b.classCode && a.memberId === b.memberId;
+
+export const queuedRemovals = (): Removal[] => useFamily.getState().device?.unsentRemovals ?? [];
+
+export const isQueued = (removal: Removal): boolean =>
+  queuedRemovals().some((other) => isSame(other, removal));
+
+export function queueRemoval(removal: Removal): void {
+  if (!isQueued(removal))
+    updateDevice(({ unsentRemovals }) => ({ unsentRemovals: [...unsentRemovals, removal] }));
+}
+
+export const dropRemoval = (removal: Removal): void =>
+  updateDevice(({ unsentRemovals }) => ({
+    unsentRemovals: unsentRemovals.filter((other) => !isSame(other, removal)),
+  }));
+
+/** Removes records, then the histories that they leave without a child. Says whether all are gone. */
+async function erase(keys: string[]): Promise<boolean> {
+  for (const key of keys) writer.put(key, null);
+  await writer.flush();
+  const orphans = orphansAmong(await storedKeys());
+  for (const key of orphans) writer.put(key, null);
+  await writer.flush();
+
+  const remaining = await storedKeys();
+  const erased = [...keys, ...orphans].filter((key) => !remaining.includes(key));
+  useFamily.setState(({ leftAside }) => ({
+    leftAside: Object.fromEntries(
+      Object.entries(leftAside).filter(([key]) => !erased.includes(key)),
+    ),
+  }));
+  return erased.length === keys.length + orphans.length;
+}
+
+/**
+ * The removal of the child's own record is the deletion: before it nothing is lost, and after it
+ * the next launch finishes the job. Says whether the storage took it.
+ */
+export function deleteChild(id: string): Promise<boolean> {
   const classCode = findChild(id)?.classCode;
-  updateDevice(({ unsentRemovals, activeChildId }) => ({
-    unsentRemovals: classCode ? [...unsentRemovals, { classCode, memberId: id }] : unsentRemovals,
+  if (classCode) queueRemoval({ classCode, memberId: id });
+  updateDevice(({ activeChildId }) => ({
     activeChildId: activeChildId === id ? undefined : activeChildId,
   }));
   useFamily.setState(({ children }) => ({ children: children.filter((child) => child.id !== id) }));
-  writer.put(KEYS.child + id, null);
-  await writer.flush();
-  removeOrphans(await storedKeys());
-  await writer.flush();
+  return erase([KEYS.child + id]);
+}
+
+/** A save from a newer version stays, since an update opens it. Says whether the others are gone. */
+export async function discardUnreadable(): Promise<boolean> {
+  const { leftAside } = useFamily.getState();
+  // A damaged device record may be the only stored trace of the code until its successor is written.
+  const deviceIsSafe = await confirmDevice();
+  const keys = Object.keys(leftAside).filter((key) => leftAside[key] === 'unreadable');
+  const discardable = keys.filter((key) => deviceIsSafe || !key.startsWith(KEYS.device));
+  return (await erase(discardable)) && discardable.length === keys.length;
 }
 
 function stepAside(): void {
@@ -105,30 +183,23 @@ export async function loadFamily(): Promise<void> {
   try {
     await claimSaves(stepAside);
     const keys = await storedKeys();
-    const device = await openRecord(KEYS.device, deviceSave);
-    const records = await Promise.all(
-      keys.filter((key) => key.startsWith(KEYS.child)).map((key) => readRecord(key, childSave)),
-    );
-    const children = records
-      .flatMap(({ value }) => value ?? [])
-      .sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt));
-    const leftAside = Object.fromEntries(
-      [device, ...records].flatMap(({ key, fault }) => (fault ? [[key, fault]] : [])),
-    );
+    const { device, deviceRemains, children, leftAside } = await readFamilySaves(keys);
     useFamily.setState({
-      status: 'ready',
       device: device.value,
-      deviceKey: device.key,
+      deviceRemains,
+      deviceStorageKey: device.key,
       children,
-      leftAside,
     });
-    removeOrphans(keys);
-    const { date } = currentMoment();
-    for (const { id } of children)
-      updateChild(id, (child) =>
-        streakOn(child, date) === child.streak ? child : { ...child, streak: 0 },
-      );
-  } catch {
+    noteLeftAside(leftAside);
+
+    // Saving the device also makes its copy, which saves of format 1 lack.
+    const usable = device.value ?? mendedDevice(deviceRemains, children, Date.now());
+    if (usable && (!device.value || !keys.includes(KEYS.deviceCopy))) saveDevice(usable);
+    restartTrialIfMisdated();
+    for (const key of orphansAmong(keys)) writer.put(key, null);
+    useFamily.setState({ status: 'ready' });
+  } catch (error) {
+    logError('saves.load', error);
     useFamily.setState({ status: 'failed' });
   }
 }

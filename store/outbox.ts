@@ -1,7 +1,7 @@
 import type { Device } from '@/domain/saves';
 import { failureOf, type Failure } from '@/lib/http';
 import { asParent, loadToken } from './account';
-import { findChild, updateChild, updateDevice, useFamily } from './family';
+import { dropRemoval, findChild, queuedRemovals, updateChild } from './family';
 
 export type Removal = Device['unsentRemovals'][number];
 
@@ -16,24 +16,6 @@ export function inTurn<T>(change: () => Promise<T>): Promise<T> {
   last = result.catch(() => undefined);
   return result;
 }
-
-const isSame = (a: Removal, b: Removal): boolean =>
-  a.classCode === b.classCode && a.memberId === b.memberId;
-
-const queuedRemovals = (): Removal[] => useFamily.getState().device?.unsentRemovals ?? [];
-
-export const isQueued = (removal: Removal): boolean =>
-  queuedRemovals().some((other) => isSame(other, removal));
-
-export function queueRemoval(removal: Removal): void {
-  if (!isQueued(removal))
-    updateDevice(({ unsentRemovals }) => ({ unsentRemovals: [...unsentRemovals, removal] }));
-}
-
-export const dropRemoval = (removal: Removal): void =>
-  updateDevice(({ unsentRemovals }) => ({
-    unsentRemovals: unsentRemovals.filter((other) => !isSame(other, removal)),
-  }));
 
 async function sendRemoval(removal: Removal): Promise<void> {
   // A child still in that class is what an interrupted deletion leaves.

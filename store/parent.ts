@@ -1,11 +1,14 @@
 import { randomUUID } from 'expo-crypto';
-import { trialEnd } from '@/domain/family/access';
+import { deviceFrom } from '@/domain/family/device';
 import { afterTry, lockSecondsLeft } from '@/domain/family/gate';
-import { deviceSave, type Device } from '@/domain/saves';
+import type { Device } from '@/domain/saves';
+import { tick } from '@/lib/clock';
 import { hashSecret } from '@/lib/secrets';
-import { saveDevice, updateDevice, useFamily, writer } from './family';
+import { confirmDevice, saveDevice, updateDevice, useFamily, writer } from './family';
 
 export type SecretName = 'parentCodeHash' | 'recoveryKeyHash';
+
+const currentDevice = (): Device => useFamily.getState().device!;
 
 /** Ends the first launch, and starts the trial. */
 export async function installDevice(
@@ -18,33 +21,42 @@ export async function installDevice(
     hashSecret(salt, code),
     hashSecret(salt, recoveryKey),
   ]);
-  const now = Date.now();
-  saveDevice({
-    version: deviceSave.version,
-    salt,
-    parentCodeHash,
-    recoveryKeyHash,
-    gate: { wrongTries: 0 },
-    installDate: new Date(now).toISOString(),
-    trialEndsAt: trialEnd(now),
-    entitlement: { plan: 'none' },
-    language,
-    unsentRemovals: [],
-  });
+  const { deviceRemains, children } = useFamily.getState();
+  const known = { ...deviceRemains, salt, parentCodeHash, recoveryKeyHash, language };
+  saveDevice(deviceFrom(known, children, Date.now()));
 }
 
-/** Tries the code or the recovery key. They share one lock, and the try is stored before its result is known to the caller. */
+/** When each lock ends, on the clock that cannot be set. The date is read once, when first seen. */
+const lockEnds = new WeakMap<Device['gate'], number>();
+
+export function secondsLocked(gate: Device['gate']): number {
+  if (!lockEnds.has(gate)) lockEnds.set(gate, tick() + 1000 * lockSecondsLeft(gate, Date.now()));
+  return Math.max(0, Math.ceil(Math.round(lockEnds.get(gate)! - tick()) / 1000));
+}
+
+/**
+ * Tries the code or the recovery key. They share one lock, and the try is stored before its result
+ * is known to the caller.
+ */
 export async function trySecret(name: SecretName, typed: string): Promise<boolean> {
-  const hash = await hashSecret(useFamily.getState().device!.salt, typed);
-  const device = useFamily.getState().device!;
-  if (lockSecondsLeft(device.gate, Date.now()) > 0) return false;
-  const right = hash === device[name];
+  const hash = await hashSecret(currentDevice().salt, typed);
+  if (secondsLocked(currentDevice().gate) > 0) return false;
+
+  const right = hash === currentDevice()[name];
   updateDevice(({ gate }) => ({ gate: afterTry(gate, right, Date.now()) }));
+  // Starts the count, if this try locked the gate.
+  secondsLocked(currentDevice().gate);
   await writer.flush();
   return right;
 }
 
-export async function replaceSecret(name: SecretName, secret: string): Promise<void> {
-  const hash = await hashSecret(useFamily.getState().device!.salt, secret);
+/** Says whether the new secret was stored. If not, the old one still holds. */
+export async function replaceSecret(name: SecretName, secret: string): Promise<boolean> {
+  const hash = await hashSecret(currentDevice().salt, secret);
+  const previous = currentDevice()[name];
   updateDevice(() => ({ [name]: hash }));
+  if (await confirmDevice()) return true;
+
+  updateDevice(() => ({ [name]: previous }));
+  return false;
 }

@@ -1,10 +1,11 @@
 import * as fc from 'fast-check';
 import { aChild, at } from '@/testing/fixtures';
 import { MODES } from '@/types/play';
-import { refusalOf, roundsLeft, tierOf, trialEnd } from './access';
+import { refusalOf, roundsLeft, tierOf } from './access';
 import { withProfile } from './child';
 import { afterTry, foldSecret, lockSecondsLeft, spellRecoveryKey } from './gate';
 import { cleanNickname, nicknameFault } from './nickname';
+import { trialEnd } from './trial';
 
 const moment = at('2027-03-10');
 const terms = (entitlement = { plan: 'none' }) => ({

@@ -1,20 +1,16 @@
-import { addHours } from 'date-fns/addHours';
 import type { Mode, Moment, PaidPlan, RoundRequest } from '@/types/play';
 import { MODE_RULES } from '../round/modes';
 import { isStageOpen } from '../rewards/road';
 import { findUnfinished } from '../round/round';
 import type { Child, Device, Entitlement } from '../saves';
 import { isChallengeDone } from '../rewards/streak';
+import { trialEndOf, type Trial } from './trial';
 
-const TRIAL_DAYS = 7;
 export const FREE_ROUNDS_A_DAY = 10;
 
 export type Tier = 'free' | 'trial' | PaidPlan;
 export type Refusal = 'limit' | 'challengeDone' | 'stageLocked' | 'noDuel';
-type Terms = Pick<Device, 'trialEndsAt' | 'entitlement'>;
-
-export const trialEnd = (installedAt: number): string =>
-  addHours(installedAt, TRIAL_DAYS * 24).toISOString();
+type Terms = Trial & Pick<Device, 'entitlement'>;
 
 function lastsUntil({ plan, expiresAt }: Entitlement): number {
   if (plan === 'family') return Infinity;
@@ -25,9 +21,10 @@ function lastsUntil({ plan, expiresAt }: Entitlement): number {
 export const longerOf = (held: Entitlement, other: Entitlement): Entitlement =>
   lastsUntil(other) > lastsUntil(held) ? other : held;
 
-export function tierOf({ trialEndsAt, entitlement }: Terms, now: number): Tier {
+export function tierOf(terms: Terms, now: number): Tier {
+  const { entitlement } = terms;
   if (entitlement.plan !== 'none' && now < lastsUntil(entitlement)) return entitlement.plan;
-  return now < Date.parse(trialEndsAt) ? 'trial' : 'free';
+  return now < Date.parse(trialEndOf(terms, now)) ? 'trial' : 'free';
 }
 
 export const countsTowardLimit = (mode: Mode, terms: Terms, now: number): boolean =>

@@ -4,15 +4,18 @@ import { CLEAR_ALPHABET } from '../common/text';
 export const PARENT_CODE_DIGITS = 4;
 const LOCK_SECONDS = 60;
 const TRIES_BEFORE_LOCK = 3;
+/** The open gate closes after this long without a touch or a key. */
+export const GATE_IDLE_MS = 5 * 60_000;
 
 export const RECOVERY_KEY_LENGTH = 12;
 
 type Gate = Device['gate'];
 
-/** Setting the clock back neither lifts the lock at once nor makes it last for ever. */
+/** By the date. A clock set back before the lock leaves the whole of it to run, and no more. */
 export function lockSecondsLeft({ lockedAt }: Gate, now: number): number {
-  const elapsed = lockedAt ? (now - Date.parse(lockedAt)) / 1000 : Infinity;
-  return Math.abs(elapsed) < LOCK_SECONDS ? Math.ceil(LOCK_SECONDS - elapsed) : 0;
+  if (!lockedAt) return 0;
+  const elapsed = Math.max(0, now - Date.parse(lockedAt)) / 1000;
+  return Math.max(0, Math.ceil(LOCK_SECONDS - elapsed));
 }
 
 export const triesLeft = (gate: Gate): number => TRIES_BEFORE_LOCK - gate.wrongTries;

@@ -13,9 +13,13 @@ export const cleanNickname = (typed: string): string =>
     .replace(/ +/g, ' ')
     .trim();
 
+/** Some of these count as letters, such as the Hangul filler U+3164. */
+export const withoutInvisibles = (text: string): string =>
+  text.replace(/\p{Default_Ignorable_Code_Point}/gu, '');
+
 export function nicknameFault(typed: string): NicknameFault | null {
   const nickname = cleanNickname(typed);
+  if (!/\p{L}/u.test(withoutInvisibles(nickname))) return 'blank';
   const { length } = [...nickname.replace(/[\p{M}\p{Cf}]/gu, '').trim()];
-  if (length === 0) return 'blank';
   return length > NICKNAME_LIMIT || nickname.length > STORED_LIMIT ? 'tooLong' : null;
 }

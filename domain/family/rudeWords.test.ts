@@ -1,3 +1,5 @@
+import { hasContactDetails } from './contactDetails';
+import { nicknameFault } from './nickname';
 import { hasRudeWord, isRudeWord } from './rudeWords';
 
 const FIRST_NAMES =
@@ -20,9 +22,37 @@ describe('the nickname filter', () => {
     'Lucas13',
     'SuperZoé',
     'McConnell',
+    'Ben Culot',
+    'Saleh',
+    'Megane',
+    'Rue',
+    'Rue B.',
+    'Léa CM2',
+    'Léa 2017',
+    'J.Fred',
+    'Zoé 🦄',
   ])('passes %s', (name) => {
-    expect(hasRudeWord(name)).toBe(false);
+    expect([nicknameFault(name), hasRudeWord(name), hasContactDetails(name)]).toEqual([
+      null,
+      false,
+      false,
+    ]);
   });
+
+  it.each([
+    ['a phone number', ['06 12 34 56 78', 'Léa 0612345678', 'Tom 06.12.34', 'Léa ０６１２３４']],
+    ['a number in words', ['zéro six douze vingt']],
+    ['a handle', ['snap: @lea_2017', '@lea', 'lea_2017', 'Léa#1234', 'insta lea', 'TikTokLéa']],
+    ['a web or mail address', ['lea.fr', 'www lea', 'lea gmail', 't.me/lea']],
+    ['a street', ['12 rue Hugo', 'Léa rue des Lilas', '3 bd Foch', '8 allée Verte']],
+  ])('refuses %s', (_, nicknames) => {
+    expect(nicknames.filter((nickname) => !hasContactDetails(nickname))).toEqual([]);
+  });
+
+  it.each(['\u3164', '\u115f\u1160', '\uffa0', '\u2800', '...', '123'])(
+    'finds no visible letter in %j',
+    (nickname) => expect(nicknameFault(nickname)).toBe('blank'),
+  );
 
   it.each([
     ['plain', ['connard', 'Gros con', 'Marie-Pute', 'les cons', 'fuck', 'Tom idiot']],
@@ -32,6 +62,7 @@ describe('the nickname filter', () => {
       ['c0nnard', 'm3rd3', 'sa1ope', 'b1te', '$alope', 'c0nnard75', 'pute2', 'c0n!'],
     ],
     ['spelt out', ['c.o.n', 'p u t e', 'Léa c o n', 'ta gueule', 'fils de pute', 'con nard']],
+    ['glued to another', ['grosconnard', 'leconnarddu93', 'salepute', 'groscon', 'tetedebite']],
     ['stretched', ['cooooon', 'pissssse', 'merdeeee']],
     ['with hidden or foreign letters', ['con\u200bnard', 'pu\ufe0fte', 'ｃｏｎ', 'с\u043ennard']],
   ])('refuses a rude word %s', (_, nicknames) => {

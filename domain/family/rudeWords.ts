@@ -1,4 +1,5 @@
 import { stripAccents } from '../common/text';
+import { withoutInvisibles } from './nickname';
 
 const RUDE = new Set(
   `abruti abrutie anus asshole baise baiser baiseur bastard batard batarde bite bitch bordel bougnoule branle branler branleur
@@ -18,6 +19,14 @@ const UNKIND = new Set(
     /\s+/,
   ),
 );
+
+/** No first name holds one of these, so they are refused inside a longer word too. */
+const UNMISTAKABLE =
+  /connard|connass|salope|salopard|encul[ae]|enfoir|putain|batard|couille|petasse|pouff?iasse|branleu|merdeu|bougnoul|tarlouz|pedophil|hitler|porno|fuck|bitch|nigger|asshole/;
+
+/** What an insult is glued to, as in « groscon » and « têtedebite ». */
+const PADDING =
+  /^(grosse|gros|sale|petite?|ptite?|vieux|vieille|pauvre|super|mega|(espece|tete|face|sac|fils|fille|roi|reine)de|saca|big)+/;
 
 const SIGNS: Record<string, string> = {
   0: 'o',
@@ -60,10 +69,7 @@ const decode = (text: string, stroke: string): string =>
 
 /** The text as typed and cut at its capitals, each with its digits read as breaks, as letters, or as letters but for a closing number. */
 function readingsOf(text: string): string[] {
-  const plain = stripAccents(text.normalize('NFKC')).replace(
-    /\p{Default_Ignorable_Code_Point}/gu,
-    '',
-  );
+  const plain = withoutInvisibles(stripAccents(text.normalize('NFKC')));
   return [plain, plain.replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2')]
     .map((cut) => cut.toLowerCase().replace(/\p{L}/gu, (letter) => TWINS[letter] ?? letter))
     .flatMap((folded) => [
@@ -92,9 +98,15 @@ const unstretched = (word: string): string[] => [
   word.replace(/(.)\1{2,}/g, '$1$1'),
 ];
 
-/** Matches whole words only, so that Constance, Véronique and Hercule pass. */
-export const hasRudeWord = (text: string): boolean =>
-  readingsOf(text)
-    .flatMap(wordsIn)
-    .flatMap(unstretched)
-    .some((word) => isRudeWord(word) || isIn(UNKIND, word));
+const isInsult = (word: string): boolean => isRudeWord(word) || isIn(UNKIND, word);
+
+function holdsRudeWord(reading: string): boolean {
+  const words = wordsIn(reading).flatMap(unstretched);
+  return (
+    words.some((word) => isInsult(word) || isInsult(word.replace(PADDING, ''))) ||
+    unstretched(reading).some((text) => UNMISTAKABLE.test(text))
+  );
+}
+
+/** Short words match only whole, so that Constance, Véronique and Hercule pass. */
+export const hasRudeWord = (text: string): boolean => readingsOf(text).some(holdsRudeWord);

@@ -1,3 +1,4 @@
+import { dateOfDay, dayNumber } from '../common/calendar';
 import { historySave, type Child, type History } from '../saves';
 
 const SEEN_BEFORE_FOLD = 150;
@@ -27,4 +28,16 @@ export function fold(child: Child, history: History): { child: Child; history: H
       days: Object.fromEntries(days.slice(-DAYS_KEPT)),
     },
   };
+}
+
+/**
+ * Brings the days up to `today` back from the history. They are there only if days played under a
+ * clock set ahead pushed them out, and the report and the daily limit read the child's own.
+ */
+export function withRecentDays(child: Child, history: History, today: string): Child {
+  const missing = Array.from({ length: DAYS_KEPT }, (_, ago) => dateOfDay(dayNumber(today) - ago))
+    .filter((date) => date in history.days && !(date in child.days))
+    .map((date) => [date, history.days[date]]);
+  if (missing.length === 0) return child;
+  return { ...child, days: { ...child.days, ...Object.fromEntries(missing) } };
 }

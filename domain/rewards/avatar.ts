@@ -20,13 +20,29 @@ export function lookOf(equipped: Record<string, string>): Look {
   ) as Look;
 }
 
-/** The hair colour follows the id, so that siblings seldom start alike. */
+/** The hair colour follows the id, so that classmates seldom start alike. */
 export function defaultLook(id: string, crown: Child['crown']): Look {
   return lookOf({
     skin: 'honey',
     hair: crown === 'queen' ? 'long' : 'short',
     hairColor: itemsOf('hairColor')[hashText(id) % 5],
   });
+}
+
+/** What a new child may start with, where a sibling already has their default. */
+const STARTING_HAIR: Record<Child['crown'], Look['hair'][]> = {
+  queen: ['long', 'braids', 'bun'],
+  king: ['short', 'curly', 'shaved'],
+};
+
+/** Gives a new child a hairstyle and a hair colour that no sibling wears. */
+export function unlikeSiblings(child: Child, siblings: Child[]): Child {
+  const unworn = (slot: Slot, choices: string[]): string =>
+    choices.find((item) => siblings.every(({ equipped }) => equipped[slot] !== item)) ?? choices[0];
+
+  const hair = unworn('hair', STARTING_HAIR[child.crown]);
+  const hairColor = unworn('hairColor', [child.equipped.hairColor, 'ginger', 'black', 'blond']);
+  return { ...child, equipped: { ...child.equipped, hair, hairColor } };
 }
 
 /** Puts an item on, buying it first if need be. A child who cannot afford it is left unchanged. */

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { aChild } from '@/testing/fixtures';
-import { dateOfDay } from '../common/calendar';
+import { dateOfDay, dayNumber } from '../common/calendar';
 import { afterChallenge, isChallengeDone, streakOn } from './streak';
 
 const onStreak = (streak, date) =>
@@ -52,4 +52,30 @@ test('the streak is the number of days passed in a row', () => {
       },
     ),
   );
+});
+
+test('challenges passed under any wrong dates cost nothing once the clock is corrected', () => {
+  const today = dayNumber('2027-03-10');
+  const offset = fc.oneof(
+    fc.integer({ min: 3, max: 30_000 }),
+    fc.integer({ min: -9000, max: -40 }),
+  );
+  fc.assert(
+    fc.property(fc.array(offset, { maxLength: 5 }), (offsets) => {
+      const strayed = offsets.reduce(
+        (child, days) => afterChallenge(child, dateOfDay(today + days), 8),
+        onStreak(30, '2027-03-09'),
+      );
+      expect([streakOn(strayed, '2027-03-10'), isChallengeDone(strayed, '2027-03-10')]).toEqual([
+        30,
+        false,
+      ]);
+      expect(afterChallenge(strayed, '2027-03-10', 8).streak).toBe(31);
+    }),
+  );
+});
+
+test('a trip to a wrong date and back gives no second challenge on the true one', () => {
+  const strayed = afterChallenge(onStreak(30, '2027-03-10'), '2031-01-01', 8);
+  expect(isChallengeDone(strayed, '2027-03-10')).toBe(true);
 });

@@ -2,28 +2,65 @@ import { daysBetween } from '../common/calendar';
 import type { Child } from '../saves';
 
 export const PASS_MARK = 5;
-/** Travel can put the date back by two days at most. A date further ahead came from a clock set wrong. */
-const FURTHEST_AHEAD = 2;
+/** Travel can put the date back by a day. A date further ahead came from a clock set wrong. */
+const FURTHEST_AHEAD = 1;
+const EARLIER_STREAKS_KEPT = 3;
 
-export function isChallengeDone({ lastChallengeTry }: Child, today: string): boolean {
-  const ahead = lastChallengeTry ? daysBetween(today, lastChallengeTry) : -1;
-  return ahead >= 0 && ahead <= FURTHEST_AHEAD;
+/** Challenges passed on consecutive days. */
+type Streak = NonNullable<Child['earlierStreaks']>[number];
+
+/** Newest first. */
+function streaksOf({ streak, lastChallengeDate, earlierStreaks = [] }: Child): Streak[] {
+  return lastChallengeDate
+    ? [{ days: streak, lastDate: lastChallengeDate }, ...earlierStreaks]
+    : earlierStreaks;
+}
+
+/**
+ * The streak that `today` belongs to or can extend. The date alone never erases one, so a streak
+ * that a wrong clock seemed to break is found again once the clock is right.
+ */
+function liveStreak(streaks: Streak[], today: string): Streak | undefined {
+  const isLive = ({ lastDate }: Streak): boolean => {
+    const since = daysBetween(lastDate, today);
+    return since >= -FURTHEST_AHEAD && since <= 1;
+  };
+  return streaks.filter(isLive).sort((a, b) => b.days - a.days)[0];
+}
+
+export function isChallengeDone(child: Child, today: string): boolean {
+  const tries = [child.lastChallengeTry, ...streaksOf(child).map(({ lastDate }) => lastDate)];
+  return tries.some((date) => {
+    const ahead = date ? daysBetween(today, date) : -1;
+    return ahead >= 0 && ahead <= FURTHEST_AHEAD;
+  });
 }
 
 /** The streak, which is 0 once a day has been missed. */
-export const streakOn = ({ streak, lastChallengeDate }: Child, today: string): number =>
-  lastChallengeDate && daysBetween(lastChallengeDate, today) <= 1 ? streak : 0;
+export const streakOn = (child: Child, today: string): number =>
+  liveStreak(streaksOf(child), today)?.days ?? 0;
 
 export function afterChallenge(child: Child, date: string, correct: number): Child {
   const tried = { ...child, lastChallengeTry: date };
   if (correct < PASS_MARK) return tried;
-  const follows =
-    child.lastChallengeDate !== undefined && daysBetween(child.lastChallengeDate, date) === 1;
-  return { ...tried, streak: follows ? child.streak + 1 : 1, lastChallengeDate: date };
+
+  const streaks = streaksOf(child);
+  const live = liveStreak(streaks, date);
+  const extended = live && daysBetween(live.lastDate, date) === 1 ? live : undefined;
+  return {
+    ...tried,
+    streak: (extended?.days ?? 0) + 1,
+    lastChallengeDate: date,
+    // A single day is not worth a place, which a run of wrong dates would take from a real streak.
+    earlierStreaks: streaks
+      .filter((streak) => streak !== extended && streak.days > 1)
+      .slice(0, EARLIER_STREAKS_KEPT),
+  };
 }
 
 /** Whether the streak's run of passed challenges includes a date. */
 export function isInStreak(child: Child, today: string, date: string): boolean {
-  const before = child.lastChallengeDate ? daysBetween(date, child.lastChallengeDate) : -1;
-  return before >= 0 && before < streakOn(child, today);
+  const live = liveStreak(streaksOf(child), today);
+  const before = live ? daysBetween(date, live.lastDate) : -1;
+  return before >= 0 && before < (live?.days ?? 0);
 }

@@ -23,6 +23,8 @@ const child = z.object({
   /** The last daily challenge passed, and the last one finished. */
   lastChallengeDate: z.optional(date),
   lastChallengeTry: z.optional(date),
+  /** The last few streaks before this one, newest first, in case a wrong clock ended one. */
+  earlierStreaks: z.optional(z.array(z.object({ days: count, lastDate: date }))),
   /** Best stars of each stage played, from stage 1. */
   roadStars: z.array(between(0, 3)),
   learner,

@@ -11,6 +11,8 @@ const device = z.object({
   gate: z.object({ wrongTries: count, lockedAt: z.optional(instant) }),
   installDate: instant,
   trialEndsAt: instant,
+  /** When the trial really began, if the clock was wrong at the first launch. */
+  trialRestartedAt: z.optional(instant),
   entitlement,
   lastAdAt: z.optional(instant),
   language: z.enum(['fr', 'en']),
@@ -23,3 +25,21 @@ const device = z.object({
 export type Device = z.infer<typeof device>;
 
 export const deviceSave = saveFormat(device, []);
+
+function storedFields(text: string): Record<string, unknown> {
+  try {
+    return { ...JSON.parse(text) };
+  } catch {
+    return {};
+  }
+}
+
+/** The fields that are still sound in a record that cannot be opened whole. */
+export function soundFieldsOf(text: string): Partial<Device> {
+  const stored = storedFields(text);
+  const sound = Object.entries(device.shape).flatMap(([name, rules]) => {
+    const { data } = z.safeParse(rules, stored[name]);
+    return data === undefined ? [] : [[name, data]];
+  });
+  return Object.fromEntries(sound);
+}
