@@ -33,7 +33,13 @@ const BODIES = {
   mcq: { choices: ['a', 'à'], answer: 'a', remarks: {} },
   type: { answer: ['a'], remarks: {} },
   findError: { choices: ['Il', 'à'], answer: 'à', repair: 'a' },
-  order: { choices: ['dort.', 'Il'], answer: ['Il', 'dort.'], otherOrders: [], separator: ' ' },
+  order: {
+    choices: ['dort.', 'Il'],
+    answer: ['Il', 'dort.'],
+    otherOrders: [],
+    separator: ' ',
+    remarks: {},
+  },
   sort: {
     choices: ['chat', 'lire', 'petit'],
     answer: ['nom', 'verbe', 'adjectif'],
@@ -53,6 +59,8 @@ export function madeUpBankFile({
     subject,
     title: `Notion ${i}`,
     period: 1,
+    worked: { example: 'Exemple.', steps: ['Étape.'] },
+    tables: [],
     ruleText: 'Règle.',
     check: 'Astuce.',
     examples: [],

@@ -23,55 +23,118 @@ export const LEVELS = [1, 2, 3, 4, 5] as const;
 export const PERIODS = [1, 2, 3, 4, 5] as const;
 export type Period = (typeof PERIODS)[number];
 
+/** A text that may cite words, letters and sounds: see `domain/questions/markup.ts`. */
+export type Marked = string;
+
+export interface Conjugation {
+  title: string;
+  /** One form a row, with its ending in bold. */
+  rows: Marked[];
+}
+
 export interface Notion {
   id: string;
   grade: Grade;
   subject: Subject;
   title: string;
   period: Period;
-  /** Markdown. */
-  ruleText: string;
-  /** The teacher's check, in markdown. */
-  check: string;
-  examples: string[];
+  /** One sentence or word, and the steps that solve it. */
+  worked: { example: Marked; steps: Marked[] };
+  tables: Conjugation[];
+  /** Paragraphs, with a blank line between them. */
+  ruleText: Marked;
+  /** The teacher's check. */
+  check: Marked;
+  examples: Marked[];
+  /** For sorts: the notion that teaches the three terms. Until it opens, the bins use plain words. */
+  termsTaughtBy?: string;
 }
+
+/** Start and end in a string. */
+export type Span = [number, number];
 
 interface Shown {
   id: string;
-  prompt: string;
+  prompt: Marked;
   /** What the child reads, with `___` for a blank. May be empty. */
   text: string;
   /** Emoji drawn above the text. */
   picture?: string;
   /** A cue shown in brackets after the text, such as the verb to conjugate. */
   hint?: string;
-  /** Start and end, in `text`, of the words that the prompt asks about. */
-  target?: [number, number];
+  /** The words of `text` that the prompt asks about. */
+  target?: Span;
   /** Set when the question waits for a later period than its notion's. */
   period?: Period;
-  /** A word heard and written whole. Once missed, it comes back until it is right. */
-  dictation?: true;
-  explanation: string;
+  explanation: Marked;
   solution: string;
 }
 
-/** What to say about one foreseen wrong answer, before the explanation. */
-type Remarks = Record<string, string>;
+interface Voiced {
+  /** What the voice says after the instruction. `{solution}` and `{text}` stand for those fields. */
+  heard?: Marked;
+  /** The voice goes on to say each choice, tile or card. */
+  readsChoices?: true;
+  /** The name of each choice that is a picture alone. */
+  pictureNames?: Record<string, string>;
+  /** What the voice says once the question is answered, when that is not the solution. */
+  saidAnswer?: Marked;
+  /** Set when the question must be heard: what a child who can't listen sees for a moment. */
+  glimpse?: string;
+  /** A word heard and written whole. Once missed, it comes back until it is right. */
+  dictation?: true;
+}
 
-export type QuestionBody = Shown &
-  (
-    | { type: 'mcq'; choices: string[]; answer: string; remarks: Remarks }
-    | { type: 'type'; answer: string[]; remarks: Remarks; exactCase?: true }
-    | { type: 'findError'; choices: string[]; answer: string; repair: string }
-    | {
-        type: 'order';
-        choices: string[];
-        answer: string[];
-        otherOrders: string[][];
-        separator: string;
-      }
-    | { type: 'sort'; choices: string[]; answer: WordClass[]; reasons: string[] }
-  );
+/** What to say about each foreseen wrong answer. */
+export interface Replies {
+  /** Put before the explanation. */
+  remarks: Record<string, Marked>;
+  /** Given in place of the explanation. */
+  ownReasons?: Record<string, Marked>;
+}
+
+interface Choice extends Replies {
+  type: 'mcq';
+  choices: string[];
+  answer: string;
+}
+
+interface Typed extends Replies {
+  type: 'type';
+  answer: string[];
+  exactCase?: true;
+  /** The letters of the first answer that are easy to get wrong. */
+  hardSpot?: Span;
+  /** The few letters that a beginner gets in place of the keys. */
+  letterTiles?: string[];
+}
+
+interface Hunt {
+  type: 'findError';
+  choices: string[];
+  answer: string;
+  repair: string;
+}
+
+interface Puzzle extends Replies {
+  type: 'order';
+  /** Every tile, spare ones included. */
+  choices: string[];
+  answer: string[];
+  otherOrders: string[][];
+  separator: string;
+  /** The spare tiles, and the tile whose wrong forms they are. */
+  spare?: { tiles: string[]; rightTile: string };
+}
+
+interface Sort {
+  type: 'sort';
+  choices: string[];
+  answer: WordClass[];
+  reasons: Marked[];
+}
+
+export type QuestionBody = Shown & Voiced & (Choice | Typed | Hunt | Puzzle | Sort);
 
 export interface Exercise {
   id: string;

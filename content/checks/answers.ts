@@ -1,13 +1,20 @@
 import { isTypable, TYPED_LIMIT } from '@/domain/questions/keyboard';
-import { explanationLimit, keyOf, mark } from '@/domain/questions/marking';
+import { keyOf, mark } from '@/domain/questions/marking';
 import { wordAround } from '@/domain/common/text';
-import type { Question } from '@/types/content';
+import type { Question, Subject } from '@/types/content';
 import { acceptedSpellings } from '../pipeline/spellings';
 import { mistakesOf } from './mistakes';
+
+const NEEDS_A_SPARE: Subject[] = ['conjugation', 'agreement', 'homophones'];
 
 function* checkDoublets(question: Question): Generator<string> {
   if (question.type === 'findError' && acceptedSpellings(question.repair).includes(question.answer))
     yield `"${question.answer}" is a correct spelling`;
+  if (question.type === 'order' && question.spare) {
+    const rightForms = acceptedSpellings(question.spare.rightTile);
+    if (question.spare.tiles.some((tile) => rightForms.includes(tile)))
+      yield 'a spare tile is a correct spelling';
+  }
   if (question.type !== 'mcq' && question.type !== 'type') return;
   const filled = (choice: string): string => wordAround(question.text, choice);
   const right = question.type === 'mcq' ? question.answer : question.answer[0];
@@ -19,24 +26,13 @@ function* checkDoublets(question: Question): Generator<string> {
     yield 'a wrong choice is a correct spelling';
 }
 
-/** The key passes, every mistake fails, and each gets an explanation that fits the card. */
+/** The key passes and can be given, and every mistake fails. */
 export function* checkAnswers(question: Question): Generator<string> {
   if (!mark(question, keyOf(question)).correct) yield 'the key is marked wrong';
   const verdicts = mistakesOf(question).map((given) => mark(question, given));
   if (verdicts.some((verdict) => verdict.correct)) yield 'a wrong answer is marked right';
-  const limit = explanationLimit(question.grade);
-  const longest = verdicts.reduce(
-    (text, { explanation }) => (explanation.length > text.length ? explanation : text),
-    question.explanation,
-  );
-  if (longest.length > limit)
-    yield `an explanation is ${longest.length - limit} characters over the limit of ${limit}: ${longest}`;
-  if (
-    question.type === 'mcq' &&
-    new Set(verdicts.map((verdict) => verdict.explanation)).size < verdicts.length
-  ) {
-    yield 'each wrong choice needs its own remark: add an "if" rule or a note';
-  }
+  if (question.type === 'order' && !question.spare && NEEDS_A_SPARE.includes(question.subject))
+    yield 'a puzzle in this subject needs a spare tile, or the ear alone solves it';
   if (question.type === 'type' && question.answer.some((spelling) => spelling.length > TYPED_LIMIT))
     yield `a typed answer has ${TYPED_LIMIT} characters at most`;
   if (question.type === 'type' && !isTypable(question.answer[0]))

@@ -3,9 +3,11 @@ import path from 'node:path';
 import { loadModule } from 'hunspell-asm';
 import { BLANK, wordsOf } from '@/domain/common/text';
 import type { Question } from '@/types/content';
-import { explanationsOf, rightText } from './texts';
+import { rightText } from './texts';
 
 export type IsWord = (word: string) => boolean;
+
+const LONGEST_SYLLABLE = 3;
 
 export async function loadDictionary(): Promise<IsWord> {
   const hunspell = await loadModule();
@@ -13,40 +15,28 @@ export async function loadDictionary(): Promise<IsWord> {
   const mount = (name: string): string =>
     hunspell.mountBuffer(readFileSync(path.join(folder, name)), name);
   const speller = hunspell.create(mount('index.aff'), mount('index.dic'));
-  return (word) => speller.spell(word);
+
+  const known = new Map<string, boolean>();
+  return (word) => {
+    if (!known.has(word)) known.set(word, speller.spell(word));
+    return known.get(word)!;
+  };
 }
 
-/** Quotations and emphasis hold letters, endings and wrong forms; so do endings written after a hyphen. */
-export const withoutMentions = (text: string): string =>
-  text
-    .replace(
-      /«[^«»]*»|\*\*(?=[^*]{1,7}\*\*)[^*]*\*\*(?!\p{L})(?<!\p{L}\*\*[^*]*\*\*)|(?<!\p{L})-\p{L}+-?|\p{L}+-(?!\p{L})/gu,
-      ' ',
-    )
-    .replace(/\*/g, '');
-
-export function* checkWords(text: string, isWord: IsWord): Generator<string> {
-  for (const word of wordsOf(text)) {
-    if (!isWord(word) && !word.split(/[-’]/).every((part) => part.length < 2 || isWord(part)))
-      yield `"${word}" is not in the dictionary (a right word can go on an "allow:" line)`;
-  }
+export function unknownWords(text: string, isWord: IsWord): string[] {
+  const isCompound = (word: string): boolean =>
+    word.split(/[-’]/).every((part) => part.length < 2 || isWord(part));
+  return wordsOf(text).filter((word) => !isWord(word) && !isCompound(word));
 }
 
-/** Every word that a question presents as correct. */
-export function correctTexts(question: Question): string[] {
-  const detachedAnswer =
-    (question.type === 'mcq' || question.type === 'type') && !question.text.includes(BLANK)
-      ? question.solution
-      : '';
-  const prose = [
-    question.prompt,
-    question.hint ?? '',
-    detachedAnswer,
-    ...explanationsOf(question),
-  ].map(withoutMentions);
-  return [
-    question.text.includes(BLANK) ? rightText(question) : withoutMentions(rightText(question)),
-    ...(question.type === 'sort' ? question.choices : []),
-    ...prose,
-  ];
+/** Every word that a question shows as correct. Its prose is checked as the voice says it. */
+export function* checkShownWords(question: Question, isWord: IsWord): Generator<string> {
+  const shown = question.text.includes(BLANK)
+    ? rightText(question)
+    : rightText(question).replace(/«[^«»]*»|(?<!\p{L})-\p{L}+|\p{L}+-(?!\p{L})/gu, ' ');
+  const isSyllable = question.grade === 'CP' && shown.length <= LONGEST_SYLLABLE;
+  const cards = question.type === 'sort' ? question.choices : [];
+
+  for (const word of unknownWords([isSyllable ? '' : shown, ...cards].join(' '), isWord))
+    yield `"${word}" is not in the dictionary (a right word can go on an "allow:" line)`;
 }

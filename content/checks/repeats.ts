@@ -20,7 +20,7 @@ function taskOf(question: Question, words: string[]): string {
           question.solution === rightText(question) ? question.answer : question.solution,
         ]
       : [];
-  return JSON.stringify([question.type, words, shown, asked]);
+  return JSON.stringify([question.type, words, shown, asked, question.glimpse]);
 }
 
 export interface Repeats {

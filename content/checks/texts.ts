@@ -1,7 +1,10 @@
 import { isRudeWord } from '@/domain/family/rudeWords';
 import { BLANK, stripAccents, wordsOf } from '@/domain/common/text';
-import type { Grade, Notion, Question } from '@/types/content';
+import { plainText } from '@/domain/questions/markup';
+import { withoutPictures } from '@/domain/questions/pictures';
+import type { Grade, Marked, Notion, Question } from '@/types/content';
 
+const MOST_STEPS = 3;
 const LONGEST_SENTENCE: Record<Grade, number> = { CP: 6, CE1: 8, CE2: 10, CM1: 12, CM2: 15 };
 
 /** Everyday words that the nickname filter refuses. */
@@ -22,17 +25,32 @@ export function rightText(question: Question): string {
 }
 
 /** Whatever explains a question to the child. */
-export function explanationsOf(question: Question): string[] {
+export function explanationsOf(question: Question): Marked[] {
   if (question.type === 'sort') return question.reasons;
-  return [question.explanation, ...('remarks' in question ? Object.values(question.remarks) : [])];
+  if (question.type === 'findError') return [question.explanation];
+  return [question.explanation, ...Object.values({ ...question.remarks, ...question.ownReasons })];
 }
 
-export const lessonTexts = (notion: Notion): string[] => [
-  notion.title,
-  notion.ruleText,
-  notion.check,
-  ...notion.examples,
+export const lessonTexts = ({
+  title,
+  worked,
+  tables,
+  ruleText,
+  check,
+  examples,
+}: Notion): Marked[] => [
+  title,
+  worked.example,
+  ...worked.steps,
+  ...tables.flatMap((table) => [table.title, ...table.rows]),
+  ...ruleText.split('\n\n'),
+  check,
+  ...examples,
 ];
+
+function* checkMarks(text: Marked): Generator<string> {
+  if (/[*_]/.test(plainText(text).replaceAll(BLANK, ''))) yield `a * or _ is not closed: ${text}`;
+}
 
 export function* checkText(text: string): Generator<string> {
   for (const [pattern, message] of TYPOGRAPHY) if (pattern.test(text)) yield `${message}: ${text}`;
@@ -53,7 +71,11 @@ export function* checkQuestionTexts(question: Question): Generator<string> {
   for (const text of [question.prompt, question.solution, ...inPlace, ...explanationsOf(question)])
     yield* checkText(text);
   for (const text of [question.prompt, ...explanationsOf(question)]) {
-    if (!/^[\p{Lu}\d«]/u.test(text) || !/[.?!…](\u00a0»)?$/.test(text))
+    yield* checkMarks(text);
+    if (
+      !/^[\p{Lu}\d«_/*-]|^\p{L}+·/u.test(text) ||
+      !/[.?!…]$/.test(withoutPictures(plainText(text)).trim())
+    )
       yield `needs a capital and an end mark: ${text}`;
   }
   const longest = LONGEST_SENTENCE[question.grade];
@@ -63,4 +85,14 @@ export function* checkQuestionTexts(question: Question): Generator<string> {
       .some((sentence) => wordsOf(sentence).length > longest)
   )
     yield `a sentence has more than ${longest} words`;
+}
+
+export function* checkLessonTexts(notion: Notion): Generator<string> {
+  const { example, steps } = notion.worked;
+  if (!example || steps.length < 1 || steps.length > MOST_STEPS)
+    yield `a lesson has a "worked:" example and 1 to ${MOST_STEPS} "step:" lines`;
+  for (const text of lessonTexts(notion)) {
+    yield* checkText(text);
+    yield* checkMarks(text);
+  }
 }

@@ -2,6 +2,7 @@ import { checkAnswers } from '@/content/checks/answers';
 import { findRepeats } from '@/content/checks/repeats';
 import { checkQuestionTexts } from '@/content/checks/texts';
 import { checkVerb } from '@/content/checks/verbs';
+import { openBank } from '@/domain/questions/bank';
 import { LESSON, questionFrom } from '@/testing/fixtures';
 import { compile, readSourceFiles } from './compile';
 import { formatFault } from './fault';
@@ -10,7 +11,7 @@ import { idsIn, stampIds } from './ids';
 const FILE = 'ce2.spelling.essai.txt';
 const samples = Object.fromEntries(
   Object.entries(readSourceFiles()).filter(([file]) =>
-    /cp\.vocabulary\.premiers|ce1\.grammar\.adjectif|cm2\.conjugation\.imperatif/.test(file),
+    /cp\.vocabulary\.premiers|ce1\.spelling\.s-ss|cm2\.homophones\.leur/.test(file),
   ),
 );
 
@@ -22,6 +23,12 @@ test.each([
   ['straight apostrophes', (text) => text.replace(/’/g, "'")],
   ['curly apostrophes', (text) => text.replace(/'/g, '’')],
   ['blank lines and stray spaces', (text) => text.replace(/\n/g, ' \t\n\n  ')],
+  [
+    'capitals on the fields',
+    (text) =>
+      text.replace(/^(prompt|why|title)/gm, (name) => name[0].toUpperCase() + name.slice(1)),
+  ],
+  ['autocorrected arrows', (text) => text.replace(/ -> /g, ' → ')],
   ['no-break spaces', (text) => text.replace(/ (?=[?!:»])/g, '\u202f')],
 ])('sources saved with %s build the same bank', (_, resave) => {
   const { banks, faults } = compile(
@@ -38,6 +45,8 @@ test.each([
   ['## mcq 1 @aaaaa\nLéa [a|a] un vélo. @bbbbb', 12, 'twice'],
   ['## mcq 1 @aaaaa\nLéa [a|à] un vélo. @aaaaa', 12, 'also at'],
   ['## mcq 9 @aaaaa', 11, 'heading'],
+  ['## order 1 @aaaaa\nPromt: Range.\nIl dort. @bbbbb', 12, 'known field'],
+  ['## mcq 1 @aaaaa\nLéa [a|à] faim. ~futur @bbbbb', 12, 'no notion'],
   ['titel: Oups', 11, 'known field'],
   ['## findError 1 @aaaaa\nIl [a|à] mal à la main. @bbbbb', 12, 'occurs twice'],
   ['## mcq 1 @aaaaa\nwhy: Voir {1}.\nLéa [a|à] un vélo. @bbbbb', 13, 'no value'],
@@ -58,6 +67,21 @@ test('adding, moving or removing a question changes no other id', () => {
   const edited = stamp([...lines.slice(0, -3), 'Il [a|à] mal.', thirsty, hungry].join('\n'));
   expect(edited.split('\n').slice(-2)).toEqual([thirsty, hungry]);
   expect(idsIn([edited]).size).toBe(4);
+});
+
+test('a file that is not UTF-8 is refused, and never rewritten', () => {
+  const text = Buffer.from(`${LESSON}## mcq 1\nLéa [a|à] faim.`, 'latin1').toString('utf8');
+  const faults = [];
+  expect(stampIds(FILE, text, new Set(), faults)).toBe(text);
+  expect(faults.map(formatFault)).toEqual([expect.stringContaining('UTF-8')]);
+});
+
+test('a question that needs a later notion takes its period', () => {
+  const { banks } = compile({
+    [FILE]: `${LESSON}## mcq 1 @aaaaa\nIl [a|à] faim. ~futur @bbbbb\nIl [a|à] soif. @ccccc`,
+    'ce2.conjugation.futur.txt': LESSON.replace('period: 1', 'period: 4'),
+  });
+  expect(openBank(banks[2]).questions.map((question) => question.period)).toEqual([4, 1]);
 });
 
 describe('the checks catch', () => {

@@ -2,19 +2,21 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import {
   GRADES,
-  PERIODS,
-  SUBJECTS,
   type BankFile,
   type Exercise,
   type Notion,
+  type Period,
   type QuestionBody,
   type QuestionType,
 } from '@/types/content';
+import { forBeginners } from './beginners';
 import { attempt, formatFault, refuse, type Fault, type Place } from './fault';
-import { readChoice, readHunt, readOrder, readTyped, type Context } from './questions';
+import { notionNamed, readNotion } from './notion';
+import { readOrder } from './order';
+import type { Context } from './present';
+import { readChoice, readHunt, readTyped } from './questions';
 import { readSort } from './sort';
-import { readSource, type Source, type SourceLine } from './source';
-import { typeset } from './typography';
+import { readSource, wordingOf, type Source, type SourceLine } from './source';
 
 export const SOURCES =
   process.env.CONTENT_SOURCES ?? path.relative(process.cwd(), path.join(__dirname, '../sources'));
@@ -27,6 +29,8 @@ const READERS: Record<QuestionType, (body: string, context: Context) => Question
   sort: readSort,
 };
 
+const NEEDS = / ~([\w.-]+)$/;
+
 export interface Compiled {
   banks: BankFile[];
   sources: Source[];
@@ -35,96 +39,85 @@ export interface Compiled {
   faults: Fault[];
 }
 
-function readNotion({ file, lesson }: Source): Notion {
-  const id = path.basename(file, '.txt');
-  const [gradeName, subjectName] = id.split('.');
-  const grade = GRADES.find((name) => name.toLowerCase() === gradeName);
-  const subject = SUBJECTS.find((name) => name === subjectName);
-  if (!grade || !subject) refuse('a file is named <grade>.<subject>.<notion>.txt');
-  if (lesson.title.length !== 1 || lesson.check.length !== 1)
-    refuse('a lesson has one "title:" and one "check:"');
-  if (lesson.position.length !== 1 || !/^\d+$/.test(lesson.position[0].body))
-    refuse('a lesson has one "position:", a whole number');
-  const period = PERIODS.find((number) => `${number}` === lesson.period[0]?.body);
-  if (!period) refuse('a lesson has one "period:", from 1 to 5');
-  if (lesson.rule.length < 1 || lesson.example.length < 3)
-    refuse('a lesson has a "rule:" and three "example:" lines or more');
-  const set = (lines: SourceLine[]): string[] => lines.map((line) => typeset(line.body));
-  return {
-    id,
-    grade,
-    subject,
-    title: set(lesson.title)[0],
-    period,
-    ruleText: set(lesson.rule).join('\n\n'),
-    check: set(lesson.check)[0],
-    examples: set(lesson.example),
-  };
+function claimId(line: SourceLine, places: Compiled['places']): string {
+  const id = line.id ?? refuse('no id: run "npm run content:ids"');
+  const taken = places.get(id);
+  if (taken)
+    refuse(
+      `the id @${id} is also at ${taken.file}:${taken.line}; remove it from the newer line and run "npm run content:ids"`,
+    );
+  places.set(id, line);
+  return id;
+}
+
+function readQuestion(body: string, context: Context, grade: BankFile): QuestionBody {
+  const { notion, exercise, wording } = context;
+  const needed = [wording.needs, body.match(NEEDS)?.[1]].flatMap((name) =>
+    name ? notionNamed(name, grade.notions).period : [],
+  );
+  const read = READERS[exercise.type](body.replace(NEEDS, ''), context);
+  const question = notion.grade === 'CP' ? forBeginners(read, notion.period) : read;
+
+  const period = Math.max(notion.period, question.period ?? 1, ...needed) as Period;
+  const { period: _, ...inNotionPeriod } = question;
+  return period > notion.period ? { ...question, period } : inNotionPeriod;
 }
 
 function readExercises(
   source: Source,
   notion: Notion,
-  { places, faults }: Pick<Compiled, 'places' | 'faults'>,
+  grade: BankFile,
+  { places, faults }: Compiled,
 ): Exercise[] {
-  const claim = (line: SourceLine): string => {
-    const id = line.id ?? refuse('no id: run "npm run content:ids"');
-    const taken = places.get(id);
-    if (taken)
-      refuse(
-        `the id @${id} is also at ${taken.file}:${taken.line}; remove it from the newer line and run "npm run content:ids"`,
-      );
-    places.set(id, line);
-    return id;
-  };
   return source.exercises.flatMap((exercise) => {
-    const own = exercise.wording;
-    const wording = {
-      prompt: own.prompt ?? source.wording.prompt,
-      why: [...own.why, ...source.wording.why],
-      if: [...own.if, ...source.wording.if],
-    };
+    const wording = wordingOf(exercise, source);
     const id = attempt(exercise, faults, () =>
-      exercise.questions.length ? claim(exercise) : refuse('the exercise has no question'),
+      exercise.questions.length
+        ? claimId(exercise, places)
+        : refuse('the exercise has no question'),
     );
-    const questions = exercise.questions.flatMap(
-      (line) =>
-        attempt(line, faults, () =>
-          READERS[exercise.type](line.body, { id: claim(line), notion, exercise, wording }),
-        ) ?? [],
-    );
-    return id
-      ? [
-          {
-            id,
-            notionId: notion.id,
-            type: exercise.type,
-            difficulty: exercise.difficulty,
-            questions,
-          },
-        ]
-      : [];
+    const questions = exercise.questions.flatMap((line) => {
+      const read = (): QuestionBody =>
+        readQuestion(line.body, { id: claimId(line, places), notion, exercise, wording }, grade);
+      return attempt(line, faults, read) ?? [];
+    });
+    const { type, difficulty } = exercise;
+    return id ? { id, notionId: notion.id, type, difficulty, questions } : [];
   });
 }
+
+const rankOf = ({ lesson }: Source, field: 'period' | 'position'): number =>
+  Number(lesson[field][0]?.body) || 0;
 
 export function compile(texts: Record<string, string>): Compiled {
   const faults: Fault[] = [];
   const places = new Map<string, Place>();
   const banks = GRADES.map((grade): BankFile => ({ grade, notions: [], exercises: [] }));
-  const position = (source: Source): number => Number(source.lesson.position[0]?.body) || 0;
   const sources = Object.entries(texts)
     .map(([file, text]) => readSource(file, text, faults))
-    .sort((a, b) => position(a) - position(b));
-  for (const source of sources) {
+    .sort(
+      (a, b) =>
+        rankOf(a, 'period') - rankOf(b, 'period') || rankOf(a, 'position') - rankOf(b, 'position'),
+    );
+  const compiled = { banks, sources, places, faults };
+
+  // Every lesson comes first, since a question may name a later notion.
+  const lessons = sources.flatMap((source) => {
     const top = { file: source.file, line: 1 };
     const notion = attempt(top, faults, () => readNotion(source));
-    if (!notion) continue;
+    if (!notion) return [];
+    const grade = banks[GRADES.indexOf(notion.grade)];
     places.set(notion.id, top);
-    const bank = banks[GRADES.indexOf(notion.grade)];
-    bank.notions.push(notion);
-    bank.exercises.push(...readExercises(source, notion, { places, faults }));
+    grade.notions.push(notion);
+    return { source, notion, grade };
+  });
+
+  for (const { source, notion, grade } of lessons) {
+    for (const line of source.lesson.terms)
+      notion.termsTaughtBy = attempt(line, faults, () => notionNamed(line.body, grade.notions).id);
+    grade.exercises.push(...readExercises(source, notion, grade, compiled));
   }
-  return { banks, sources, places, faults };
+  return compiled;
 }
 
 export function readSourceFiles(folder: string = SOURCES): Record<string, string> {

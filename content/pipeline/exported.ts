@@ -1,3 +1,5 @@
+import { plainText, quotedText } from '@/domain/questions/markup';
+import { spokenQuestion } from '@/domain/questions/reading';
 import type { Question } from '@/types/content';
 
 /** Everything that is shown under the prompt, as one string. */
@@ -6,20 +8,8 @@ export const shownText = ({ picture, text, hint }: Question): string =>
 
 /** A question in the shape that `content:export` prints and that simulated pupils receive. */
 export function exported(question: Question) {
-  const {
-    id,
-    exerciseId,
-    grade,
-    subject,
-    notionId,
-    type,
-    difficulty,
-    prompt,
-    answer,
-    explanation,
-    solution,
-  } = question;
-  const choices = question.type === 'type' ? undefined : question.choices;
+  const { id, exerciseId, grade, subject, notionId, type, difficulty, answer, solution, period } =
+    question;
   return {
     id,
     exerciseId,
@@ -28,13 +18,14 @@ export function exported(question: Question) {
     notionId,
     type,
     difficulty,
-    prompt,
+    prompt: quotedText(question.prompt),
     text: shownText(question),
-    choices,
+    choices: question.type === 'type' ? undefined : question.choices,
     answer,
-    explanation,
+    explanation: plainText(question.explanation),
     solution,
-    period: question.period,
+    period,
+    spoken: spokenQuestion(question),
   };
 }
 

@@ -1,4 +1,5 @@
 import { hashText } from '@/domain/common/random';
+import type { Fault } from './fault';
 import { readSource } from './source';
 
 const ID_LENGTH = 5;
@@ -10,10 +11,21 @@ export const idsIn = (texts: string[]): Set<string> =>
   );
 
 /** Gives a new id to each exercise and question that has none, and adds it to `taken`. Ids say nothing of the grade, since duels upload them. */
-export function stampIds(file: string, text: string, taken: Set<string>): string {
+export function stampIds(
+  file: string,
+  text: string,
+  taken: Set<string>,
+  faults: Fault[] = [],
+): string {
+  const lineBreak = text.match(/\r\n|\r|\n/)?.[0];
   const lines = text.split(/\r\n|\r|\n/);
-  const unnamed = readSource(file, text, [])
-    .exercises.flatMap((exercise) => [exercise, ...exercise.questions])
+  const faultsBefore = faults.length;
+  const source = readSource(file, text, faults);
+  // A file that could not be read whole is never rewritten.
+  if (faults.length > faultsBefore) return text;
+
+  const unnamed = source.exercises
+    .flatMap((exercise) => [exercise, ...exercise.questions])
     .filter((line) => !line.id);
   for (const { line, body } of unnamed) {
     let id = `${file}${line}${body}`;
@@ -22,5 +34,5 @@ export function stampIds(file: string, text: string, taken: Set<string>): string
     taken.add(id);
     lines[line - 1] = `${lines[line - 1].trimEnd()} @${id}`;
   }
-  return unnamed.length ? lines.join('\n') : text;
+  return unnamed.length ? lines.join(lineBreak) : text;
 }

@@ -1,10 +1,15 @@
 import { BLANK } from '@/domain/common/text';
+import { splitPicture } from '@/domain/questions/pictures';
+import type { Span } from '@/types/content';
 import { refuse } from './fault';
 import { typeset } from './typography';
 
 export interface Option {
   text: string;
+  /** After `=`. */
   note?: string;
+  /** After `==`. */
+  reason?: string;
 }
 
 /** The parts of a question's line, whatever its type. */
@@ -13,7 +18,7 @@ export interface Line {
   hint?: string;
   /** The sentence, with its marks: a blank, `*target*` and `<fragment>`. */
   marked: string;
-  /** What follows `->`. */
+  /** What follows `->`, with a blank for its square brackets. */
   detached?: string;
   /** The right answer, then the wrong ones. */
   options: Option[];
@@ -21,40 +26,34 @@ export interface Line {
 }
 
 const BRACKETS = /\[([^[\]]*)\]/g;
-const PICTURE =
-  /^(?:(?:\p{Extended_Pictographic}|\p{Emoji_Modifier}|\p{Regional_Indicator}|[\d#]\ufe0f?\u20e3|[\u200d\ufe0f]) ?)+/u;
 
 /** Splits on the bars that are outside square brackets. */
 export const splitFields = (body: string): string[] =>
   body.split(/\|(?![^[]*\])/).map((field) => field.trim());
 
-function readOptions(inside: string): Option[] {
-  return inside.split('|').map((option) => {
-    const [text, ...note] = option.split('=').map((part) => part.trim());
-    if (!text) refuse('a choice is empty');
-    return { text: typeset(text), note: note.join('=') || undefined };
-  });
+function readOption(option: string): Option {
+  const [, text, signs, comment] = option.trim().match(/^([^=]*?) ?(?:(==?) ?(.*))?$/)!;
+  if (!text) refuse('a choice is empty');
+  return { text: typeset(text), [signs === '==' ? 'reason' : 'note']: comment || undefined };
 }
 
 export function readQuestionLine(body: string): Line {
   const [main, ...fields] = splitFields(body);
-  const picture = main.match(PICTURE)?.[0];
-  const [shown, detached, ...extra] = main
-    .slice(picture?.length ?? 0)
-    .split('->')
-    .map((part) => part.trim());
+  const { picture, words } = splitPicture(main);
+  const groups = [...words.matchAll(BRACKETS)];
+  const blanked = words.replace(BRACKETS, BLANK);
+  const [sentence, detached, ...extra] = blanked.split('->').map((part) => part.trim());
   if (extra.length) refuse('a line has one "->" at most');
-  const groups = [...main.matchAll(BRACKETS)];
   if (groups.length > 1) refuse('a line has one pair of square brackets at most');
-  if (/[[\]]/.test(main.replace(BRACKETS, ''))) refuse('a square bracket is not closed');
-  const sentence = shown.replace(BRACKETS, BLANK);
+  if (/[[\]]/.test(blanked)) refuse('a square bracket is not closed');
+
   const hint = sentence.match(/ \(([^()]+)\)$/);
   return {
-    picture: picture?.trim(),
+    picture,
     hint: hint ? typeset(hint[1]) : undefined,
     marked: typeset(sentence.slice(0, hint?.index)),
     detached,
-    options: groups.length ? readOptions(groups[0][1]) : [],
+    options: groups[0]?.[1].split('|').map(readOption) ?? [],
     fields,
   };
 }
@@ -69,9 +68,17 @@ export const fillBlank = (marked: string, word: string): string =>
 export const fragmentOf = (marked: string): string =>
   (marked.match(/<([^<>]+)>/)?.[1] ?? marked).replace(/(?<=\S)\.$/, '');
 
-export function targetOf(marked: string): [number, number] | undefined {
-  const parts = marked.replace(/[<>]/g, '').split('*');
+function spanOf(parts: string[], fault: string): Span | undefined {
   if (parts.length === 1) return undefined;
-  if (parts.length !== 3) refuse('a line has one *target* at most, between two stars');
+  if (parts.length !== 3) refuse(fault);
   return [parts[0].length, parts[0].length + parts[1].length];
 }
+
+export const targetOf = (marked: string): Span | undefined =>
+  spanOf(
+    marked.replace(/[<>]/g, '').split('*'),
+    'a line has one *target* at most, between two stars',
+  );
+
+export const hardSpotOf = (answer: string): Span | undefined =>
+  spanOf(answer.split(/[<>]/), 'an answer has one <hard spot> at most');

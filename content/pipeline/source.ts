@@ -4,15 +4,31 @@ import { cleanLine } from './typography';
 
 /** A template and the answers it applies to: exact ones, or patterns with `*`. */
 export interface Rule {
-  keys: string[];
+  answers: string[];
   template: string;
 }
 
-export interface Wording {
-  prompt?: string;
-  why: Rule[];
-  if: Rule[];
-}
+const SETTINGS = ['prompt', 'say', 'then', 'needs'] as const;
+const RULES = ['why', 'if', 'instead'] as const;
+const LESSON_FIELDS = [
+  'title',
+  'period',
+  'position',
+  'worked',
+  'step',
+  'table',
+  'rule',
+  'check',
+  'example',
+  'allow',
+  'terms',
+] as const;
+const FLAGS = ['capitals', 'heard', 'dictation'] as const;
+
+type LessonField = (typeof LESSON_FIELDS)[number];
+
+export type Wording = Partial<Record<(typeof SETTINGS)[number], string>> &
+  Record<(typeof RULES)[number], Rule[]>;
 
 export interface SourceLine extends Place {
   id?: string;
@@ -22,13 +38,10 @@ export interface SourceLine extends Place {
 export interface SourceExercise extends SourceLine {
   type: QuestionType;
   difficulty: number;
-  exactCase: boolean;
+  flags: (typeof FLAGS)[number][];
   wording: Wording;
   questions: SourceLine[];
 }
-
-const LESSON_FIELDS = ['title', 'period', 'position', 'rule', 'check', 'example', 'allow'] as const;
-type LessonField = (typeof LESSON_FIELDS)[number];
 
 export interface Source {
   file: string;
@@ -39,62 +52,92 @@ export interface Source {
 }
 
 const ID_SUFFIX = / ?@([a-z0-9]{5})$/;
-const FIELD = new RegExp(`^(${LESSON_FIELDS.join('|')}|prompt|why|if)(?: ([^:]+?))? ?: ?(.*)$`);
-const HEADING = new RegExp(`^## ?(${QUESTION_TYPES.join('|')}) ([1-5])( capitals)?$`);
+const FIELD = new RegExp(
+  `^(?:(${[...LESSON_FIELDS, ...SETTINGS].join('|')})|(${RULES.join('|')})(?: ([^:]+?))?) ?: ?(.*)$`,
+  'i',
+);
+/** One unaccented word and a colon, which no sentence opens with unless it has a capital and a space. */
+const MISSPELT_FIELD = /^(?:[a-z]+ ?|[A-Za-z]+):/;
+/** What editors turn `->` into. */
+const ARROW = /[→➔➜⇒\uf0e0\uf0e8]|[–—]>|-->/g;
 
-function readField(source: Source, [, name, keys, value]: RegExpMatchArray, place: Place): void {
+const noWording = (): Wording => ({ why: [], if: [], instead: [] });
+
+const among = <T extends string>(names: readonly T[], word = ''): T | undefined =>
+  names.find((name) => name.toLowerCase() === word.toLowerCase());
+
+function readField(source: Source, match: RegExpMatchArray, place: Place): void {
+  const [, plainName, ruleName, answers, value] = match;
+  const name = plainName ?? ruleName;
   const exercise = source.exercises.at(-1);
   if (!value) refuse(`"${name}:" is empty`);
   if (exercise?.questions.length) refuse(`"${name}:" must come before the exercise's questions`);
+
   const { wording } = exercise ?? source;
-  if (name === 'why' || name === 'if')
-    wording[name].push({ keys: keys?.split(/ ?, ?/) ?? ['*'], template: value });
-  else if (keys) refuse(`"${name}:" takes nothing before its colon`);
-  else if (name === 'prompt') wording.prompt = value;
+  const [rule, setting] = [among(RULES, name), among(SETTINGS, name)];
+  if (rule) wording[rule].push({ answers: answers?.split(/ ?, ?/) ?? ['*'], template: value });
+  else if (setting) wording[setting] = value;
   else if (exercise) refuse(`"${name}:" must come before the first exercise`);
-  else source.lesson[name as LessonField].push({ ...place, body: value });
+  else source.lesson[among(LESSON_FIELDS, name)!].push({ ...place, body: value });
+}
+
+function readHeading(line: SourceLine): SourceExercise {
+  const [typeName, level, ...words] = line.body.replace(/^## ?/, '').split(' ');
+  const type = among(QUESTION_TYPES, typeName);
+  const flags = words.flatMap((word) => among(FLAGS, word) ?? []);
+  if (!type || !/^[1-5]$/.test(level) || flags.length < words.length)
+    refuse(
+      `a heading reads "## <${QUESTION_TYPES.join('|')}> <1-5>", then any of ${FLAGS.join(', ')}`,
+    );
+  return { ...line, type, difficulty: Number(level), flags, wording: noWording(), questions: [] };
 }
 
 function readLine(source: Source, text: string, place: Place): void {
-  if (/[\ufffd\p{Cc}]/u.test(text)) refuse('the file is not saved as UTF-8');
   const line = { ...place, id: text.match(ID_SUFFIX)?.[1], body: text.replace(ID_SUFFIX, '') };
-  const field = text.match(FIELD);
-  if (text.startsWith('##')) {
-    const [, type, level, capitals] =
-      line.body.match(HEADING) ??
-      refuse(`a heading reads "## <${QUESTION_TYPES.join('|')}> <1-5>"`);
-    const wording = { why: [], if: [] };
-    source.exercises.push({
-      ...line,
-      type: type as QuestionType,
-      difficulty: Number(level),
-      exactCase: !!capitals,
-      wording,
-      questions: [],
-    });
-  } else if (field) readField(source, field, place);
-  else
-    (
-      source.exercises.at(-1) ??
-      refuse('this is neither a known field nor under an exercise heading')
-    ).questions.push(line);
+  if (text.startsWith('#')) return void source.exercises.push(readHeading(line));
+
+  const isQuestion = !!line.id || text.includes('[');
+  const field = isQuestion ? null : text.match(FIELD);
+  if (field) return readField(source, field, place);
+
+  const exercise = source.exercises.at(-1);
+  if (!exercise) refuse('this is neither a known field nor under an exercise heading');
+  if (!isQuestion && MISSPELT_FIELD.test(text))
+    refuse(`"${text.split(':')[0]}:" is not a known field`);
+  exercise.questions.push({ ...line, body: line.body.replace(ARROW, '->') });
 }
 
 /** Reads the outline of one notion's file. Question lines are kept as written. */
 export function readSource(file: string, text: string, faults: Fault[]): Source {
+  const lesson = Object.fromEntries(LESSON_FIELDS.map((name) => [name, [] as SourceLine[]]));
   const source: Source = {
     file,
-    lesson: { title: [], period: [], position: [], rule: [], check: [], example: [], allow: [] },
-    wording: { why: [], if: [] },
+    lesson: lesson as Source['lesson'],
+    wording: noWording(),
     exercises: [],
   };
-  text
-    .split(/\r\n|\r|\n/)
-    .map(cleanLine)
-    .forEach((line, index) => {
-      const place = { file, line: index + 1 };
-      if (line !== '' && !line.startsWith('//'))
-        attempt(place, faults, () => readLine(source, line, place));
+  const lines = text.split(/\r\n|\r|\n/).map(cleanLine);
+
+  const garbled = lines.findIndex((line) => /[\ufffd\p{Cc}]/u.test(line));
+  if (garbled >= 0) {
+    faults.push({
+      file,
+      line: garbled + 1,
+      message: 'the file is not saved as UTF-8: save it again with that encoding',
     });
+    return source;
+  }
+
+  lines.forEach((line, index) => {
+    const place = { file, line: index + 1 };
+    if (line !== '' && !line.startsWith('//'))
+      attempt(place, faults, () => readLine(source, line, place));
+  });
   return source;
+}
+
+/** An exercise's own lines come first, then those that stand above the first exercise. */
+export function wordingOf({ wording: own }: SourceExercise, { wording: shared }: Source): Wording {
+  const rules = RULES.map((name) => [name, [...own[name], ...shared[name]]]);
+  return { ...shared, ...own, ...Object.fromEntries(rules) };
 }

@@ -1,27 +1,42 @@
+import { BLANK } from '@/domain/common/text';
 import { refuse } from './fault';
+import { fillBlank, unmark } from './line';
 import type { Rule } from './source';
 import { typeset } from './typography';
 
 export interface Values {
   named: Record<string, string | undefined>;
-  /** The sentence with another word in its blank, for `{with …}`. */
-  swap?: (word: string) => string;
+  /** The sentence or its marked fragment, with the blank in which `{with …}` tries another word. */
+  fragment?: string;
 }
 
-const escape = (text: string): string => text.replace(/[.+?^${}()|[\]\\]/g, '\\$&');
+/** How much of the fragment each placeholder keeps around the word that it tries. */
+const TRIALS: Record<string, RegExp | undefined> = {
+  with: /.*___.*/,
+  upto: /.*___\p{L}*/u,
+  from: /\p{L}*___\p{L}*(?:[ -][\p{L}\p{N}’-]+)?/u,
+};
 
-function matches(key: string, text: string): boolean {
-  return new RegExp(`^${escape(typeset(key)).replace(/\*/g, '.*')}$`, 'iu').test(text);
+const patterns = new Map<string, RegExp>();
+
+function patternFor(answer: string): RegExp {
+  if (!patterns.has(answer)) {
+    const escaped = typeset(answer).replace(/[.+?^${}()|[\]\\]/g, '\\$&');
+    patterns.set(answer, new RegExp(`^${escaped.replace(/\*/g, '.*')}$`, 'iu'));
+  }
+  return patterns.get(answer)!;
 }
 
 /** The first rule that fits, in the order written. */
 export const findRule = (rules: Rule[], text: string): Rule | undefined =>
-  rules.find((rule) => rule.keys.some((key) => matches(key, text)));
+  rules.find((rule) => rule.answers.some((answer) => patternFor(answer).test(text)));
 
-function valueOf(name: string, { named, swap }: Values): string {
-  if (!name.startsWith('with '))
-    return named[name] ?? refuse(`{${name}} has no value in this question`);
-  return swap ? swap(name.slice('with '.length)) : refuse('{with …} needs a blank in the sentence');
+function valueOf(name: string, { named, fragment = '' }: Values): string {
+  const [verb, ...words] = name.split(' ');
+  const kept = TRIALS[verb];
+  if (!kept) return named[name] ?? refuse(`{${name}} has no value in this question`);
+  if (!fragment.includes(BLANK)) refuse(`{${verb} …} needs a blank in the sentence`);
+  return fillBlank(unmark(fragment).match(kept)![0], words.join(' '));
 }
 
 /** Fills the placeholders, innermost first. */

@@ -64,8 +64,11 @@ export function wordMeant(text: string, typed: string, filling: string): string 
     : inPlace;
 }
 
-/** Lengths of the start and of the end that two strings share, without overlap. */
-export function sharedEnds(a: string, b: string): { start: number; end: number } {
+/** Lengths of the start and of the end that two strings or lists share, without overlap. */
+export function sharedEnds(
+  a: ArrayLike<string>,
+  b: ArrayLike<string>,
+): { start: number; end: number } {
   const shortest = Math.min(a.length, b.length);
   let start = 0;
   while (start < shortest && a[start] === b[start]) start++;

@@ -32,8 +32,7 @@ export function compare(question: Question, verdict: Verdict): Comparison {
   if (question.type === 'order' && question.separator)
     return { given: byPlace(expected, given), expected: byPlace(given, expected) };
   const isSpelling =
-    question.type === 'order' ||
-    (question.type !== 'sort' && describeSlip(given, expected) !== null);
+    question.type === 'order' || (question.type !== 'sort' && !!describeSlip(given, expected));
   const ignoreCase = question.type === 'type' && !question.exactCase;
   const side = (from: string, to: string): Stretch[] =>
     (isSpelling

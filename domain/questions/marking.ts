@@ -1,21 +1,29 @@
-import type { Given, Grade, Question, QuestionOf } from '@/types/content';
+import type { Given, Grade, Marked, Question, QuestionOf, Replies } from '@/types/content';
+import { BLANK, foldTyping, sharedEnds, wordAround, wordMeant } from '../common/text';
+import { citeLetters } from './markup';
 import { describeSlip } from './slips';
-import { foldTyping, quote, sharedEnds, wordAround, wordMeant } from '../common/text';
 
 export interface Verdict {
   correct: boolean;
-  /** What the child reads: a word on this very mistake, then the teacher's check. */
-  explanation: string;
+  /** The card's reason: a word on this very mistake, then the teacher's check. */
+  explanation: Marked;
   /** The part of the answer that went wrong, beside its right form. Both are the right form after a right answer. */
   given: string;
   expected: string;
 }
 
-/** Characters in an explanation, at most. */
+/** Characters in a reason, at most. A sort has one reason for each misplaced word. */
 export const explanationLimit = (grade: Grade): number => (grade === 'CP' ? 120 : 220);
 
-const sentences = (...parts: (string | null | undefined)[]): string =>
-  parts.filter(Boolean).join(' ');
+/** For a puzzle whose spare tiles were rightly left out: the notion's reason would be beside the point. */
+const ONLY_THE_ORDER = {
+  words:
+    'Tu as pris les bonnes étiquettes. Relis-les dans l’ordre, de la majuscule jusqu’au point.',
+  syllables:
+    'Tu as pris les bonnes étiquettes. Dis le mot lentement : pose d’abord ce que tu entends en premier.',
+};
+
+const sentences = (...parts: (Marked | undefined)[]): Marked => parts.filter(Boolean).join(' ');
 
 const right = (question: Question, form: string): Verdict => ({
   correct: true,
@@ -24,26 +32,35 @@ const right = (question: Question, form: string): Verdict => ({
   expected: form,
 });
 
-function wrong(
-  question: Question,
-  remark: string | null | undefined,
-  given: string,
-  expected: string,
-): Verdict {
-  return { correct: false, explanation: sentences(remark, question.explanation), given, expected };
+const wrong = (explanation: Marked, given: string, expected: string): Verdict => ({
+  correct: false,
+  explanation,
+  given,
+  expected,
+});
+
+/** The reason for a wrong answer that the writer foresaw. */
+function replyTo(question: Question & Replies, mistake: string): Marked {
+  return (
+    question.ownReasons?.[mistake] ?? sentences(question.remarks[mistake], question.explanation)
+  );
 }
+
+export const foreseenMistakes = ({ remarks, ownReasons }: Replies): string[] =>
+  Object.keys({ ...remarks, ...ownReasons });
 
 function markChoice(question: QuestionOf<'mcq'>, given: string): Verdict {
   const picked = question.choices.find((choice) => foldTyping(choice) === foldTyping(given));
   if (picked === question.answer) return right(question, picked);
-  return wrong(question, picked && question.remarks[picked], picked ?? given, question.answer);
+  const reason = picked ? replyTo(question, picked) : question.explanation;
+  return wrong(reason, picked ?? given, question.answer);
 }
 
 function missingPlural(
   question: QuestionOf<'type'>,
   typed: string,
   expected: string,
-): string | null {
+): Marked | undefined {
   const mark = expected.slice(typed.length);
   const fromSingular = question.hint === typed || `${question.hint}e` === typed;
   const isPlural =
@@ -51,17 +68,21 @@ function missingPlural(
     fromSingular &&
     expected.startsWith(typed) &&
     /^[sx]$/.test(mark);
-  return isPlural ? `Il manque le ${quote(mark)} du pluriel.` : null;
+  return isPlural ? `Il manque le ${citeLetters(mark)} du pluriel.` : undefined;
+}
+
+/** A child may write just what is missing, or its whole word, with or without the « l’ » before it. */
+function waysToWrite(text: string, filling: string): string[] {
+  const withElision = text.match(/[\p{L}’-]*___[\p{L}’-]*/u)?.[0].replace(BLANK, () => filling);
+  return [filling, wordAround(text, filling), withElision ?? filling];
 }
 
 function markTyped(question: QuestionOf<'type'>, given: string): Verdict {
   const fold = (text: string): string =>
     question.exactCase ? foldTyping(text) : foldTyping(text).toLowerCase();
   const typed = fold(given);
-  const whole = (filling: string): string => fold(wordAround(question.text, filling));
-  // Where only some letters are missing, a child who writes out the whole word is right too.
-  const match = question.answer.find(
-    (spelling) => fold(spelling) === typed || whole(spelling) === typed,
+  const match = question.answer.find((spelling) =>
+    waysToWrite(question.text, spelling).some((way) => fold(way) === typed),
   );
   if (match) return right(question, match);
 
@@ -72,24 +93,32 @@ function markTyped(question: QuestionOf<'type'>, given: string): Verdict {
   const nearest = question.answer.reduce((best, spelling) =>
     likeness(spelling) > likeness(best) + 1 ? spelling : best,
   );
-  const foreseen = Object.keys(question.remarks).find((mistake) => fold(mistake) === typed);
-  const slip = describeSlip(fold(wordMeant(question.text, typed, nearest)), whole(nearest));
+  const written = given.normalize('NFC').trim();
+  const slip = describeSlip(
+    fold(wordMeant(question.text, typed, nearest)),
+    fold(wordAround(question.text, nearest)),
+  );
+
   // A child who has every letter right is told so, whatever else the writer foresaw.
-  const onlyMarks = slip?.startsWith('Il manque seulement') ? slip : null;
-  const remark =
-    onlyMarks ??
-    (foreseen && question.remarks[foreseen]) ??
-    missingPlural(question, typed, fold(nearest)) ??
-    slip;
-  return wrong(question, remark, given.normalize('NFC').trim(), nearest);
+  const foreseen = foreseenMistakes(question).find((mistake) => fold(mistake) === typed);
+  if (foreseen && slip?.kind !== 'marks')
+    return wrong(replyTo(question, foreseen), written, nearest);
+
+  const remark = missingPlural(question, typed, fold(nearest)) ?? slip?.remark;
+  return wrong(sentences(remark, question.explanation), written, nearest);
 }
 
 function markHunt(question: QuestionOf<'findError'>, given: string): Verdict {
   if (foldTyping(given) === foldTyping(question.answer)) return right(question, question.repair);
-  const repair = `Il faut ${quote(question.repair)}, pas ${quote(question.answer)}.`;
-  const cleared = sentences(`${quote(given)} est bien écrit.`, repair);
-  const fits = sentences(cleared, question.explanation).length <= explanationLimit(question.grade);
-  return wrong(question, fits ? cleared : repair, question.answer, question.repair);
+  return wrong(question.explanation, question.answer, question.repair);
+}
+
+function puzzleReason(question: QuestionOf<'order'>, given: string[]): Marked {
+  if (!question.spare) return question.explanation;
+  const placed = given.map(foldTyping);
+  const spare = question.spare.tiles.find((tile) => placed.includes(foldTyping(tile)));
+  if (spare) return replyTo(question, spare);
+  return question.separator ? ONLY_THE_ORDER.words : ONLY_THE_ORDER.syllables;
 }
 
 function markOrder(question: QuestionOf<'order'>, given: string[]): Verdict {
@@ -101,35 +130,28 @@ function markOrder(question: QuestionOf<'order'>, given: string[]): Verdict {
     (best, order) => (tilesInPlace(order) > tilesInPlace(best) ? order : best),
     question.answer,
   );
-  const at = tilesInPlace(nearest);
   const expected = nearest.join(question.separator);
-  if (at === nearest.length && given.length === at) return right(question, expected);
-  const tile = nearest[at] && quote(nearest[at].replace(/[.,]$/, ''));
-  const remark =
-    tile &&
-    (at === 0
-      ? `Commence par ${tile}.`
-      : `Après ${quote(nearest[at - 1].replace(/,$/, ''))}, place ${tile}.`);
-  return wrong(question, remark, given.join(question.separator), expected);
+  if (tilesInPlace(nearest) === nearest.length && given.length === nearest.length)
+    return right(question, expected);
+  return wrong(puzzleReason(question, given), given.join(question.separator), expected);
 }
 
+/** The places, in a sort's cards, of those that are not in their bin. */
+export const misplacedCards = (question: QuestionOf<'sort'>, bins: string[]): number[] =>
+  question.answer.flatMap((bin, i) => (bin === bins[i] ? [] : i));
+
 function markSort(question: QuestionOf<'sort'>, given: string[]): Verdict {
-  const astray = question.answer.flatMap((bin, i) => (bin === given[i] ? [] : [i]));
+  const astray = misplacedCards(question, given);
   if (astray.length === 0)
     return {
       ...right(question, question.solution),
       correct: given.length === question.answer.length,
     };
-  const explanation = astray
-    .map((i) => question.reasons[i])
-    .reduce((text, reason) =>
-      sentences(text, reason).length <= explanationLimit(question.grade)
-        ? sentences(text, reason)
-        : text,
-    );
+
   const placed = (bins: string[]): string =>
     astray.map((i) => `${question.choices[i]} → ${bins[i] ?? '?'}`).join('\n');
-  return { correct: false, explanation, given: placed(given), expected: placed(question.answer) };
+  const reasons = astray.map((i) => question.reasons[i]);
+  return wrong(sentences(...reasons), placed(given), placed(question.answer));
 }
 
 /** The one judge of every answer, in the app, the simulator and `content:mark`. */

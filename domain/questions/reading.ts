@@ -1,25 +1,44 @@
-import type { Question } from '@/types/content';
-import { BLANK_WORD, wordsOf } from '../common/text';
+import type { Question, QuestionBody } from '@/types/content';
+import { BLANK, BLANK_WORD } from '../common/text';
+import type { Verdict } from './marking';
+import { splitPicture } from './pictures';
+import { inTurn, named, speakable, spoken } from './spoken';
 
-/** Drops what a voice would name or spell out. */
-export const speakable = (text: string): string =>
-  text
-    .replace(/\p{Extended_Pictographic}|\p{Emoji_Modifier}|[\ufe0f\u200d*]/gu, '')
-    .replace(/→/g, ',')
-    .replace(/\s+/g, ' ')
-    .trim();
-
-/** True when sounding the text out is the very task, so that hearing it would give the answer. */
-function mustDecode({ grade, subject, type, notionId, text }: Question): boolean {
-  if (subject === 'spelling') return grade === 'CP' || type === 'findError';
-  return notionId === 'cp.vocabulary.premiers-mots' && wordsOf(text).length <= 2;
+/** The sentence with a pause for its blank, then the hint. A blank for punctuation takes no word with it. */
+function withPause({ text, hint, solution }: QuestionBody): string {
+  const at = text.indexOf(BLANK);
+  const filling = solution.slice(at, solution.length - (text.length - at - BLANK.length));
+  const sentence = text.replace(/\p{L}/u.test(filling) ? BLANK_WORD : BLANK, ' … ');
+  return inTurn([speakable(sentence), hint && spoken(hint)]);
 }
 
-/** The instruction and the sentence. A word that holds the blank becomes a pause; choices, tiles and pictures are never read. */
-export function spokenQuestion(question: Question): string {
-  if (mustDecode(question)) return speakable(question.prompt);
-  const sentence = question.text.replace(BLANK_WORD, '…');
-  return speakable(
-    [question.prompt, sentence, question.hint && `(${question.hint})`].filter(Boolean).join(' '),
-  );
+/** What the voice says between the instruction and the choices. */
+export function heardPart(question: QuestionBody): string {
+  return spoken(question.heard ?? '')
+    .replace('{solution}', () => speakable(question.solution))
+    .replace('{text}', () => withPause(question));
 }
+
+/** A choice, tile or card as the voice says it. Nothing where reading it is the task. */
+export function spokenChoice(question: QuestionBody, choice: string): string | undefined {
+  if (!question.readsChoices) return undefined;
+  return question.pictureNames?.[choice] ?? speakable(named(splitPicture(choice).words));
+}
+
+export function spokenChoices(question: QuestionBody): string[] {
+  if (question.type === 'type') return [];
+  return question.choices.flatMap((choice) => spokenChoice(question, choice) ?? []);
+}
+
+/** All that the voice says before the answer. */
+export const spokenQuestion = (question: QuestionBody): string =>
+  inTurn([spoken(question.prompt), heardPart(question), ...spokenChoices(question)]);
+
+/** The right sentence or word. */
+export const spokenAnswer = ({ saidAnswer, solution }: QuestionBody): string =>
+  saidAnswer === undefined ? speakable(named(solution)) : spoken(saidAnswer);
+
+/** The card: the right form, then the reason. The child's own spelling is never said. */
+export const spokenCard = (question: Question, verdict: Verdict): string =>
+  inTurn([spokenAnswer(question), spoken(verdict.explanation)]);
+export { speakable } from './spoken';

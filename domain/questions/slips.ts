@@ -1,55 +1,80 @@
-import { quote, sharedEnds, stripAccents } from '../common/text';
+import type { Marked } from '@/types/content';
+import { sharedEnds, stripAccents } from '../common/text';
+import { citeLetters } from './markup';
 
-const LONGEST_QUOTED = 5;
-const JOINERS = /[’ -]/g;
-const JOINER_NAMES: Record<string, string> = { '’': 'l’apostrophe', '-': 'le trait d’union' };
-
-function accentSlip(given: string, expected: string): string {
-  const wrong = [...expected].flatMap((letter, i) =>
-    letter === given[i] ? [] : [{ want: letter, got: given[i] }],
-  );
-  const { want, got } = wrong[0];
-  if (!wrong.every((pair) => pair.got === stripAccents(pair.want)))
-    return `Il faut ${quote(want)}, pas ${quote(got)}.`;
-  if (wrong.length > 1)
-    return wrong.some((pair) => pair.want === 'ç')
-      ? `Il faut ${quote(want)}, pas ${quote(got)}.`
-      : 'Il manque seulement les accents.';
-  if (want === 'ç') return 'Il manque seulement la cédille.';
-  return `Il manque seulement ${/[ëïü]/.test(want) ? 'le tréma' : 'l’accent'} sur ${quote(want)}.`;
+export interface Slip {
+  /** `marks`: every letter is right, and only an accent or a cedilla is missing. */
+  kind: 'marks' | 'capital' | 'joining' | 'letters';
+  remark: Marked;
 }
 
-function letterSlip(given: string, expected: string): string | null {
+const JOINERS = /[’ -]/g;
+const JOINER_NAMES: Record<string, string> = { '’': 'l’apostrophe', '-': 'le trait d’union' };
+const MOST_SPELLINGS_CITED = 2;
+
+/** Letters that make one sound together, or else any one character. */
+const SPELLING =
+  /eau|œu|(?:oi|ai|ei|[aeiouy])[nm](?![aeiouyéèêâîônmh])|[ao]u|[aeo][iî]|eu|ch|ph|gn|qu|gu(?=[eiéèêy])|([bcdflmnprst])\1|./gu;
+
+/** Cuts a word into its spellings, so that no remark or mark splits one. */
+export const spellingsOf = (word: string): string[] => word.match(SPELLING) ?? [];
+
+const replace = (want: string, got: string): Marked =>
+  `faut ${citeLetters(want)}, pas ${citeLetters(got)}.`;
+
+function accentSlip(given: string, expected: string): Slip {
+  const wrong = [...expected].flatMap((want, i) =>
+    want === given[i] ? [] : { want, got: given[i] },
+  );
+  const [{ want, got }] = wrong;
+  const onlyMissing = wrong.every((pair) => pair.got === stripAccents(pair.want));
+  const lacksCedilla = wrong.some((pair) => pair.want === 'ç');
+
+  if (!onlyMissing || (lacksCedilla && wrong.length > 1))
+    return { kind: 'letters', remark: `Il ${replace(want, got)}` };
+  if (lacksCedilla) return { kind: 'marks', remark: 'Il manque seulement la cédille.' };
+  if (wrong.length > 1) return { kind: 'marks', remark: 'Il manque seulement les accents.' };
+  const mark = /[ëïü]/.test(want) ? 'le tréma' : 'l’accent';
+  return { kind: 'marks', remark: `Il manque seulement ${mark} sur ${citeLetters(want)}.` };
+}
+
+function joiningRemark(given: string, expected: string): Marked | undefined {
   const { start, end } = sharedEnds(given, expected);
   const want = expected.slice(start, expected.length - end);
   const got = given.slice(start, given.length - end);
-  if (start + end === 0 && Math.max(want.length, got.length) > 3) return null;
-  if (Math.max(want.length, got.length) > LONGEST_QUOTED) return null;
-  if (expected.replace(JOINERS, '') === given.replace(JOINERS, '')) {
-    if (want === '')
-      return got === ' ' ? 'Il ne faut pas d’espace.' : `Il y a ${quote(got)} en trop.`;
-    if (want === ' ') return 'Il faut séparer les mots.';
-    if (want in JOINER_NAMES) return `Il manque ${JOINER_NAMES[want]}.`;
-  }
-  if ((want + got).includes(' ')) return null;
-  const place = end === 0 ? ' à la fin' : start === 0 ? ' au début' : '';
-  if (got === '')
-    return want === expected[start - 1]
-      ? `Il faut deux ${quote(want)}.`
-      : `Il manque ${quote(want)}${place}.`;
-  if (want === '')
-    return got === expected[start - 1]
-      ? `Il faut un seul ${quote(got)}.`
-      : `Il y a ${quote(got)} en trop${place}.`;
-  if (end === 0 && start > 0) return `À la fin, il faut ${quote(want)}, pas ${quote(got)}.`;
-  return `Il faut ${quote(want)}, pas ${quote(got)}.`;
+  if (want === ' ') return 'Il faut séparer les mots.';
+  if (want in JOINER_NAMES) return `Il manque ${JOINER_NAMES[want]}.`;
+  if (got === ' ') return 'Il ne faut pas d’espace.';
+  return got in JOINER_NAMES ? `Enlève ${JOINER_NAMES[got]}.` : undefined;
 }
 
-/** Names, for a child, what separates a misspelling from the right word. Null when the two are too far apart to compare. */
-export function describeSlip(given: string, expected: string): string | null {
+function lettersRemark(given: string, expected: string): Marked | undefined {
+  const [gots, wants] = [spellingsOf(given), spellingsOf(expected)];
+  const { start, end } = sharedEnds(gots, wants);
+  const [got, want] = [gots, wants].map((all) => all.slice(start, all.length - end).join(''));
+
+  const differing = Math.max(gots.length, wants.length) - start - end;
+  const isAnotherWord = differing > MOST_SPELLINGS_CITED || differing > Math.max(1, start + end);
+  if (isAnotherWord || /[’ -]/.test(want + got)) return undefined;
+
+  const place = end === 0 ? ' à la fin' : start === 0 ? ' au début' : '';
+  if (want === got + got) return `Il faut deux ${citeLetters(got)}.`;
+  if (got === want + want) return `Il faut un seul ${citeLetters(want)}.`;
+  if (got === '') return `Il manque ${citeLetters(want)}${place}.`;
+  if (want === '') return `Il y a ${citeLetters(got)} en trop${place}.`;
+  return end === 0 && start > 0 ? `À la fin, il ${replace(want, got)}` : `Il ${replace(want, got)}`;
+}
+
+/** Names, for a child, what separates a misspelling from the right word. Nothing when they are two different words. */
+export function describeSlip(given: string, expected: string): Slip | undefined {
   const [got, want] = [given.toLowerCase(), expected.toLowerCase()];
-  if (got === want)
-    return given === got ? 'Il manque la majuscule.' : 'Il y a une majuscule en trop.';
+  if (got === want) {
+    const remark = given === got ? 'Il manque la majuscule.' : 'Il y a une majuscule en trop.';
+    return { kind: 'capital', remark };
+  }
   if (stripAccents(got) === stripAccents(want)) return accentSlip(got, want);
-  return letterSlip(got, want);
+
+  const isJoining = got.replace(JOINERS, '') === want.replace(JOINERS, '');
+  const remark = isJoining ? joiningRemark(got, want) : lettersRemark(got, want);
+  return remark ? { kind: isJoining ? 'joining' : 'letters', remark } : undefined;
 }

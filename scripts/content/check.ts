@@ -1,23 +1,27 @@
 import { checkBank } from '@/content/checks';
-import { compile, readSourceFiles } from '@/content/pipeline/compile';
-import { formatFault } from '@/content/pipeline/fault';
-import { QUESTION_TYPES } from '@/types/content';
-import { isSelected } from './selection';
+import { reasonLengths } from '@/content/checks/reasons';
+import { QUESTION_TYPES, type Question } from '@/types/content';
+import { compileSelection, reportFaults } from './selection';
+
+function census(questions: Question[]): string {
+  const byType = QUESTION_TYPES.map(
+    (type) => `${questions.filter((question) => question.type === type).length} ${type}`,
+  );
+  return `${questions.length} questions (${byType.join(', ')})`;
+}
 
 async function main(): Promise<void> {
-  const compiled = compile(readSourceFiles());
+  const { compiled, isSelected, questions } = compileSelection();
   const faults = await checkBank(compiled, isSelected);
-  for (const fault of faults) console.error(formatFault(fault));
-  const exercises = compiled.banks
-    .flatMap((bank) => bank.exercises)
-    .filter(({ id }) => isSelected(compiled.places.get(id)!.file));
-  const byType = QUESTION_TYPES.map(
-    (type) => `${exercises.filter((exercise) => exercise.type === type).length} ${type}`,
-  ).join(', ');
+  const { median, long } = reasonLengths(questions);
+
+  reportFaults(faults);
   console.log(
-    `${exercises.length} exercises (${byType}), ${exercises.flatMap((exercise) => exercise.questions).length} questions, ${faults.length} faults`,
+    `${new Set(questions.map((question) => question.exerciseId)).size} exercises, ${census(questions)}`,
   );
-  process.exitCode = faults.length ? 1 : 0;
+  console.log(`In period 1: ${census(questions.filter((question) => question.period === 1))}`);
+  console.log(`Words in a reason: median ${median}, 95th percentile ${long}`);
+  console.log(`${faults.length} faults`);
 }
 
 void main();
