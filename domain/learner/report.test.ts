@@ -138,8 +138,9 @@ test('the largest saves that five years can make stay under 1 MB a key and 3 MB 
       { counted: 10, rounds: 20, ms: 24_000_000 },
     ]),
   );
+  const longestMistake = { questionId: 'abcde', given: Array(16).fill('a'.repeat(40)) };
   const mastery = Object.fromEntries(
-    ids(127).map((id) => [
+    ids(150).map((id, index) => [
       `cm2.grammar.complement-circonstanciel-${id}`,
       {
         score: 1 / 3,
@@ -147,15 +148,26 @@ test('the largest saves that five years can make stay under 1 MB a key and 3 MB 
         lastSeen: new Date(at('2027-03-10').now).toISOString(),
         run: 1000,
         askedAt: 365_000,
+        ability: { level: 10 / 3, doubt: 1 / 3 },
+        missedOn: 22_000,
+        counted: { right: 365_000, of: 365_000 },
+        days: { count: 1827, last: 22_000 },
+        // Only the current grade keeps its mistakes.
+        mistakes: index < 40 ? Array(3).fill(longestMistake) : undefined,
       },
     ]),
   );
-  const everySeen = Object.fromEntries(ids(15_500).map((id) => [id, 22_000]));
+  const everySeen = Object.fromEntries(ids(25_000).map((id) => [id, 22_000]));
   const { child, history } = fold(
     aChild({
       days,
       roadStars: Array(100).fill(3),
-      learner: { ...aChild().learner, mastery, seen: everySeen },
+      learner: {
+        ...aChild().learner,
+        mastery,
+        seen: everySeen,
+        missedWords: Object.fromEntries(ids(1000).map((id) => [id, 22_000])),
+      },
     }),
     emptyHistory(),
   );

@@ -1,4 +1,6 @@
 import { madeUpBank } from '@/testing/fixtures';
+import { schoolBank } from '@/testing/schoolBank';
+import { calendarSyllabus, classSyllabus } from './classroom';
 import { measure, summarise } from './measure';
 import { readOptions } from './options';
 import { timetable } from './play';
@@ -95,4 +97,29 @@ test.each([
   [['--days', '0'], '--days: "0" is not a whole number'],
 ])('%j is refused', (args, message) => {
   expect(() => readOptions(args)).toThrow(message);
+});
+
+describe('pupils who follow a class', () => {
+  const year = schoolBank([...Array(8).fill(1), 2, 2, 2, 2, 2, 3, 3, 4, 4, 5], { size: 3 });
+
+  test('are taught one later notion in five a period early, and one in five a period late', () => {
+    const calendar = calendarSyllabus(year.notions, '2026-09-01');
+    const shifts = Array.from({ length: 200 }, (_, seed) =>
+      classSyllabus(seed, year.notions, calendar),
+    ).flatMap((syllabus) =>
+      year.notions.map(({ id, period }) => ({ period, days: syllabus.get(id) - calendar.get(id) })),
+    );
+    const later = shifts.filter(({ period }) => period > 1);
+    const share = (shift) => later.filter(({ days }) => days === shift).length / later.length;
+    expect([...calendar.values()].slice(7, 10)).toEqual([0, 61, 74]);
+    expect(shifts.filter(({ period, days }) => period === 1 && days !== 0)).toEqual([]);
+    expect([share(-61), share(61)]).toEqual([expect.closeTo(0.2, 1), expect.closeTo(0.2, 1)]);
+  });
+
+  test('get under 15% of questions on what the class has not taught, from September to December', () => {
+    const [app] = simulate(year, readOptions(['--pupils', '3', '--days', '122', '--app-only']));
+    const untaught = summarise(app.pupils.map(({ tally }) => tally)).share('untaught');
+    expect(untaught).toBeGreaterThan(0);
+    expect(untaught).toBeLessThan(0.15);
+  }, 60_000);
 });
