@@ -42,9 +42,8 @@ function inputReadings(question: QuestionBody): Reading[] {
     case 'sort':
       return question.readsChoices ? [] : question.choices.flatMap(asWords);
     case 'findError':
-      return question.repair.toLowerCase() === question.answer.toLowerCase()
-        ? []
-        : asWords(question.repair);
+      // Hearing the sentence doesn't find the faulty word in print.
+      return [...question.choices, question.repair].flatMap(asWords);
   }
 }
 

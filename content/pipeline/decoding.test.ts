@@ -19,7 +19,7 @@ test.each([
   ['mcq 1', 'say: {choices}\n-> [lapin|bateau]', 1],
   ['order 1', '🐑 mou+ton', 3],
   ['type 1', '🐱 un [chat]', 2],
-  ['findError 1', '[Le|le] chien aboie.', 1],
+  ['findError 1', '[Le|le] chat lit.', 2],
 ])('%s %j is in period %i', (heading, line, period) => {
   expect(questionFrom(heading, line, 'cp.spelling.essai').period).toBe(period);
 });
