@@ -59,9 +59,15 @@ export const wouldFallOnMiss = ({ score }: Mastery): boolean =>
 
 export const isStuck = (learner: Learner): boolean => (learner.missRun ?? 0) >= MISSES_WHEN_STUCK;
 
+/** Travel can put a day one ahead. Anything later was recorded on a wrong clock, and counts as long ago. */
+export const daysSince = (day: number, today: number): number =>
+  day > today + 1 ? Infinity : today - day;
+
 /** A right answer just after the explanation proves little, so a missed notion is checked again days later. Gives 0 until then, and 1 on the first day. */
 export const daysDue = (mastery: Mastery | undefined, today: number): number =>
-  Math.max(0, today - (mastery?.missedOn ?? Infinity) - REVIEW_AFTER_DAYS + 1);
+  mastery?.missedOn === undefined
+    ? 0
+    : Math.max(0, daysSince(mastery.missedOn, today) - REVIEW_AFTER_DAYS + 1);
 
 /** The weak ones among a grade's notions, lowest score first. */
 export const weakNotions = (learner: Learner, notions: Notion[]): Notion[] =>

@@ -1,5 +1,7 @@
+import { daysSince } from '../learner/learner';
 import type { Bank } from '../questions/bank';
-import type { History, Learner } from '../saves';
+import type { History } from '../saves';
+import type { Situation } from './situation';
 
 export const NEVER = -Infinity;
 export const IN_THIS_ROUND = Infinity;
@@ -22,12 +24,7 @@ function ledgerOf(bank: Bank): Ledger {
 }
 
 /** The day on which each of the bank's questions was last answered, by index: far quicker to scan than the saved records. */
-export function lastSeenDays(
-  bank: Bank,
-  history: History,
-  learner: Learner,
-  asked: string[],
-): Float64Array {
+export function lastSeenDays({ bank, history, learner, asked, today }: Situation): Float64Array {
   const { placeById, byHistory } = ledgerOf(bank);
   const note = (days: Float64Array, id: string, day: number): void => {
     const place = placeById.get(id);
@@ -42,6 +39,9 @@ export function lastSeenDays(
   }
   const days = folded.slice();
   for (const id of Object.keys(learner.seen)) note(days, id, learner.seen[id]);
+  for (let place = 0; place < days.length; place++) {
+    if (daysSince(days[place], today) === Infinity) days[place] = NEVER;
+  }
   for (const id of asked) note(days, id, IN_THIS_ROUND);
   return days;
 }

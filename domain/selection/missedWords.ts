@@ -1,5 +1,5 @@
 import type { Question } from '@/types/content';
-import { isStuck, REVIEW_AFTER_DAYS } from '../learner/learner';
+import { daysSince, isStuck, REVIEW_AFTER_DAYS } from '../learner/learner';
 import type { Pool } from './pools';
 import type { Situation } from './situation';
 
@@ -15,7 +15,9 @@ export function dueWord(pools: Pool[], situation: Situation): Question | undefin
   const isInPools = (word: Question): boolean =>
     pools.some(({ notion, questions }) => notion.id === word.notionId && questions.includes(word));
   return Object.entries(learner.missedWords ?? {})
-    .filter(([id, missedOn]) => today - missedOn >= REVIEW_AFTER_DAYS && !asked.includes(id))
+    .filter(
+      ([id, missedOn]) => daysSince(missedOn, today) >= REVIEW_AFTER_DAYS && !asked.includes(id),
+    )
     .sort(([, a], [, b]) => a - b)
     .flatMap(([id]) => bank.questionById.get(id) ?? [])
     .find(isInPools);

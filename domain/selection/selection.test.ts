@@ -4,7 +4,7 @@ import { MODES } from '@/types/play';
 import { openBank } from '../questions/bank';
 import { dateOfDay, dayNumber } from '../common/calendar';
 import { emptyHistory, fold } from '../learner/history';
-import { isWeak, newLearner } from '../learner/learner';
+import { daysSince, isWeak, newLearner } from '../learner/learner';
 import { MODE_RULES } from '../round/modes';
 import { seededRandom } from '../common/random';
 import { answerQuestion, askNext, openRound } from '../round/round';
@@ -128,7 +128,7 @@ describe('in any course, with full, tiny or exhausted pools', () => {
     holds(({ bank, turns }) => {
       for (const turn of turns) {
         const { question, learner, history, today } = turn;
-        const age = ({ id }) => today - (learner.seen[id] ?? history.seen[id] ?? -Infinity);
+        const age = ({ id }) => daysSince(learner.seen[id] ?? history.seen[id] ?? -Infinity, today);
         const distance = ({ difficulty }) => Math.abs(difficulty - learner.level);
         const side = askable(bank, turn).filter(
           (other) => isWeakIn(turn, other) === isWeakIn(turn, question),
@@ -180,6 +180,7 @@ describe('one pick', () => {
     ['a question is fresh again after 60 days', { 1: 5, 2: 60 }, 2],
     ['after 59 days, a fresh one a level up comes first', { 1: 5, 2: 59 }, 3],
     ['an old question comes before a fresh one two levels up', { 1: 5, 2: 1, 3: 4 }, 1],
+    ['a day recorded on a clock that was ahead counts as long ago', { 1: 5, 2: -400 }, 2],
     ['at the same distance, the longest unseen comes first', { 1: 70, 2: 1, 3: 90 }, 3],
   ])('%s', (_, ages, level) => {
     expect(pick(ages).question.id).toBe(sortAt(level));

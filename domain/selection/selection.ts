@@ -41,9 +41,9 @@ function isBetter(a: Candidate, b: Candidate): boolean {
 }
 
 function bestQuestion(pools: Pool[], situation: Situation): Question | undefined {
-  const { bank, learner, history, asked, today, random } = situation;
+  const { bank, learner, today, random } = situation;
   const context = contextOf(situation);
-  const lastSeen = lastSeenDays(bank, history, learner, asked);
+  const lastSeen = lastSeenDays(situation);
   const ranked = pools
     .map((pool) => ({ pool, need: urgency(pool, context) + JITTER * random() }))
     .sort((a, b) => b.need - a.need);
