@@ -10,7 +10,7 @@ export const FREE_ROUNDS_A_DAY = 10;
 
 export type Tier = 'free' | 'trial' | PaidPlan;
 export type Refusal = 'limit' | 'challengeDone' | 'stageLocked' | 'noDuel';
-type Terms = Trial & Pick<Device, 'entitlement'>;
+export type Terms = Trial & Pick<Device, 'entitlement'>;
 
 function lastsUntil({ plan, expiresAt }: Entitlement): number {
   if (plan === 'family') return Infinity;

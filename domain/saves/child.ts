@@ -25,6 +25,8 @@ const child = z.object({
   lastChallengeTry: z.optional(date),
   /** The last few streaks before this one, newest first, in case a wrong clock ended one. */
   earlierStreaks: z.optional(z.array(z.object({ days: count, lastDate: date }))),
+  /** The most right answers in one timed round. */
+  timedBest: z.optional(count),
   /** Best stars of each stage played, from stage 1. */
   roadStars: z.array(between(0, 3)),
   learner,

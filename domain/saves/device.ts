@@ -16,6 +16,8 @@ const device = z.object({
   entitlement,
   lastAdAt: z.optional(instant),
   language: z.enum(['fr', 'en']),
+  /** Silences the answer sounds, and never the voice. */
+  muted: z.optional(z.boolean()),
   activeChildId: z.optional(z.string()),
   signedInUserId: z.optional(z.string()),
   /** Memberships that the server has yet to remove. */

@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 import { ALL_MODES } from '@/types/play';
+import { NOTION_STATES } from '../learner/progress';
 import { between, date, given, score } from './fields';
 
 const attempt = z.object({
@@ -8,6 +9,7 @@ const attempt = z.object({
   correct: z.boolean(),
   given,
   scoreBefore: score,
+  stateBefore: z.optional(z.enum(NOTION_STATES)),
 });
 
 export const round = z.object({
