@@ -1,5 +1,6 @@
 const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
+const compiles = require('./scripts/lib/compilerRule');
 
 /** Each folder imports only from those after it. */
 const LAYERS = [
@@ -39,7 +40,6 @@ module.exports = defineConfig([
       'content/bundled',
       'test-results',
       'playwright-report',
-      'expo-env.d.ts',
     ],
   },
   expo,
@@ -63,6 +63,12 @@ module.exports = defineConfig([
         },
       ],
     },
+  },
+  {
+    files: ['{app,components,hooks,store,services,lib}/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    plugins: { royaume: { rules: { compiles } } },
+    rules: { 'royaume/compiles': 'error' },
   },
   {
     files: ['domain/**/*.ts'],

@@ -1,11 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { addNetworkStateListener, useNetworkState } from 'expo-network';
-import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { boardOf, type Board } from '@/domain/duels/duelBoard';
 import type { Child } from '@/domain/saves';
 import { failureOf, type Failure } from '@/lib/http';
+import { openDuel } from '@/lib/navigation';
 import { challenge, fetchClassNews, takeUp } from '@/store/accountDuels';
 import { useFamily } from '@/store/family';
 import { sendRemovals, sendScores } from '@/store/outbox';
@@ -76,7 +76,7 @@ export function useDuels(
   function start(choice: Choice): void {
     if (move.isPending) return;
     move.mutate(choice, {
-      onSuccess: ({ id }) => router.navigate(`/play/duel?duel=${id}`),
+      onSuccess: ({ id }) => openDuel(id),
       onError(error) {
         onRefused(failureOf(error));
         void news.refetch();

@@ -1,26 +1,29 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useNavigation } from 'expo-router';
-import { useEffect, useRef } from 'react';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
+
+/** While `onBack` is given and the screen is in view, Android's back button calls it. */
+export function useHardwareBack(onBack: (() => void) | undefined): void {
+  const listening = useIsFocused() && !!onBack && Platform.OS === 'android';
+  const handleBack = useEffectEvent(() => onBack?.());
+  useEffect(() => {
+    if (!listening) return undefined;
+    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+      handleBack();
+      return true;
+    });
+    return () => listener.remove();
+  }, [listening]);
+}
 
 /** While `onBack` is given, Android's back button calls it and iOS's back swipe is off. */
 export function useGuardedBack(onBack: (() => void) | undefined): void {
   const navigation = useNavigation();
-  const guarded = useIsFocused() && !!onBack && Platform.OS !== 'web';
-  const latest = useRef(onBack);
-  useEffect(() => {
-    latest.current = onBack;
-  });
+  const guarded = !!onBack && Platform.OS === 'ios';
+  useHardwareBack(onBack);
   useEffect(() => {
     if (!guarded) return undefined;
     navigation.setOptions({ gestureEnabled: false });
-    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-      latest.current?.();
-      return true;
-    });
-    return () => {
-      listener.remove();
-      navigation.setOptions({ gestureEnabled: true });
-    };
+    return () => navigation.setOptions({ gestureEnabled: true });
   }, [navigation, guarded]);
 }

@@ -1,7 +1,8 @@
-import { router, useNavigation } from 'expo-router';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useLayoutEffect, useState } from 'react';
 import { refusalOf, type Refusal } from '@/domain/family/access';
 import { isBoss } from '@/domain/rewards/road';
+import { switchStage } from '@/lib/navigation';
 import { loadForPlay, useLibrary } from '@/store/library';
 import { leaveRound, startRound, usePlay, type Session } from '@/store/play';
 import type { RoundRequest } from '@/types/play';
@@ -25,13 +26,15 @@ const startsAtOnce = ({ mode, stage }: RoundRequest): boolean =>
   mode !== 'timed' && !(stage && isBoss(stage));
 
 /** Joins the play screen to the round engine. However the screen is left, the round is left with it. */
-export function useRound({ mode, stage, duelId }: RoundRequest): RoundControls {
+export function useRound({ mode, stage, duelId, notionId }: RoundRequest): RoundControls {
   const child = useChild();
   const device = useDevice();
   const navigation = useNavigation();
   const session = usePlay((play) => play.session);
   const ready = useLibrary(({ banks, histories }) => !!banks[child.grade] && !!histories[child.id]);
-  const refusal = useClock((moment) => refusalOf({ mode, stage, duelId }, child, device, moment));
+  const refusal = useClock((moment) =>
+    refusalOf({ mode, stage, duelId, notionId }, child, device, moment),
+  );
   // A reload or a direct link always waits on the start card.
   const [wanted, setWanted] = useState(
     () => navigation.canGoBack() && startsAtOnce({ mode, stage }),
@@ -41,17 +44,18 @@ export function useRound({ mode, stage, duelId }: RoundRequest): RoundControls {
   useLoad(ready, () => loadForPlay(child));
   useLayoutEffect(() => {
     if (!wanted || !ready) return;
-    startRound({ mode, stage, duelId });
+    startRound({ mode, stage, duelId, notionId });
+    // eslint-disable-next-line react-hooks/set-state-in-effect -- a wish is granted or refused once
     setWanted(false);
-  }, [wanted, ready, mode, stage, duelId]);
+  }, [wanted, ready, mode, stage, duelId, notionId]);
   useEffect(() => () => void leaveRound(), []);
 
-  async function playAgain(nextStage = stage): Promise<void> {
+  async function playAgain(nextStage?: number): Promise<void> {
     if (!usePlay.getState().session) return;
     setLeaving(true);
-    if (nextStage !== stage) router.setParams({ stage: nextStage });
+    if (nextStage) switchStage(nextStage);
     const sawAd = await leaveRound();
-    setWanted(!sawAd && startsAtOnce({ mode, stage: nextStage }));
+    setWanted(!sawAd && startsAtOnce({ mode, stage: nextStage ?? stage }));
     setLeaving(false);
   }
 

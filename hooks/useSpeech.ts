@@ -1,4 +1,4 @@
-import { useFocusEffect } from 'expo-router';
+import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { create } from 'zustand';
 import { onForegroundChange } from '@/lib/foreground';

@@ -1,18 +1,34 @@
 import * as Speech from 'expo-speech';
 
-type Voice = Speech.Voice & { localService?: boolean };
+type Voice = Speech.Voice & { localService?: boolean; isDefault?: boolean };
 
-const needsNetwork = (voice: Voice): boolean =>
-  voice.localService === false || /network/i.test(voice.identifier);
+/** Apple's robotic and joke voices, such as "Grandma", which iOS lists first. Browsers give only their names. */
+const NOVELTY =
+  /^com\.apple\.(eloquence|speech\.synthesis)\.|^(Eddy|Flo|Grandma|Grandpa|Jacques|Reed|Rocko|Sandy|Shelley)\b/;
 
-/** The best French voice: on the device before all, then from France. With no voice installed, this may never resolve. */
+/** What makes a voice better, most important first. */
+const MERITS: ((voice: Voice) => boolean)[] = [
+  ({ localService, identifier }) => localService !== false && !/network/i.test(identifier),
+  ({ identifier }) => !NOVELTY.test(identifier),
+  ({ language }) => /^fr[-_]FR/i.test(language),
+  // expo-speech reports Apple's best voices as of default quality.
+  ({ identifier }) => identifier.includes('.premium.'),
+  ({ quality }) => quality === Speech.VoiceQuality.Enhanced,
+  // The system's own choice, as browsers, iOS and Android mark it.
+  ({ isDefault, identifier }) => !!isDefault || /\.compact\.|-language$/.test(identifier),
+];
+
+function bestFirst(a: Voice, b: Voice): number {
+  const deciding = MERITS.find((has) => has(a) !== has(b));
+  if (!deciding) return 0;
+  return deciding(a) ? -1 : 1;
+}
+
+/** The best French voice. With no voice installed, this may never resolve. */
 export async function findFrenchVoice(): Promise<string | undefined> {
   const voices: Voice[] = await Speech.getAvailableVoicesAsync();
-  const merit = (voice: Voice): number =>
-    (needsNetwork(voice) ? 0 : 2) + (/^fr[-_]FR/i.test(voice.language) ? 1 : 0);
-  return voices
-    .filter((voice) => /^fra?\b|^fr_/i.test(voice.language))
-    .sort((a, b) => merit(b) - merit(a))[0]?.identifier;
+  const french = voices.filter((voice) => /^fra?\b|^fr_/i.test(voice.language));
+  return french.sort(bestFirst)[0]?.identifier;
 }
 
 export function hush(): void {

@@ -36,8 +36,6 @@ const TASKS = {
   e2e: browserTests,
   test() {
     buildContent();
-    // Writes the route types that `tsc` checks links against.
-    run('expo', ['customize', 'tsconfig.json']);
     run('prettier', ['--check', '--log-level=warn', '.']);
     run('npm', ['run', '-s', 'lint']);
     run('tsc', ['--noEmit']);

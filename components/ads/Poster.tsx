@@ -77,7 +77,10 @@ export function Poster({ ad, close }: ShownAd): ReactElement {
     >
       <View
         testID="ad"
-        style={[tw`flex-1 bg-${ad.color}`, { paddingTop: top + 16, paddingBottom: bottom + 16 }]}
+        style={[
+          tw.style('flex-1', `bg-${ad.color}`),
+          { paddingTop: top + 16, paddingBottom: bottom + 16 },
+        ]}
       >
         <Txt
           kind="heading"

@@ -29,7 +29,10 @@ function ItemCard({
     <Tap
       testID={`item-${item}`}
       onPress={onPress}
-      style={tw`w-32 grow items-center gap-1 rounded-2xl border-2 bg-card p-2 ${worn ? 'border-brand' : 'border-line'}`}
+      style={tw.style(
+        'w-32 grow items-center gap-1 rounded-2xl border-2 bg-card p-2',
+        worn ? 'border-brand' : 'border-line',
+      )}
     >
       <Avatar equipped={{ ...child.equipped, [slot]: item }} size={72} />
       <Txt kind="strong" centered>

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Avatar } from '@/components/avatar/Avatar';
 import { CodeDialog } from '@/components/parent/CodePrompt';
-import { Button, Card, Field, Notice, Txt } from '@/components/ui';
+import { Button, Card, Field, LiveText, Notice, Txt } from '@/components/ui';
 import { classCodeInput, readInput } from '@/domain/duels/classInputs';
 import { hasRefusedNickname } from '@/domain/duels/classMember';
 import type { Child } from '@/domain/saves';
@@ -79,12 +79,12 @@ export function ChildClass({ child }: { child: Child }): ReactElement {
         <Avatar equipped={child.equipped} size={48} />
         <View style={tw`flex-1`}>
           <Txt kind="heading">{child.nickname}</Txt>
-          <Txt color={classCode ? 'good' : 'soft'} aria-live="polite" selectable>
+          <LiveText color={classCode ? 'good' : 'soft'} selectable>
             {t(classCode ? 'duels.class.joined' : 'duels.class.none', {
               grade: child.grade,
               code: classCode ?? '',
             })}
-          </Txt>
+          </LiveText>
         </View>
       </View>
       {classCode ? <Membership child={child} classCode={classCode} /> : <JoinForm child={child} />}

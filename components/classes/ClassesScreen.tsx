@@ -5,6 +5,7 @@ import { Waiting } from '@/components/shell/Waiting';
 import { Screen, Section } from '@/components/ui';
 import { useAccountStatus } from '@/hooks/useAccount';
 import { useWording } from '@/hooks/useWording';
+import { backToParentHome } from '@/lib/navigation';
 import { useFamily } from '@/store/family';
 import { AccountActions } from './AccountActions';
 import { ChildClass } from './ChildClass';
@@ -37,7 +38,7 @@ export function ClassesScreen(): ReactElement {
       <Screen
         key={status}
         testID="classes"
-        header={<TopBar title={t('duels.parentTitle')} back="/parent" />}
+        header={<TopBar title={t('duels.parentTitle')} back={backToParentHome} />}
       >
         {status === 'unknown' ? (
           <Waiting />

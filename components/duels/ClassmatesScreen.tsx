@@ -6,6 +6,7 @@ import { useAccountStatus } from '@/hooks/useAccount';
 import { useChild } from '@/hooks/useChild';
 import { useIsOffline } from '@/hooks/useDuels';
 import { useWording } from '@/hooks/useWording';
+import { goBack } from '@/lib/navigation';
 import { DuelBoard } from './DuelBoard';
 import { Obstacle } from './Obstacle';
 import { ServerData } from './ServerData';
@@ -27,7 +28,7 @@ function Content(): ReactElement {
 export function ClassmatesScreen(): ReactElement {
   const t = useWording();
   return (
-    <Screen testID="duels" header={<TopBar title={t('home.modes.duel.name')} back="/home" />}>
+    <Screen testID="duels" header={<TopBar title={t('home.modes.duel.name')} back={goBack} />}>
       <ServerData>
         <Content />
       </ServerData>

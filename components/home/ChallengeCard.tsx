@@ -1,5 +1,4 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button, Icon, Txt } from '@/components/ui';
@@ -9,6 +8,7 @@ import { isChallengeDone, isInStreak } from '@/domain/rewards/streak';
 import { useChild } from '@/hooks/useChild';
 import { useToday } from '@/hooks/useClock';
 import { useWording } from '@/hooks/useWording';
+import { openRound } from '@/lib/navigation';
 import { useTheme } from '@/lib/theme';
 
 export function ChallengeCard(): ReactElement {
@@ -33,7 +33,11 @@ export function ChallengeCard(): ReactElement {
           return (
             <View
               key={date}
-              style={tw`h-8 w-8 items-center justify-center rounded-full border-2 ${passed ? 'bg-gold' : 'bg-night/25'} ${date === today ? 'border-gold' : 'border-transparent'}`}
+              style={tw.style(
+                'h-8 w-8 items-center justify-center rounded-full border-2',
+                passed ? 'bg-gold' : 'bg-night/25',
+                date === today ? 'border-gold' : 'border-transparent',
+              )}
             >
               {passed ? (
                 <Icon name="flame" color="night" size={18} />
@@ -52,7 +56,7 @@ export function ChallengeCard(): ReactElement {
           look="gold"
           icon="play"
           label={t(started ? 'home.resume' : 'home.play')}
-          onPress={() => router.navigate('/play/daily')}
+          onPress={() => openRound('daily')}
         />
       )}
     </LinearGradient>

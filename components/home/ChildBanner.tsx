@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Avatar } from '@/components/avatar/Avatar';
@@ -8,6 +7,7 @@ import { streakOn } from '@/domain/rewards/streak';
 import { useChild } from '@/hooks/useChild';
 import { useToday } from '@/hooks/useClock';
 import { useWording } from '@/hooks/useWording';
+import { openAvatarShop } from '@/lib/navigation';
 import { useTheme } from '@/lib/theme';
 import { Purse } from './Purse';
 import { rankNameKey } from './rankName';
@@ -21,7 +21,7 @@ export function ChildBanner(): ReactElement {
   return (
     <View style={tw`gap-3 pt-2`}>
       <View style={tw`flex-row items-center gap-3`}>
-        <Tap aria-label={t('explore.myAvatar')} onPress={() => router.navigate('/avatar')}>
+        <Tap aria-label={t('explore.myAvatar')} onPress={openAvatarShop}>
           <Avatar equipped={child.equipped} size={68} />
         </Tap>
         <View style={tw`flex-1 gap-1`}>

@@ -1,14 +1,15 @@
-import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button, Card, IconTile, Pill, Row, Screen, Section, Txt } from '@/components/ui';
 import { MODE_BADGES } from '@/constants/modes';
 import { FREE_ROUNDS_A_DAY, roundsLeft } from '@/domain/family/access';
 import { currentStage, STAGES } from '@/domain/rewards/road';
+import { MODE_RULES } from '@/domain/round/modes';
 import { useChild, useDevice } from '@/hooks/useChild';
 import { useClock } from '@/hooks/useClock';
 import { useFirstFrame } from '@/hooks/useFirstFrame';
 import { useWording } from '@/hooks/useWording';
+import { openClassmates, openRoad, openRound } from '@/lib/navigation';
 import { useTheme } from '@/lib/theme';
 import type { Mode } from '@/types/play';
 import { ChallengeCard } from './ChallengeCard';
@@ -17,8 +18,13 @@ import { ChildBanner } from './ChildBanner';
 const GAMES: Exclude<Mode, 'daily'>[] = ['road', 'timed', 'puzzle', 'sort', 'hunt', 'quiz', 'duel'];
 const GAMES_IN_VIEW = 4;
 
-const doorOf = (mode: Mode): Href =>
-  mode === 'road' ? '/road' : mode === 'duel' ? '/classmates' : `/play/${mode}`;
+/** A game that is about a stage or a duel opens on their list. */
+function openGame(mode: Mode): void {
+  const { about } = MODE_RULES[mode];
+  if (about === 'stage') openRoad();
+  else if (about === 'duel') openClassmates();
+  else openRound(mode);
+}
 
 export function HomeScreen(): ReactElement {
   const { tw } = useTheme();
@@ -48,7 +54,7 @@ export function HomeScreen(): ReactElement {
                 look="outlined"
                 icon="people"
                 label={t('home.duelsStayOpen')}
-                onPress={() => router.navigate(doorOf('duel'))}
+                onPress={openClassmates}
               />
             ) : null}
           </Card>
@@ -59,7 +65,7 @@ export function HomeScreen(): ReactElement {
             testID={`mode-${mode}`}
             title={t(`home.modes.${mode}.name`)}
             detail={
-              mode === 'road'
+              MODE_RULES[mode].about === 'stage'
                 ? t('home.stage', { stage: currentStage(child.roadStars), total: STAGES })
                 : t(`home.modes.${mode}.about`)
             }
@@ -71,7 +77,7 @@ export function HomeScreen(): ReactElement {
               />
             }
             disabled={left === 0}
-            onPress={() => router.navigate(doorOf(mode))}
+            onPress={() => openGame(mode)}
           />
         ))}
       </Section>

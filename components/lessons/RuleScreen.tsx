@@ -1,4 +1,3 @@
-import { useLocalSearchParams, useSegments } from 'expo-router';
 import type { ReactElement } from 'react';
 import { SpeakerButton } from '@/components/play/SpeakerButton';
 import { LostScreen } from '@/components/shell/Mishaps';
@@ -8,13 +7,17 @@ import { Button, Card, Screen, Txt } from '@/components/ui';
 import { speakable } from '@/domain/questions/reading';
 import { useBank } from '@/hooks/useLoaded';
 import { useWording } from '@/hooks/useWording';
-import { goBack } from '@/lib/navigation';
 import { GRADES, type Grade } from '@/types/content';
 import { LessonText } from './LessonText';
 
-function Lesson({ id, grade }: { id: string; grade: Grade }): ReactElement {
+interface RuleScreenProps {
+  /** The notion's id. */
+  id: string;
+  onBack: () => void;
+}
+
+function Lesson({ id, grade, onBack }: RuleScreenProps & { grade: Grade }): ReactElement {
   const t = useWording();
-  const back = useSegments()[0] === 'parent' ? '/parent' : '/lessons';
   const bank = useBank(grade);
   const notion = bank?.notionById.get(id);
   if (!notion) return bank ? <LostScreen /> : <Waiting />;
@@ -22,13 +25,11 @@ function Lesson({ id, grade }: { id: string; grade: Grade }): ReactElement {
     <Screen
       testID="lesson"
       header={
-        <TopBar title={t(`common.subjects.${notion.subject}`)} back={back}>
+        <TopBar title={t(`common.subjects.${notion.subject}`)} back={onBack}>
           <SpeakerButton text={speakable([notion.ruleText, notion.check].join(' '))} />
         </TopBar>
       }
-      footer={
-        <Button icon="checkmark" label={t('explore.understood')} onPress={() => goBack(back)} />
-      }
+      footer={<Button icon="checkmark" label={t('explore.understood')} onPress={onBack} />}
     >
       <Txt kind="title" role="heading" color="good" french>
         {notion.title}
@@ -52,8 +53,7 @@ function Lesson({ id, grade }: { id: string; grade: Grade }): ReactElement {
   );
 }
 
-export function RuleScreen(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>();
+export function RuleScreen({ id, onBack }: RuleScreenProps): ReactElement {
   const grade = GRADES.find((name) => id.startsWith(`${name.toLowerCase()}.`));
-  return grade ? <Lesson id={id} grade={grade} /> : <LostScreen />;
+  return grade ? <Lesson id={id} grade={grade} onBack={onBack} /> : <LostScreen />;
 }

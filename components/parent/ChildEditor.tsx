@@ -1,41 +1,40 @@
-import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { ProfileForm } from '@/components/setup/ProfileForm';
+import { Redirect } from '@/components/shell/Redirect';
 import { tell } from '@/components/shell/toast';
 import { Button, Notice } from '@/components/ui';
 import { MOST_CHILDREN, withProfile, type Profile } from '@/domain/family/child';
 import { useVoice } from '@/hooks/useSpeech';
 import { useWording } from '@/hooks/useWording';
-import { goBack } from '@/lib/navigation';
+import { backToParentHome } from '@/lib/navigation';
 import { addChild, deleteChild, findChild, updateChild } from '@/store/family';
 import { sendRemovals } from '@/store/outbox';
 import { CodeDialog } from './CodePrompt';
 
 /** Creates a child, at the id `new`, or edits one. */
-export function ChildEditor(): ReactElement {
+export function ChildEditor({ id }: { id: string }): ReactElement {
   const t = useWording();
   const voice = useVoice();
-  const { id } = useLocalSearchParams<{ id: string }>();
   const [child] = useState(() => findChild(id));
   const [deleting, setDeleting] = useState(false);
-  if (!child && id !== 'new') return <Redirect href="/parent" />;
+  if (!child && id !== 'new') return <Redirect to="ParentHome" />;
 
   function save(profile: Profile): void {
     if (child) updateChild(child.id, (latest) => withProfile(latest, profile));
     else if (!addChild(profile)) tell('error', t('parent.tooMany', { count: MOST_CHILDREN }));
-    goBack('/parent');
+    backToParentHome();
   }
 
   function remove(): void {
     setDeleting(false);
     void deleteChild(id).then(sendRemovals);
-    goBack('/parent');
+    backToParentHome();
   }
 
   return (
     <ProfileForm
       title={t(child ? 'parent.editChild' : 'parent.addChild')}
-      onBack={() => goBack('/parent')}
+      onBack={backToParentHome}
       initial={child}
       submitLabel={t('common.save')}
       onSubmit={save}

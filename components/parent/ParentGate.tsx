@@ -1,11 +1,13 @@
-import { Redirect, router, Stack, useFocusEffect } from 'expo-router';
-import { useCallback, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+import { Redirect } from '@/components/shell/Redirect';
 import { TopBar } from '@/components/shell/TopBar';
-import { Button, Emoji, Screen, Txt } from '@/components/ui';
+import { Button, Concealable, Emoji, Screen, Txt } from '@/components/ui';
+import { useHardwareBack } from '@/hooks/useGuardedBack';
 import { useWording } from '@/hooks/useWording';
 import { onBackground } from '@/lib/foreground';
-import { useTheme } from '@/lib/theme';
+import { backToProfiles } from '@/lib/navigation';
 import { useFamily } from '@/store/family';
 import { CodePrompt } from './CodePrompt';
 import { CodeRecovery } from './CodeRecovery';
@@ -13,12 +15,11 @@ import { CodeRecovery } from './CodeRecovery';
 function Gate({ onPass }: { onPass: () => void }): ReactElement {
   const t = useWording();
   const [forgotten, setForgotten] = useState(false);
+  // Android's back button must not reach the screens that the gate hides.
+  useHardwareBack(forgotten ? () => setForgotten(false) : backToProfiles);
   if (forgotten) return <CodeRecovery onBack={() => setForgotten(false)} onPass={onPass} />;
   return (
-    <Screen
-      testID="gate"
-      header={<TopBar title={t('parent.title')} back={() => router.dismissTo('/')} />}
-    >
+    <Screen testID="gate" header={<TopBar title={t('parent.title')} back={backToProfiles} />}>
       <Emoji size={48}>🔐</Emoji>
       <Txt kind="heading" centered>
         {t('parent.gateTitle')}
@@ -30,28 +31,23 @@ function Gate({ onPass }: { onPass: () => void }): ReactElement {
 }
 
 /** The layout of every parent screen. It closes on leaving or on backgrounding; a screen already open is hidden, so that what was typed survives. */
-export function ParentGate(): ReactElement {
-  const { tw } = useTheme();
+export function ParentGate({ children }: { children: ReactNode }): ReactElement {
   const installed = useFamily((family) => !!family.device);
   const [gate, setGate] = useState<'neverOpened' | 'open' | 'closed'>('neverOpened');
-  useFocusEffect(
-    useCallback(() => {
-      const stopWatching = onBackground(() =>
-        setGate((state) => (state === 'open' ? 'closed' : state)),
-      );
-      return () => {
-        stopWatching();
-        setGate('neverOpened');
-      };
-    }, []),
-  );
-  if (!installed) return <Redirect href="/" />;
+  useFocusEffect(useCallback(() => () => setGate('neverOpened'), []));
+  useEffect(() => {
+    if (gate !== 'open') return undefined;
+    return onBackground(() => {
+      // A hidden field would keep the keyboard, and what is typed on it.
+      Keyboard.dismiss();
+      setGate('closed');
+    });
+  }, [gate]);
+  if (!installed) return <Redirect to="Entrance" />;
   return (
     <>
       {gate !== 'neverOpened' && (
-        <View style={gate === 'open' ? tw`flex-1` : tw`hidden`}>
-          <Stack screenOptions={{ headerShown: false }} />
-        </View>
+        <Concealable concealed={gate === 'closed'}>{children}</Concealable>
       )}
       {gate !== 'open' && <Gate onPass={() => setGate('open')} />}
     </>

@@ -1,4 +1,3 @@
-import { router, type Href } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Avatar } from '@/components/avatar/Avatar';
 import { LeftAside } from '@/components/shell/Mishaps';
@@ -9,15 +8,22 @@ import type { WordingKey } from '@/constants/wording';
 import { MOST_CHILDREN } from '@/domain/family/child';
 import { useFirstFrame } from '@/hooks/useFirstFrame';
 import { switchLanguage, useLanguage, useWording } from '@/hooks/useWording';
+import {
+  backToProfiles,
+  openChildEditor,
+  openNewChild,
+  openParentPage,
+  type ParentPage,
+} from '@/lib/navigation';
 import { useFamily } from '@/store/family';
 import { Report } from './Report';
 
-const PAGES: { title: WordingKey; icon: IconName; href: Href }[] = [
-  { title: 'parent.plans', icon: 'card-outline', href: '/parent/plans' },
-  { title: 'duels.parentTitle', icon: 'people-outline', href: '/parent/classes' },
-  { title: 'parent.changeCode', icon: 'keypad-outline', href: '/parent/code' },
-  { title: 'parent.renewKey', icon: 'key-outline', href: '/parent/key' },
-  { title: 'parent.privacy', icon: 'shield-checkmark-outline', href: '/parent/privacy' },
+const PAGES: { title: WordingKey; icon: IconName; page: ParentPage }[] = [
+  { title: 'parent.plans', icon: 'card-outline', page: 'Plans' },
+  { title: 'duels.parentTitle', icon: 'people-outline', page: 'Classes' },
+  { title: 'parent.changeCode', icon: 'keypad-outline', page: 'ChangeCode' },
+  { title: 'parent.renewKey', icon: 'key-outline', page: 'RenewKey' },
+  { title: 'parent.privacy', icon: 'shield-checkmark-outline', page: 'Privacy' },
 ];
 
 export function ParentHome(): ReactElement {
@@ -29,14 +35,14 @@ export function ParentHome(): ReactElement {
   const shown = children.find((child) => child.id === shownId) ?? children.at(0);
 
   function add(): void {
-    if (children.length < MOST_CHILDREN) router.navigate('/parent/child/new');
+    if (children.length < MOST_CHILDREN) openNewChild();
     else tell('error', t('parent.tooMany', { count: MOST_CHILDREN }));
   }
 
   return (
     <Screen
       testID="parent-home"
-      header={<TopBar title={t('parent.title')} back={() => router.dismissTo('/')} />}
+      header={<TopBar title={t('parent.title')} back={backToProfiles} />}
     >
       <LeftAside />
       {shown && (
@@ -59,18 +65,18 @@ export function ParentHome(): ReactElement {
                 title={nickname}
                 detail={`${grade} · ${t('parent.editChild')}`}
                 picture={<Avatar equipped={equipped} size={48} />}
-                onPress={() => router.navigate(`/parent/child/${id}`)}
+                onPress={() => openChildEditor(id)}
               />
             ))}
             <Button look="outlined" icon="add" label={t('parent.addChild')} onPress={add} />
           </Section>
           <Section title={t('parent.settings')}>
-            {PAGES.map(({ title, icon, href }) => (
+            {PAGES.map(({ title, icon, page }) => (
               <Row
                 key={title}
                 title={t(title)}
                 picture={<Icon name={icon} color="good" />}
-                onPress={() => router.navigate(href)}
+                onPress={() => openParentPage(page)}
               />
             ))}
             <Options

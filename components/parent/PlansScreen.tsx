@@ -6,6 +6,7 @@ import { FREE_ROUNDS_A_DAY, tierOf } from '@/domain/family/access';
 import { useDevice } from '@/hooks/useChild';
 import { useClock } from '@/hooks/useClock';
 import { useLanguage, useWording } from '@/hooks/useWording';
+import { backToParentHome } from '@/lib/navigation';
 import { spellDate } from '@/lib/wording';
 import { billing, type Offer } from '@/services/billing';
 import { buyPlan, restorePlan, type BillingResult } from '@/store/plans';
@@ -49,7 +50,7 @@ export function PlansScreen(): ReactElement {
   }
 
   return (
-    <Screen header={<TopBar title={t('parent.plans')} back="/parent" />}>
+    <Screen header={<TopBar title={t('parent.plans')} back={backToParentHome} />}>
       <Card testID="current-plan" tone={tier === 'free' ? undefined : 'good'}>
         <Txt kind="small" color="soft">
           {t('parent.currentPlan')}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { TopBar } from '@/components/shell/TopBar';
 import { Card, Icon, Screen, Txt } from '@/components/ui';
 import { useWording } from '@/hooks/useWording';
+import { backToParentHome } from '@/lib/navigation';
 import { useTheme } from '@/lib/theme';
 
 const POINTS = [
@@ -15,7 +16,7 @@ export function PrivacyScreen(): ReactElement {
   const { tw } = useTheme();
   const t = useWording();
   return (
-    <Screen header={<TopBar title={t('parent.privacy')} back="/parent" />}>
+    <Screen header={<TopBar title={t('parent.privacy')} back={backToParentHome} />}>
       {POINTS.map(([point, icon]) => (
         <Card key={point} style={tw`flex-row gap-3`}>
           <Icon name={icon} color="good" />

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Waiting } from '@/components/shell/Waiting';
@@ -13,6 +12,7 @@ import {
 import type { Child } from '@/domain/saves';
 import { useBank } from '@/hooks/useLoaded';
 import { useWording } from '@/hooks/useWording';
+import { openParentLesson } from '@/lib/navigation';
 import { useTheme } from '@/lib/theme';
 import type { Grade } from '@/types/content';
 import { ActivityCard } from './ActivityCard';
@@ -91,7 +91,7 @@ export function Report({ child }: { child: Child }): ReactElement {
                 })}
               />
             }
-            onPress={() => router.navigate({ pathname: '/parent/lesson/[id]', params: { id } })}
+            onPress={() => openParentLesson(id)}
           />
         ))}
       </Section>

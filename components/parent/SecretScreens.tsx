@@ -4,14 +4,14 @@ import { TopBar } from '@/components/shell/TopBar';
 import { tell } from '@/components/shell/toast';
 import { Button, Screen } from '@/components/ui';
 import { useWording } from '@/hooks/useWording';
-import { goBack } from '@/lib/navigation';
+import { backToParentHome } from '@/lib/navigation';
 import { newRecoveryKey } from '@/lib/secrets';
 import { replaceSecret } from '@/store/parent';
 import { ChangeCode } from './CodeRecovery';
 
-const leave = (): void => goBack('/parent');
-
-export const ChangeCodeScreen = (): ReactElement => <ChangeCode onBack={leave} onChanged={leave} />;
+export const ChangeCodeScreen = (): ReactElement => (
+  <ChangeCode onBack={backToParentHome} onChanged={backToParentHome} />
+);
 
 /** The old key holds until the parent says that the new one is noted. */
 export function RenewKeyScreen(): ReactElement {
@@ -20,11 +20,11 @@ export function RenewKeyScreen(): ReactElement {
   async function adopt(): Promise<void> {
     await replaceSecret('recoveryKeyHash', key);
     tell('success', t('parent.keyRenewed'));
-    leave();
+    backToParentHome();
   }
   return (
     <Screen
-      header={<TopBar title={t('parent.recoveryKey')} back="/parent" />}
+      header={<TopBar title={t('parent.recoveryKey')} back={backToParentHome} />}
       footer={<Button label={t('setup.keyNoted')} onPress={adopt} />}
     >
       <RecoveryKey value={key} />

@@ -32,7 +32,9 @@ function Side({
 }): ReactElement {
   const { tw } = useTheme();
   return (
-    <View style={tw`max-w-full grow rounded-2xl border-2 bg-card px-3 py-1.5 border-${tone}`}>
+    <View
+      style={tw.style('max-w-full grow rounded-2xl border-2 bg-card px-3 py-1.5', `border-${tone}`)}
+    >
       <View style={tw`flex-row items-center gap-1`}>
         <Icon name={tone === 'good' ? 'checkmark' : 'close'} color={tone} size={16} />
         <Txt kind="small" color={tone} style={tw`shrink`}>
@@ -75,7 +77,7 @@ export function Explanation({
   const answers = beside ? 'tile' : prose;
   return (
     <View style={tw`gap-2`}>
-      <View style={tw`gap-2 ${beside ? 'flex-row flex-wrap' : ''}`}>
+      <View style={tw.style('gap-2', beside && 'flex-row flex-wrap')}>
         <Side
           testID="given"
           label={t(isHunt ? 'play.theError' : 'play.yourAnswer')}

@@ -17,7 +17,11 @@ function Wash({ correct, top }: { correct: boolean; top: number }): ReactElement
       <View
         role="alert"
         style={[
-          tw`ml-18 mr-3 min-h-13 flex-row items-center justify-center gap-2 rounded-2xl border-2 px-3 border-${tone} bg-${tone}tint`,
+          tw.style(
+            'ml-18 mr-3 min-h-13 flex-row items-center justify-center gap-2 rounded-2xl border-2 px-3',
+            `border-${tone}`,
+            `bg-${tone}tint`,
+          ),
           { marginTop: top + 6 },
         ]}
       >

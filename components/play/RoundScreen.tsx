@@ -29,7 +29,7 @@ function quit(): void {
   const { session } = usePlay.getState();
   if (session?.outcome) advance();
   else if (session?.round.attempts.length) setPaused(true);
-  else goBack('/home');
+  else goBack();
 }
 
 function QuitDialog({ resumable }: { resumable: boolean }): ReactElement {
@@ -41,7 +41,7 @@ function QuitDialog({ resumable }: { resumable: boolean }): ReactElement {
       onDismiss={() => setPaused(false)}
     >
       <Button icon="play" label={t('play.keepPlaying')} onPress={() => setPaused(false)} />
-      <Button look="outlined" icon="close" label={t('play.stop')} onPress={() => goBack('/home')} />
+      <Button look="outlined" icon="close" label={t('play.stop')} onPress={goBack} />
     </Dialog>
   );
 }

@@ -6,7 +6,7 @@ import { MODE_BADGES } from '@/constants/modes';
 import { FREE_ROUNDS_A_DAY, type Refusal } from '@/domain/family/access';
 import { bossOf } from '@/domain/rewards/road';
 import { useWording } from '@/hooks/useWording';
-import { goHome } from '@/lib/navigation';
+import { backToHome, goBack } from '@/lib/navigation';
 import type { RoundRequest } from '@/types/play';
 
 const REFUSAL_PICTURES: Record<Refusal, string> = {
@@ -25,7 +25,7 @@ export function RefusalCard({ refusal }: { refusal: Refusal }): ReactElement {
   return (
     <Screen
       testID="refusal"
-      footer={<Button icon="home" label={t('common.backHome')} onPress={goHome} />}
+      footer={<Button icon="home" label={t('common.backHome')} onPress={backToHome} />}
     >
       <Message picture={REFUSAL_PICTURES[refusal]} {...words} />
     </Screen>
@@ -45,7 +45,7 @@ export function StartCard({
   return (
     <Screen
       testID="start-card"
-      header={<TopBar back="/home" />}
+      header={<TopBar back={goBack} />}
       footer={<Button testID="start" icon="play" label={t('play.start')} onPress={onStart} />}
     >
       <Message

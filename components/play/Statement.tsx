@@ -89,7 +89,7 @@ export function Statement({
         <SpeakerButton text={spoken} unasked={grade === 'CP' ? speakable(prompt) : undefined} />
       </View>
       {shown.text || picture || hint ? (
-        <Card style={tw`justify-center gap-0 px-3 py-2 ${fills ? 'grow' : ''}`}>
+        <Card style={tw.style('justify-center gap-0 px-3 py-2', fills && 'grow')}>
           {picture ? (
             <Emoji
               meaningful

@@ -1,5 +1,4 @@
-import { router } from 'expo-router';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Avatar } from '@/components/avatar/Avatar';
 import { Crest } from '@/components/shell/Crest';
@@ -7,23 +6,19 @@ import { LeftAside } from '@/components/shell/Mishaps';
 import { Button, Icon, Notice, Screen, Tap, Txt } from '@/components/ui';
 import { useWording } from '@/hooks/useWording';
 import { APP_TITLE } from '@/lib/identity';
+import { backToHome, openParentArea } from '@/lib/navigation';
 import { useTheme } from '@/lib/theme';
 import { chooseChild, useFamily } from '@/store/family';
 
 function enter(childId: string): void {
   chooseChild(childId);
-  router.replace('/home');
+  backToHome();
 }
 
 export function ProfilePicker(): ReactElement {
   const { tw } = useTheme();
   const t = useWording();
   const children = useFamily((family) => family.children);
-  // Builds the tabs while the child is choosing.
-  useEffect(() => {
-    const timer = setTimeout(() => router.prefetch('/home'), 300);
-    return () => clearTimeout(timer);
-  }, []);
   return (
     <Screen
       footer={
@@ -31,7 +26,7 @@ export function ProfilePicker(): ReactElement {
           look="outlined"
           icon="lock-closed"
           label={t('home.parents')}
-          onPress={() => router.navigate('/parent')}
+          onPress={openParentArea}
         />
       }
     >

@@ -12,7 +12,7 @@ import { useClock } from '@/hooks/useClock';
 import { useFirstFrame } from '@/hooks/useFirstFrame';
 import { useShortScreen } from '@/hooks/useShortScreen';
 import { useWording } from '@/hooks/useWording';
-import { goBack, goHome } from '@/lib/navigation';
+import { backToClassmates, backToHome, backToRoad } from '@/lib/navigation';
 import { useTheme } from '@/lib/theme';
 import { Celebration } from './Celebration';
 import { News } from './News';
@@ -40,7 +40,9 @@ function Exits({ round: { mode, stage }, onAgain }: Omit<ResultsProps, 'outcome'
     replayable && stage !== undefined && isStageOpen(child.roadStars, stage + 1)
       ? stage + 1
       : undefined;
-  const list = mode === 'road' ? '/road' : mode === 'duel' ? '/classmates' : undefined;
+  const { about } = MODE_RULES[mode];
+  const backToList =
+    about === 'stage' ? backToRoad : about === 'duel' ? backToClassmates : undefined;
   return (
     <>
       {atLimit && <Notice tone="warm">{t('home.limitBody', { count: FREE_ROUNDS_A_DAY })}</Notice>}
@@ -56,9 +58,9 @@ function Exits({ round: { mode, stage }, onAgain }: Omit<ResultsProps, 'outcome'
         <Button
           testID="leave"
           look={replayable ? 'outlined' : 'main'}
-          icon={list ? 'arrow-back' : 'home'}
-          label={t(list ? 'common.back' : 'common.home')}
-          onPress={list ? () => goBack(list) : goHome}
+          icon={backToList ? 'arrow-back' : 'home'}
+          label={t(backToList ? 'common.back' : 'common.home')}
+          onPress={backToList ?? backToHome}
           style={tw`grow px-3`}
         />
         {replayable && (

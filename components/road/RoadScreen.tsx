@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 import { TopBar } from '@/components/shell/TopBar';
@@ -6,6 +5,7 @@ import { Emoji, Icon, Screen, Stars, Tap, Txt } from '@/components/ui';
 import { bossOf, clearedStages, currentStage, isStageOpen, STAGES } from '@/domain/rewards/road';
 import { useChild } from '@/hooks/useChild';
 import { useWording } from '@/hooks/useWording';
+import { goBack, openStage } from '@/lib/navigation';
 import { useTheme } from '@/lib/theme';
 
 const ALL_STAGES = Array.from({ length: STAGES }, (_, i) => i + 1);
@@ -27,19 +27,22 @@ function Stage({
   const stars: number | undefined = roadStars[stage - 1];
   const boss = bossOf(stage);
   const rail = (lit: boolean, shown: boolean): ReactElement => (
-    <View style={tw`w-1 flex-1 ${shown ? (lit ? 'bg-brand' : 'bg-line') : ''}`} />
+    <View style={tw.style('w-1 flex-1', shown ? (lit ? 'bg-brand' : 'bg-line') : '')} />
   );
   return (
     <Tap
       testID={`stage-${stage}`}
       disabled={!open}
-      onPress={() => router.navigate(`/play/road?stage=${stage}`)}
+      onPress={() => openStage(stage)}
       style={[tw`flex-row items-center gap-3 px-4`, { height }]}
     >
       <View style={tw`items-center self-stretch`}>
         {rail(open, stage > 1)}
         <View
-          style={tw`h-13 w-13 items-center justify-center rounded-full ${cleared ? 'bg-brand' : open ? 'bg-gold' : 'bg-muted'}`}
+          style={tw.style(
+            'h-13 w-13 items-center justify-center rounded-full',
+            cleared ? 'bg-brand' : open ? 'bg-gold' : 'bg-muted',
+          )}
         >
           <Icon
             name={cleared ? 'checkmark' : open ? 'play' : 'lock-closed'}
@@ -49,7 +52,12 @@ function Stage({
         {rail(cleared, stage < STAGES)}
       </View>
       <View
-        style={tw`flex-1 flex-row items-center gap-2 rounded-2xl border-2 px-3 py-2 ${open && !cleared ? 'border-warm bg-warmtint' : `border-line ${open ? 'bg-card' : 'bg-page'}`}`}
+        style={tw.style(
+          'flex-1 flex-row items-center gap-2 rounded-2xl border-2 px-3 py-2',
+          open && !cleared
+            ? 'border-warm bg-warmtint'
+            : `border-line ${open ? 'bg-card' : 'bg-page'}`,
+        )}
       >
         <View style={tw`flex-1`}>
           <Txt kind="heading" color={open ? 'ink' : 'soft'}>
@@ -84,7 +92,7 @@ export function RoadScreen(): ReactElement {
       testID="road"
       header={
         <>
-          <TopBar title={t('home.modes.road.name')} back="/home" />
+          <TopBar title={t('home.modes.road.name')} back={goBack} />
           <Txt color="soft">{t('explore.roadRule')}</Txt>
         </>
       }

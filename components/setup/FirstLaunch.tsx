@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Crest } from '@/components/shell/Crest';
@@ -7,6 +6,7 @@ import { Button, Screen, StepDots, Txt } from '@/components/ui';
 import type { Profile } from '@/domain/family/child';
 import { switchLanguage, useLanguage, useWording } from '@/hooks/useWording';
 import { APP_TITLE } from '@/lib/identity';
+import { backToHome } from '@/lib/navigation';
 import { newRecoveryKey } from '@/lib/secrets';
 import { useTheme } from '@/lib/theme';
 import { addChild, chooseChild, useFamily } from '@/store/family';
@@ -30,7 +30,7 @@ export function FirstLaunch(): ReactElement {
     const child = profile && addChild(profile);
     if (!child) return;
     chooseChild(child.id);
-    router.replace('/home');
+    backToHome();
   }
 
   const total = hasChildren ? 2 : 3;

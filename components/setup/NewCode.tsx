@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { DigitBoxes, FieldError, Txt } from '@/components/ui';
+import { DigitBoxes, FieldError, LiveText, Txt } from '@/components/ui';
 import { PARENT_CODE_DIGITS } from '@/domain/family/gate';
 import { useWording } from '@/hooks/useWording';
 import { useTheme } from '@/lib/theme';
@@ -20,9 +20,9 @@ export function NewCode({ onChosen }: { onChosen: (code: string) => void }): Rea
 
   return (
     <View style={tw`items-center gap-4`}>
-      <Txt kind="title" role="heading" aria-live="polite" centered>
+      <LiveText kind="title" role="heading" centered>
         {t(first === undefined ? 'setup.codeTitle' : 'setup.confirmTitle')}
-      </Txt>
+      </LiveText>
       <DigitBoxes length={PARENT_CODE_DIGITS} label={t('setup.codeLabel')} onComplete={enter} />
       <FieldError error={mismatch ? t('setup.mismatch') : undefined} />
       <Txt color="soft" centered>

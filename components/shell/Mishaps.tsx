@@ -1,20 +1,19 @@
 import { reloadAppAsync } from 'expo';
-import { router, type ErrorBoundaryProps } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, COLUMN, Message, Notice, Screen } from '@/components/ui';
 import { useWording } from '@/hooks/useWording';
-import { goHome } from '@/lib/navigation';
+import { backToHome } from '@/lib/navigation';
 import { useTheme } from '@/lib/theme';
 import { loadFamily, useFamily } from '@/store/family';
 
 /** Stands in for a screen that threw. */
-export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
+export function CrashScreen({ retry }: { retry: () => void }): ReactElement {
   const t = useWording();
   function leave(): void {
-    router.replace('/home');
-    void retry();
+    backToHome();
+    retry();
   }
   return (
     <Screen
@@ -33,7 +32,7 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
 export function LostScreen(): ReactElement {
   const t = useWording();
   return (
-    <Screen footer={<Button label={t('common.backHome')} icon="home" onPress={goHome} />}>
+    <Screen footer={<Button label={t('common.backHome')} icon="home" onPress={backToHome} />}>
       <Message picture="🧭" title={t('common.lostTitle')} />
     </Screen>
   );

@@ -1,15 +1,13 @@
-import type { Href } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { RoundButton, Txt } from '@/components/ui';
 import { useWording } from '@/hooks/useWording';
-import { goBack } from '@/lib/navigation';
 import { useTheme } from '@/lib/theme';
 
 interface TopBarProps {
   title?: string;
-  /** Adds a back button: where it leads when there is no screen to go back to, or what it does. */
-  back?: Href | (() => void);
+  /** Adds a back button, which calls it. */
+  back?: () => void;
   children?: ReactNode;
 }
 
@@ -18,13 +16,7 @@ export function TopBar({ title, back, children }: TopBarProps): ReactElement {
   const t = useWording();
   return (
     <View style={tw`min-h-12 flex-row items-center gap-3`}>
-      {back && (
-        <RoundButton
-          icon="arrow-back"
-          label={t('common.back')}
-          onPress={typeof back === 'function' ? back : () => goBack(back)}
-        />
-      )}
+      {back && <RoundButton icon="arrow-back" label={t('common.back')} onPress={back} />}
       {title ? (
         <Txt kind="title" role="heading" maxFontSizeMultiplier={1.5} style={tw`flex-1`}>
           {title}

@@ -38,7 +38,7 @@ export function Button({
       disabled={disabled || busy}
       aria-busy={busy}
       style={[
-        tw`min-h-14 flex-row items-center justify-center gap-2 rounded-full px-5 py-2 ${box}`,
+        tw.style('min-h-14 flex-row items-center justify-center gap-2 rounded-full px-5 py-2', box),
         style,
       ]}
       {...rest}
@@ -71,7 +71,10 @@ export function RoundButton({
     <Tap
       aria-label={label}
       onPress={onPress}
-      style={tw`h-12 w-12 items-center justify-center rounded-full ${tinted ? 'bg-infotint' : 'bg-muted'}`}
+      style={tw.style(
+        'h-12 w-12 items-center justify-center rounded-full',
+        tinted ? 'bg-infotint' : 'bg-muted',
+      )}
     >
       <Icon name={icon} color={tinted ? 'info' : 'ink'} />
     </Tap>

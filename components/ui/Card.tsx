@@ -12,7 +12,7 @@ export function Card({ tone, style, ...rest }: ViewProps & { tone?: Tone }): Rea
   return (
     <View
       style={[
-        tw`gap-2 rounded-2xl p-4 ${tone ? `bg-${tone}tint` : 'border border-line bg-card'}`,
+        tw.style('gap-2 rounded-2xl p-4', tone ? `bg-${tone}tint` : 'border border-line bg-card'),
         style,
       ]}
       {...rest}
@@ -38,7 +38,10 @@ export function Pill({
     <View
       testID={testID}
       {...(spoken && { accessible: true, role: 'img', 'aria-label': spoken })}
-      style={tw`max-w-full flex-row items-center gap-1 rounded-full px-3 py-1 bg-${tone}tint`}
+      style={tw.style(
+        'max-w-full flex-row items-center gap-1 rounded-full px-3 py-1',
+        `bg-${tone}tint`,
+      )}
     >
       {icon && <Icon name={icon} color={tone} size={18} />}
       <Txt kind="strong" color={tone} style={tw`shrink`}>

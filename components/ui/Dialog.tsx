@@ -1,23 +1,30 @@
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, ScrollView, View } from 'react-native';
 import { useTheme } from '@/lib/theme';
+import { IsConcealed } from './Concealable';
 import { Txt } from './Txt';
 
-/** A question over the screen. Render it only while it is asked. */
-export function Dialog({
-  title,
-  body,
-  onDismiss,
-  children,
-}: {
+/** False inside a dialog whose window is not up yet. On Android, a field focused that early gets no keyboard. */
+export const CanTakeFocus = createContext(true);
+
+interface DialogProps {
   title: string;
   body?: string;
   onDismiss: () => void;
   children: ReactNode;
-}): ReactElement {
+}
+
+function DialogWindow({ title, body, onDismiss, children }: DialogProps): ReactElement {
   const { tw } = useTheme();
+  const [shown, setShown] = useState(false);
   return (
-    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onDismiss}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      aria-label={title}
+      onShow={() => setShown(true)}
+      onRequestClose={onDismiss}
+    >
       <KeyboardAvoidingView
         behavior={Platform.OS === 'web' ? undefined : 'padding'}
         style={tw`flex-1 bg-black/50`}
@@ -35,10 +42,15 @@ export function Dialog({
                 {body}
               </Txt>
             ) : null}
-            {children}
+            <CanTakeFocus value={shown}>{children}</CanTakeFocus>
           </View>
         </ScrollView>
       </KeyboardAvoidingView>
     </Modal>
   );
+}
+
+/** A question over the screen. Render it only while it is asked. */
+export function Dialog(props: DialogProps): ReactElement | null {
+  return useContext(IsConcealed) ? null : <DialogWindow {...props} />;
 }

@@ -1,6 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import { useContext, useEffect, useRef, useState, type ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
 import { useTheme } from '@/lib/theme';
+import { CanTakeFocus } from './Dialog';
 import { Txt } from './Txt';
 
 /** Hidden digits in boxes. Calls back on the last one, and empties itself. */
@@ -15,6 +16,12 @@ export function DigitBoxes({
 }): ReactElement {
   const { tw } = useTheme();
   const [digits, setDigits] = useState('');
+  const input = useRef<TextInput>(null);
+  const canTakeFocus = useContext(CanTakeFocus);
+
+  useEffect(() => {
+    if (canTakeFocus) input.current?.focus();
+  }, [canTakeFocus]);
 
   function change(text: string): void {
     const typed = text.normalize('NFKC').replace(/\D/g, '').slice(0, length);
@@ -28,7 +35,10 @@ export function DigitBoxes({
         <View
           key={i}
           aria-hidden
-          style={tw`h-14 w-12 items-center justify-center rounded-xl border-2 bg-card ${i === digits.length ? 'border-brand' : 'border-edge'}`}
+          style={tw.style(
+            'h-14 w-12 items-center justify-center rounded-xl border-2 bg-card',
+            i === digits.length ? 'border-brand' : 'border-edge',
+          )}
         >
           <Txt kind="title" maxFontSizeMultiplier={1.3}>
             {i < digits.length ? '●' : ''}
@@ -36,13 +46,13 @@ export function DigitBoxes({
         </View>
       ))}
       <TextInput
+        ref={input}
         aria-label={label}
         value={digits}
         onChangeText={change}
         inputMode="numeric"
         autoComplete="off"
         secureTextEntry
-        autoFocus
         caretHidden
         style={[tw`absolute h-full w-full text-base text-transparent`, { opacity: 0.02 }]}
       />

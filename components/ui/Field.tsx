@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Switch, TextInput, View, type TextInputProps } from 'react-native';
 import { useTheme } from '@/lib/theme';
+import { spokenLabel } from './spokenLabel';
 import { Tap } from './Tap';
 import { Txt, useTextStyle } from './Txt';
 import { useAnnouncement } from './useAnnouncement';
@@ -30,7 +31,10 @@ export function Field({
         placeholderTextColor={colors.soft}
         style={[
           text,
-          tw`min-h-14 rounded-xl border-2 bg-card px-4 ${error ? 'border-bad' : 'border-edge'}`,
+          tw.style(
+            'min-h-14 rounded-xl border-2 bg-card px-4',
+            error ? 'border-bad' : 'border-edge',
+          ),
         ]}
         {...rest}
       />
@@ -71,7 +75,10 @@ export function Options<T extends string | number>({
               role="radio"
               aria-checked={chosen}
               onPress={() => onChange(option.value)}
-              style={tw`min-h-12 min-w-12 max-w-full grow items-center justify-center rounded-2xl border-2 px-2 ${chosen ? 'border-brand bg-goodtint' : 'border-line bg-card'}`}
+              style={tw.style(
+                'min-h-12 min-w-12 max-w-full grow items-center justify-center rounded-2xl border-2 px-2',
+                chosen ? 'border-brand bg-goodtint' : 'border-line bg-card',
+              )}
             >
               <Txt kind="strong" color={chosen ? 'good' : 'ink'} centered>
                 {option.label}
@@ -106,7 +113,7 @@ export function Toggle({
         </Txt>
       </View>
       <Switch
-        aria-label={label}
+        {...spokenLabel(label)}
         value={value}
         onValueChange={onChange}
         trackColor={{ true: colors.brand, false: colors.edge }}

@@ -32,7 +32,7 @@ export function IconTile({
   return (
     <View
       style={[
-        tw`items-center justify-center bg-${color}`,
+        tw.style('items-center justify-center', `bg-${color}`),
         { width: size, height: size, borderRadius: size / 4 },
       ]}
     >

@@ -26,7 +26,7 @@ export function Meter({
       aria-valuenow={percent}
       style={tw`h-2 overflow-hidden rounded-full bg-line`}
     >
-      <View style={[tw`h-full rounded-full bg-${color}`, { width: `${percent}%` }]} />
+      <View style={[tw.style('h-full rounded-full', `bg-${color}`), { width: `${percent}%` }]} />
     </View>
   );
 }
@@ -70,7 +70,11 @@ export function StepDots({
       {Array.from({ length: total }, (_, i) => (
         <View
           key={i}
-          style={tw`h-2 rounded-full ${i + 1 === step ? 'w-8' : 'w-2'} ${i < step ? 'bg-brand' : 'bg-edge'}`}
+          style={tw.style(
+            'h-2 rounded-full',
+            i + 1 === step ? 'w-8' : 'w-2',
+            i < step ? 'bg-brand' : 'bg-edge',
+          )}
         />
       ))}
     </View>

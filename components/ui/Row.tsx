@@ -32,7 +32,10 @@ export function Row({
       testID={testID}
       onPress={onPress}
       disabled={disabled}
-      style={tw`min-h-14 flex-row items-center gap-3 rounded-2xl border border-line p-3 ${disabled ? 'bg-page' : 'bg-card'}`}
+      style={tw.style(
+        'min-h-14 flex-row items-center gap-3 rounded-2xl border border-line p-3',
+        disabled ? 'bg-page' : 'bg-card',
+      )}
     >
       {picture}
       <View style={tw`flex-1`}>

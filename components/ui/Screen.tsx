@@ -11,6 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH } from '@/constants/theme';
 import { useTheme } from '@/lib/theme';
 import { Emoji } from './Icon';
+import { spokenLabel } from './spokenLabel';
 import { Txt } from './Txt';
 
 export const COLUMN: ViewStyle = { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' };
@@ -98,7 +99,8 @@ export function Spinner({ label }: { label: string }): ReactElement {
   const { tw, colors } = useTheme();
   return (
     <ActivityIndicator
-      aria-label={label}
+      accessible
+      {...spokenLabel(label)}
       size="large"
       color={colors.brand}
       style={tw`flex-1 bg-page p-6`}

@@ -1,9 +1,11 @@
 export { Button, RoundButton } from './Button';
 export { Card, Notice, Pill, Section, type Tone } from './Card';
+export { Concealable } from './Concealable';
 export { Dialog } from './Dialog';
 export { DigitBoxes } from './DigitBoxes';
 export { Field, FieldError, Options, Toggle } from './Field';
 export { Emoji, Icon, IconTile, type IconName } from './Icon';
+export { LiveText } from './LiveText';
 export { Meter, Stars, StepDots } from './Meter';
 export { Row } from './Row';
 export { COLUMN, KEYBOARD_SCROLLS, Message, Screen, Spinner } from './Screen';

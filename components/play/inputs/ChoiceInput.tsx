@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '@/lib/theme';
-import { Board } from './Board';
+import { InputLayout } from './InputLayout';
 import { pickState, Tile } from './Tile';
 import type { InputProps } from './types';
 
@@ -17,9 +17,9 @@ export function ChoiceInput({
   const { tw } = useTheme();
   const sideBySide = question.choices.every((choice) => [...choice].length <= SHORT);
   return (
-    <Board>
+    <InputLayout>
       {children}
-      <View style={tw`gap-3 ${sideBySide ? 'flex-row flex-wrap' : ''}`}>
+      <View style={tw.style('gap-3', sideBySide && 'flex-row flex-wrap')}>
         {question.choices.map((choice) => (
           <Tile
             key={choice}
@@ -32,6 +32,6 @@ export function ChoiceInput({
           />
         ))}
       </View>
-    </Board>
+    </InputLayout>
   );
 }

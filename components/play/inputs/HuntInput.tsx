@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Txt } from '@/components/ui';
 import { tokenize } from '@/domain/common/text';
 import { useTheme } from '@/lib/theme';
-import { Board } from './Board';
+import { InputLayout } from './InputLayout';
 import { pickState, Tile } from './Tile';
 import type { InputProps } from './types';
 
@@ -16,7 +16,7 @@ export function HuntInput({
 }: InputProps<'findError'>): ReactElement {
   const { tw } = useTheme();
   return (
-    <Board>
+    <InputLayout>
       {children}
       <View
         style={tw`grow flex-row flex-wrap content-center items-center justify-center gap-x-2 gap-y-3`}
@@ -44,6 +44,6 @@ export function HuntInput({
         ))}
       </View>
       <View style={tw`-mt-3 grow`} />
-    </Board>
+    </InputLayout>
   );
 }

@@ -28,7 +28,10 @@ function Key({
       style={[tw`h-12 p-0.5`, { flex: width }]}
     >
       <View
-        style={tw`flex-1 items-center justify-center rounded-lg border border-edge bg-${ground}`}
+        style={tw.style(
+          'flex-1 items-center justify-center rounded-lg border border-edge',
+          `bg-${ground}`,
+        )}
       >
         {children}
       </View>

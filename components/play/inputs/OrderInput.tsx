@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Button, Txt } from '@/components/ui';
 import { useWording } from '@/hooks/useWording';
 import { useTheme } from '@/lib/theme';
-import { Board } from './Board';
+import { InputLayout } from './InputLayout';
 import { Tile } from './Tile';
 import type { InputProps } from './types';
 
@@ -25,7 +25,7 @@ export function OrderInput({
   }
 
   return (
-    <Board
+    <InputLayout
       footer={
         <Button
           testID="submit"
@@ -69,6 +69,6 @@ export function OrderInput({
         )}
       </View>
       <View style={tw`-mt-3 grow`} />
-    </Board>
+    </InputLayout>
   );
 }

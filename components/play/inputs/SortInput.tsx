@@ -5,7 +5,7 @@ import { BINS } from '@/constants/modes';
 import { useWording } from '@/hooks/useWording';
 import { useTheme } from '@/lib/theme';
 import { WORD_CLASSES, type WordClass } from '@/types/content';
-import { Board } from './Board';
+import { InputLayout } from './InputLayout';
 import { DraggableTile } from './DraggableTile';
 import type { TileState } from './Tile';
 import type { InputProps } from './types';
@@ -98,7 +98,7 @@ export function SortInput({
 
   const done = sorted.length === bins.length;
   return (
-    <Board
+    <InputLayout
       footer={
         done ? (
           <Button
@@ -122,7 +122,10 @@ export function SortInput({
           ref={(view) => void (views.current[bin] = view)}
           collapsable={false}
           style={[
-            tw`grow flex-row flex-wrap content-center items-center gap-2 rounded-2xl border-2 bg-infotint px-3 py-1.5 ${held === undefined ? 'border-infotint' : 'border-dashed border-info'}`,
+            tw.style(
+              'grow flex-row flex-wrap content-center items-center gap-2 rounded-2xl border-2 bg-infotint px-3 py-1.5',
+              held === undefined ? 'border-infotint' : 'border-dashed border-info',
+            ),
             layerOf(bin),
           ]}
         >
@@ -142,6 +145,6 @@ export function SortInput({
           {t('play.sortHelp')}
         </Txt>
       )}
-    </Board>
+    </InputLayout>
   );
 }

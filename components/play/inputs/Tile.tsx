@@ -40,7 +40,10 @@ export function Tile({
   return (
     <Tap
       style={[
-        tw`min-h-12 min-w-12 max-w-full items-center justify-center rounded-2xl border-2 px-3 py-1 ${box}`,
+        tw.style(
+          'min-h-12 min-w-12 max-w-full items-center justify-center rounded-2xl border-2 px-3 py-1',
+          box,
+        ),
         style,
       ]}
       {...rest}

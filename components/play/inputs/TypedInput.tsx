@@ -5,7 +5,7 @@ import { TYPED_LIMIT } from '@/domain/questions/keyboard';
 import { canSubmitTyped } from '@/domain/questions/marking';
 import { useWording } from '@/hooks/useWording';
 import { useTheme } from '@/lib/theme';
-import { Board } from './Board';
+import { InputLayout } from './InputLayout';
 import { LetterKeys } from './LetterKeys';
 import type { InputProps } from './types';
 
@@ -51,7 +51,7 @@ export function TypedInput({ answer, onAnswer, children }: InputProps<'type'>): 
           autoComplete="off"
           autoCorrect={false}
           spellCheck={false}
-          style={[text, tw`min-h-14 min-w-0 flex-1 rounded-xl border-2 px-3 ${look}`]}
+          style={[text, tw.style('min-h-14 min-w-0 flex-1 rounded-xl border-2 px-3', look)]}
         />
         <Button
           testID="submit"
@@ -64,5 +64,5 @@ export function TypedInput({ answer, onAnswer, children }: InputProps<'type'>): 
       <LetterKeys onLetter={onLetter} onErase={onErase} />
     </View>
   );
-  return <Board footer={footer}>{children}</Board>;
+  return <InputLayout footer={footer}>{children}</InputLayout>;
 }

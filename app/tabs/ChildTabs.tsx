@@ -1,9 +1,23 @@
-import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
-import { router, Tabs } from 'expo-router';
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { HomeScreen } from '@/components/home/HomeScreen';
+import { Redirect } from '@/components/shell/Redirect';
 import { Icon, Txt } from '@/components/ui';
 import { useWording } from '@/hooks/useWording';
+import { backToProfiles } from '@/lib/navigation';
+import type { TabRoutes } from '@/types/routes';
+import { deferred } from '../deferred';
+import { childLayout } from '../layouts';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+const Lessons = deferred('LessonList');
+const Avatar = deferred('AvatarShop');
+const Profiles = (): ReactElement => <Redirect to="Entrance" />;
 
 const BAR_HEIGHT = 58;
 
@@ -27,28 +41,30 @@ function tab(
 
 function showPicker(event: { preventDefault: () => void }): void {
   event.preventDefault();
-  router.dismissTo('/');
+  backToProfiles();
 }
 
 export function ChildTabs(): ReactElement {
   const t = useWording();
   const { bottom } = useSafeAreaInsets();
   return (
-    <Tabs
+    <Tabs.Navigator
+      screenLayout={childLayout}
       screenOptions={{
         headerShown: false,
         tabBarLabelPosition: 'below-icon',
         tabBarStyle: { height: BAR_HEIGHT + bottom, borderTopWidth: 1 },
       }}
     >
-      <Tabs.Screen name="home" options={tab(t('common.home'), 'home')} />
-      <Tabs.Screen name="lessons" options={tab(t('explore.lessons'), 'book')} />
-      <Tabs.Screen name="avatar" options={tab(t('explore.avatar'), 'shirt')} />
+      <Tabs.Screen name="Home" component={HomeScreen} options={tab(t('common.home'), 'home')} />
+      <Tabs.Screen name="Lessons" component={Lessons} options={tab(t('explore.lessons'), 'book')} />
+      <Tabs.Screen name="Avatar" component={Avatar} options={tab(t('explore.avatar'), 'shirt')} />
       <Tabs.Screen
-        name="profiles"
+        name="Profiles"
+        component={Profiles}
         options={tab(t('home.profiles'), 'people')}
         listeners={{ tabPress: showPicker }}
       />
-    </Tabs>
+    </Tabs.Navigator>
   );
 }

@@ -4,7 +4,7 @@ import { COLUMN, KEYBOARD_SCROLLS } from '@/components/ui';
 import { useTheme } from '@/lib/theme';
 
 /** The question, which scrolls if it must, over the controls that stay in reach. */
-export function Board({
+export function InputLayout({
   footer,
   children,
 }: {

@@ -1,21 +1,21 @@
 import { Nunito_600SemiBold } from '@expo-google-fonts/nunito/600SemiBold';
 import { Nunito_800ExtraBold } from '@expo-google-fonts/nunito/800ExtraBold';
-import { DarkTheme, DefaultTheme, ThemeProvider } from '@react-navigation/native';
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useFonts } from 'expo-font';
-import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ElsewhereScreen, NoStorageScreen, SaveFailure } from '@/components/shell/Mishaps';
 import { useLanguage } from '@/hooks/useWording';
+import { navigation } from '@/lib/navigation';
 import { useTheme } from '@/lib/theme';
-import { loadFamily, useFamily } from '@/store/family';
+import { useFamily } from '@/store/family';
 import { loadForPlay } from '@/store/library';
+import { ADDRESSES } from './addresses';
 import { loadScreens, useScreens } from './deferred';
-import { ElsewhereScreen, NoStorageScreen, SaveFailure } from './Mishaps';
-
-void SplashScreen.preventAutoHideAsync();
-void loadFamily();
+import { RootStack } from './RootStack';
 
 /** Fetches, after the first paint, all that play needs. A screen that finds something missing asks again and reports the failure. */
 function usePreload(ready: boolean): void {
@@ -35,11 +35,11 @@ function usePreload(ready: boolean): void {
   }, [ready, pupils]);
 }
 
-export function Root(): ReactElement | null {
+function Shell(): ReactElement | null {
   const { tw, colors, dark } = useTheme();
   const language = useLanguage();
   const status = useFamily((family) => family.status);
-  const Background = useScreens((screens) => screens?.Background);
+  const screens = useScreens();
   const [fontsLoaded, fontError] = useFonts({ Nunito_600SemiBold, Nunito_800ExtraBold });
   // A browser swaps the font in when it arrives; a phone must have it first.
   const ready = status !== 'loading' && (fontsLoaded || !!fontError || Platform.OS === 'web');
@@ -55,8 +55,11 @@ export function Root(): ReactElement | null {
   if (status === 'failed') return <NoStorageScreen />;
   const base = dark ? DarkTheme : DefaultTheme;
   return (
-    <ThemeProvider
-      value={{
+    <NavigationContainer
+      ref={navigation}
+      linking={ADDRESSES}
+      documentTitle={{ enabled: false }}
+      theme={{
         ...base,
         colors: { ...base.colors, background: colors.page, card: colors.card, border: colors.line },
       }}
@@ -64,9 +67,17 @@ export function Root(): ReactElement | null {
       <View style={tw`flex-1 bg-page`}>
         <StatusBar style="auto" />
         <SaveFailure />
-        <Stack screenOptions={{ headerShown: false }} />
-        {Background && <Background />}
+        <RootStack />
+        {screens && <screens.Background />}
       </View>
-    </ThemeProvider>
+    </NavigationContainer>
+  );
+}
+
+export function App(): ReactElement {
+  return (
+    <SafeAreaProvider>
+      <Shell />
+    </SafeAreaProvider>
   );
 }

@@ -3,8 +3,7 @@ import { ProfilePicker } from '@/components/profiles/ProfilePicker';
 import { FirstLaunch } from '@/components/setup/FirstLaunch';
 import { useFamily } from '@/store/family';
 
-export { CrashScreen as ErrorBoundary } from '@/components/shell/Mishaps';
-
-export default function Entrance(): ReactElement {
-  return useFamily((family) => !!family.device) ? <ProfilePicker /> : <FirstLaunch />;
+export function Entrance(): ReactElement {
+  const installed = useFamily((family) => !!family.device);
+  return installed ? <ProfilePicker /> : <FirstLaunch />;
 }

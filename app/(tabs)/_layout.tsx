@@ -1,1 +1,0 @@
-export { ChildTabs as default } from '@/components/shell/ChildTabs';

@@ -1,6 +1,0 @@
-import { Redirect } from 'expo-router';
-import type { ReactElement } from 'react';
-
-export default function Profiles(): ReactElement {
-  return <Redirect href="/" />;
-}

@@ -1,1 +1,0 @@
-export { LostScreen as default } from '@/components/shell/Mishaps';

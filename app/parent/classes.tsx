@@ -1,4 +1,0 @@
-import { deferred } from '@/components/shell/deferred';
-
-export { CrashScreen as ErrorBoundary } from '@/components/shell/Mishaps';
-export default deferred('ClassesScreen');

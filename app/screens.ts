@@ -1,0 +1,9 @@
+/** What loads after the first paint. Import this file through `deferred` only. */
+export { AvatarShop } from '@/components/avatar/AvatarShop';
+export { ClassmatesScreen } from '@/components/duels/ClassmatesScreen';
+export { LessonList } from '@/components/lessons/LessonList';
+export { RoadScreen } from '@/components/road/RoadScreen';
+export { Background } from '@/components/shell/Background';
+export { ParentStack } from './parent/ParentStack';
+export { LessonRoute } from './play/LessonRoute';
+export { PlayRoute } from './play/PlayRoute';

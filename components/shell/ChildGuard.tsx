@@ -1,0 +1,22 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { EasyReading } from '@/components/ui';
+import { ActiveChild } from '@/hooks/useChild';
+import { activeChildOf, useFamily } from '@/store/family';
+import { Redirect } from './Redirect';
+
+/** Gives a screen the child who is playing. A covered screen keeps the child as it last saw them, so answers do not redraw it. */
+export function ChildGuard({ children }: { children: ReactNode }): ReactElement | null {
+  const focused = useIsFocused();
+  const live = useFamily((family) => (focused ? activeChildOf(family) : undefined));
+  const [covered, setCovered] = useState(live);
+  if (live && live !== covered) setCovered(live);
+  const child = live ?? covered;
+  if (focused && !live) return <Redirect to="Entrance" />;
+  if (!child) return null;
+  return (
+    <ActiveChild key={child.id} value={child}>
+      <EasyReading value={child.easyReading}>{children}</EasyReading>
+    </ActiveChild>
+  );
+}
