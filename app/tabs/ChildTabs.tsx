@@ -17,7 +17,7 @@ const Tabs = createBottomTabNavigator<TabRoutes>();
 
 const Lessons = deferred('LessonList');
 const Avatar = deferred('AvatarShop');
-const Profiles = (): ReactElement => <Redirect to="Entrance" />;
+const Profiles = (): ReactElement => <Redirect to={backToProfiles} />;
 
 const BAR_HEIGHT = 58;
 

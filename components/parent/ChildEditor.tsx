@@ -17,7 +17,7 @@ export function ChildEditor({ id }: { id: string }): ReactElement {
   const voice = useVoice();
   const [child] = useState(() => findChild(id));
   const [deleting, setDeleting] = useState(false);
-  if (!child && id !== 'new') return <Redirect to="ParentHome" />;
+  if (!child && id !== 'new') return <Redirect to={backToParentHome} />;
 
   function save(profile: Profile): void {
     if (child) updateChild(child.id, (latest) => withProfile(latest, profile));

@@ -43,7 +43,7 @@ export function ParentGate({ children }: { children: ReactNode }): ReactElement 
       setGate('closed');
     });
   }, [gate]);
-  if (!installed) return <Redirect to="Entrance" />;
+  if (!installed) return <Redirect to={backToProfiles} />;
   return (
     <>
       {gate !== 'neverOpened' && (

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { EasyReading } from '@/components/ui';
 import { ActiveChild } from '@/hooks/useChild';
+import { backToProfiles } from '@/lib/navigation';
 import { activeChildOf, useFamily } from '@/store/family';
 import { Redirect } from './Redirect';
 
@@ -12,7 +13,7 @@ export function ChildGuard({ children }: { children: ReactNode }): ReactElement 
   const [covered, setCovered] = useState(live);
   if (live && live !== covered) setCovered(live);
   const child = live ?? covered;
-  if (focused && !live) return <Redirect to="Entrance" />;
+  if (focused && !live) return <Redirect to={backToProfiles} />;
   if (!child) return null;
   return (
     <ActiveChild key={child.id} value={child}>

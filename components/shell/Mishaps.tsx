@@ -1,10 +1,10 @@
-import { reloadAppAsync } from 'expo';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, COLUMN, Message, Notice, Screen } from '@/components/ui';
 import { useWording } from '@/hooks/useWording';
 import { backToHome } from '@/lib/navigation';
+import { restartApp } from '@/lib/restart';
 import { useTheme } from '@/lib/theme';
 import { loadFamily, useFamily } from '@/store/family';
 
@@ -41,7 +41,7 @@ export function LostScreen(): ReactElement {
 export function ElsewhereScreen(): ReactElement {
   const t = useWording();
   return (
-    <Screen footer={<Button label={t('common.playHere')} onPress={() => reloadAppAsync()} />}>
+    <Screen footer={<Button label={t('common.playHere')} onPress={restartApp} />}>
       <Message picture="🚪" title={t('common.elsewhereTitle')} body={t('common.elsewhereBody')} />
     </Screen>
   );

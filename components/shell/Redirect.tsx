@@ -1,14 +1,14 @@
-import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
-import type { BareRoute, Routes } from '@/types/routes';
 
-/** Stands in for a screen that cannot be shown, and leaves it for another route. */
-export function Redirect({ to }: { to: BareRoute<Routes> }): null {
-  // The functions of lib/navigation work only once the first screen has mounted.
-  const navigation = useNavigation();
+/** Stands in for a screen that cannot be shown, and leaves it by one of lib/navigation's moves. */
+export function Redirect({ to }: { to: () => void }): null {
   const focused = useIsFocused();
   useEffect(() => {
-    if (focused) navigation.dispatch(StackActions.popTo(to));
-  }, [navigation, focused, to]);
+    if (!focused) return undefined;
+    // A navigator that mounts with this screen sets its state after this effect, and would undo the move.
+    const timer = setTimeout(to);
+    return () => clearTimeout(timer);
+  }, [focused, to]);
   return null;
 }
