@@ -1,31 +1,28 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import { hash, verify } from '@node-rs/argon2';
 import { addDays } from 'date-fns/addDays';
-import { and, eq, gt, lte } from 'drizzle-orm';
-import type { Credentials, SignedIn } from '../types/api';
+import { and, eq, gt } from 'drizzle-orm';
+import { KEPT_DAYS } from '../domain/duels/retention';
+import type { Account, Credentials, SignedIn } from '../types/api';
+import { classesCreatedBy } from './classes';
 import { transact } from './database';
+import { digest } from './digest';
+import { dismissMembers, membersOf } from './members';
 import type { Records } from './records';
 import { Refusal } from './refusals';
-import { sessions, users } from './schema';
-
-/** A school year, so that a child is seldom sent to fetch a parent. */
-export const SESSION_DAYS = 365;
+import { members, sessions, users } from './schema';
 
 /** Argon2id, the library's default, with 19 MiB and two passes. */
 const ARGON2 = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };
-
-/** A token is 256 random bits, so a fast hash is enough to make a stolen table useless. */
-const digest = (token: string): string => createHash('sha256').update(token).digest('hex');
 
 export async function openSession(
   { db, now }: Records,
   userId: string,
   token = randomBytes(32).toString('base64url'),
 ): Promise<SignedIn> {
-  await db.delete(sessions).where(and(eq(sessions.userId, userId), lte(sessions.expiresAt, now())));
   await db
     .insert(sessions)
-    .values({ tokenHash: digest(token), userId, expiresAt: addDays(now(), SESSION_DAYS) })
+    .values({ tokenHash: digest(token), userId, expiresAt: addDays(now(), KEPT_DAYS.session) })
     .onConflictDoNothing();
   return { token, userId };
 }
@@ -72,7 +69,24 @@ export async function revokeToken({ db }: Records, token: string): Promise<void>
   await db.delete(sessions).where(eq(sessions.tokenHash, digest(token)));
 }
 
-/** Its tokens, its members and their duels go with it. */
-export async function deleteAccount({ db }: Records, userId: string): Promise<void> {
-  await transact(db, (tx) => tx.delete(users).where(eq(users.id, userId)));
+export async function requireAccount({ db }: Records, userId: string): Promise<{ email: string }> {
+  const [user] = await db.select({ email: users.email }).from(users).where(eq(users.id, userId));
+  if (!user) throw new Refusal('accountNotFound');
+  return user;
+}
+
+export async function describeAccount(records: Records, userId: string): Promise<Account> {
+  return {
+    ...(await requireAccount(records, userId)),
+    members: await membersOf(records, userId),
+    classes: await classesCreatedBy(records, userId),
+  };
+}
+
+/** Its tokens and its members go with it. */
+export function deleteAccount(records: Records, userId: string): Promise<void> {
+  return transact(records.db, async (db) => {
+    await dismissMembers({ ...records, db }, eq(members.userId, userId));
+    await db.delete(users).where(eq(users.id, userId));
+  });
 }

@@ -4,7 +4,8 @@ import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import { passwordDoors } from './accounts';
 import type { Database } from './database';
 import { createLimiter } from './limits';
-import { answerError } from './refusals';
+import { startPurging } from './purge';
+import { answerError, withoutValues } from './refusals';
 import { openRoutes, signedInRoutes } from './routes';
 import type { Settings } from './settings';
 import { addFailureSwitch, standInDoors } from './standIn';
@@ -36,7 +37,11 @@ export async function buildServer({
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: settings.TRUST_PROXY ?? false,
   });
-  server.addHook('onClose', () => database.close());
+  const records = { db: database.db, now };
+  const stopPurging = await startPurging(records, (error) =>
+    server.log.error(withoutValues(error), 'purge failed'),
+  );
+  server.addHook('onClose', () => stopPurging().then(database.close));
 
   await server.register(async (api) => {
     api.setErrorHandler(answerError);
@@ -62,7 +67,7 @@ export async function buildServer({
     if (settings.STAND_IN) addFailureSwitch(api);
 
     const parts = {
-      records: { db: database.db, now },
+      records,
       limiter: createLimiter(api),
       doors: settings.STAND_IN ? standInDoors : passwordDoors,
     };

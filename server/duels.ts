@@ -1,8 +1,8 @@
-import { and, desc, eq, inArray, or } from 'drizzle-orm';
+import { and, desc, eq, gte, inArray, or } from 'drizzle-orm';
 import { duelAt, isOpen, type Move } from '../domain/duels/duel';
 import type { Challenge, Duel } from '../types/api';
-import { classOfOwn, isMember } from './classes';
 import { transact } from './database';
+import { actAs, holdMembers } from './members';
 import type { Records } from './records';
 import { Refusal } from './refusals';
 import { duels } from './schema';
@@ -12,19 +12,21 @@ export const DUELS_LISTED = 60;
 
 const storedOpen = inArray(duels.status, ['pending', 'accepted']);
 
-const shownAt = (row: typeof duels.$inferSelect, now: Date): Duel =>
-  duelAt({ ...row, createdAt: row.createdAt.toISOString() }, now.getTime());
+const shownAt = ({ reason, createdAt, ...row }: typeof duels.$inferSelect, now: Date): Duel =>
+  duelAt({ ...row, ...(reason && { reason }), createdAt: createdAt.toISOString() }, now.getTime());
 
-export function createDuel(
+export async function createDuel(
   { db, now }: Records,
   userId: string,
   challenge: Challenge,
 ): Promise<Duel> {
   const { classCode, fromMemberId, toMemberId } = challenge;
   const pair = [fromMemberId, toMemberId];
+  const challenger = await actAs({ db, now }, userId, fromMemberId);
+  if (challenger.classCode !== classCode) throw new Refusal('notYours');
+
   return transact(db, async (tx) => {
-    if ((await classOfOwn(tx, userId, fromMemberId)) !== classCode) throw new Refusal('notYours');
-    if (!(await isMember(tx, classCode, toMemberId)))
+    if (!(await holdMembers(tx, classCode, pair)))
       throw new Refusal('memberNotFound', { field: 'toMemberId' });
     const [last] = await tx
       .select()
@@ -55,9 +57,11 @@ export async function listDuels(
   userId: string,
   memberId: string,
 ): Promise<Duel[]> {
-  const classCode = await classOfOwn(db, userId, memberId);
+  const { classCode, joinedAt } = await actAs({ db, now }, userId, memberId);
   const involved = and(
     eq(duels.classCode, classCode),
+    // What a child's leaving closed is news for the rival alone, even if the child comes back.
+    gte(duels.createdAt, joinedAt),
     or(eq(duels.fromMemberId, memberId), eq(duels.toMemberId, memberId)),
   );
   const rows = await db
@@ -70,23 +74,22 @@ export async function listDuels(
 }
 
 /** Makes a member's move with the duel's row locked, so that two scores sent at once are both kept. */
-export function moveInDuel(
+export async function moveInDuel(
   { db, now }: Records,
   userId: string,
   duelId: string,
   memberId: string,
   move: (duel: Duel) => Move,
 ): Promise<Duel> {
+  const { classCode } = await actAs({ db, now }, userId, memberId);
   return transact(db, async (tx) => {
-    const classCode = await classOfOwn(tx, userId, memberId);
     const [row] = await tx.select().from(duels).where(eq(duels.id, duelId)).for('update');
     if (!row) throw new Refusal('duelNotFound');
     const after = row.classCode === classCode ? move(shownAt(row, now())) : 'notYours';
     if (typeof after === 'string') throw new Refusal(after);
-    await tx
-      .update(duels)
-      .set({ status: after.status, fromScore: after.fromScore, toScore: after.toScore })
-      .where(eq(duels.id, duelId));
+
+    const { status, reason, fromScore, toScore } = after;
+    await tx.update(duels).set({ status, reason, fromScore, toScore }).where(eq(duels.id, duelId));
     return after;
   });
 }

@@ -15,6 +15,7 @@ const byEmail = (request: FastifyRequest): string => checked(credentialsInput, r
 export const LIMITS = {
   signUps: { max: 100, timeWindow: 60 * MINUTE },
   logIns: { max: 300, timeWindow: MINUTE },
+  sessionlessCalls: { max: 300, timeWindow: MINUTE },
   calls: { max: 600, timeWindow: MINUTE, keyGenerator: byAccount },
   newClasses: { max: 20, timeWindow: 60 * MINUTE, keyGenerator: byAccount },
   wrongPasswordsByEmail: { max: 10, timeWindow: 15 * MINUTE, keyGenerator: byEmail },

@@ -29,7 +29,7 @@ function refusalFor(error: FastifyError): Refusal {
 }
 
 /** A database error's message quotes the query's values, so only its kind and its frames are logged. */
-function withoutValues(error: Error): object {
+export function withoutValues(error: Error): object {
   const frames = error.stack
     ?.replace(error.message, '')
     .split('\n')

@@ -3,25 +3,28 @@ import {
   challengeInput,
   classPath,
   credentialsInput,
-  duelPath,
-  memberCardInput,
+  idPath,
+  joinInput,
+  leaveInput,
   memberInput,
   memberPath,
   noInput,
   scoreInput,
 } from '../domain/duels/classInputs';
-import { afterAccept, afterScore } from '../domain/duels/duel';
-import { deleteAccount, ownerOfToken, revokeToken, type Doors } from './accounts';
+import { afterAccept, afterScore, afterUnplayable, type Move } from '../domain/duels/duel';
+import type { Duel } from '../types/api';
 import {
-  createClass,
-  hasMemberIn,
-  joinClass,
-  listMembers,
-  removeMember,
-  requireClass,
-} from './classes';
+  deleteAccount,
+  describeAccount,
+  ownerOfToken,
+  requireAccount,
+  revokeToken,
+  type Doors,
+} from './accounts';
+import { createClass, deleteClass, requireClass, setClosed } from './classes';
 import { createDuel, listDuels, moveInDuel } from './duels';
 import type { Limiter } from './limits';
+import { hasMemberIn, joinClass, leaveWithToken, listMembers, removeMember } from './members';
 import type { Records } from './records';
 import { checked } from './refusals';
 
@@ -61,6 +64,20 @@ export async function openRoutes(
       () => doors.logIn(records, credentials),
     );
   });
+
+  // An account's id is random, and known only to the devices that signed in to it.
+  api.get('/auth/accounts/:id', async (request, reply) => {
+    await limiter.count('sessionlessCalls', request);
+    await requireAccount(records, checked(idPath, request.params).id);
+    return reply.status(204).send();
+  });
+
+  api.post('/classes/:code/members/:memberId/leave', async (request, reply) => {
+    await limiter.count('sessionlessCalls', request);
+    const { code, memberId } = checked(memberPath, request.params);
+    await leaveWithToken(records, checked(leaveInput, request.body).leaveToken, code, memberId);
+    return reply.status(204).send();
+  });
 }
 
 export async function signedInRoutes(
@@ -92,6 +109,8 @@ export async function signedInRoutes(
     return reply.status(204).send();
   });
 
+  api.get('/auth/account', async (request) => describeAccount(records, request.userId));
+
   api.delete('/auth/account', async (request, reply) => {
     checked(noInput, request.body);
     await deleteAccount(records, request.userId);
@@ -104,8 +123,21 @@ export async function signedInRoutes(
     return { code: await createClass(records, request.userId) };
   });
 
+  for (const [action, closed] of Object.entries({ close: true, open: false })) {
+    api.post(`/classes/:code/${action}`, async (request) => {
+      checked(noInput, request.body);
+      return setClosed(records, request.userId, checked(classPath, request.params).code, closed);
+    });
+  }
+
+  api.delete('/classes/:code', async (request, reply) => {
+    checked(noInput, request.body);
+    await deleteClass(records, request.userId, checked(classPath, request.params).code);
+    return reply.status(204).send();
+  });
+
   api.post('/classes/:code/join', async (request) => {
-    const card = checked(memberCardInput, request.body);
+    const card = checked(joinInput, request.body);
     return joinClass(records, request.userId, await existingCode(request), card);
   });
 
@@ -128,25 +160,26 @@ export async function signedInRoutes(
     listDuels(records, request.userId, checked(memberInput, request.query).memberId),
   );
 
+  function move(
+    request: FastifyRequest,
+    memberId: string,
+    make: (duel: Duel) => Move,
+  ): Promise<Duel> {
+    return moveInDuel(records, request.userId, checked(idPath, request.params).id, memberId, make);
+  }
+
   api.post('/duels/:id/accept', async (request) => {
     const { memberId } = checked(memberInput, request.body);
-    return moveInDuel(
-      records,
-      request.userId,
-      checked(duelPath, request.params).id,
-      memberId,
-      (duel) => afterAccept(duel, memberId),
-    );
+    return move(request, memberId, (duel) => afterAccept(duel, memberId));
   });
 
   api.post('/duels/:id/score', async (request) => {
     const { memberId, score } = checked(scoreInput, request.body);
-    return moveInDuel(
-      records,
-      request.userId,
-      checked(duelPath, request.params).id,
-      memberId,
-      (duel) => afterScore(duel, memberId, score),
-    );
+    return move(request, memberId, (duel) => afterScore(duel, memberId, score));
+  });
+
+  api.post('/duels/:id/close', async (request) => {
+    const { memberId } = checked(memberInput, request.body);
+    return move(request, memberId, (duel) => afterUnplayable(duel, memberId));
   });
 }

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import {
-  foreignKey,
+  boolean,
   index,
   jsonb,
   pgEnum,
@@ -13,7 +13,7 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { DUEL_STATUSES } from '../types/api';
+import { CLOSING_REASONS, DUEL_STATUSES } from '../types/api';
 
 const instant = (name: string) => timestamp(name, { withTimezone: true, precision: 3 }).notNull();
 
@@ -40,6 +40,7 @@ export const classes = pgTable('classes', {
   code: text('code').primaryKey(),
   /** A class outlives its creator's account: other families play in it. */
   createdBy: uuid('created_by').references(() => users.id, { onDelete: 'set null' }),
+  closed: boolean('closed').notNull().default(false),
   createdAt: instant('created_at'),
 });
 
@@ -56,6 +57,9 @@ export const members = pgTable(
     nickname: text('nickname').notNull(),
     avatarEquipped: jsonb('avatar_equipped').$type<Record<string, string>>().notNull(),
     joinedAt: instant('joined_at'),
+    activeAt: instant('active_at').defaultNow(),
+    /** Lets the child's device remove the member without a session. */
+    leaveTokenHash: text('leave_token_hash'),
   },
   (table) => [
     primaryKey({ columns: [table.classCode, table.memberId] }),
@@ -64,31 +68,26 @@ export const members = pgTable(
 );
 
 export const duelStatus = pgEnum('duel_status', DUEL_STATUSES);
+export const closingReason = pgEnum('closing_reason', CLOSING_REASONS);
 
+/** A duel outlives a member who leaves, so that the rival can be told. */
 export const duels = pgTable(
   'duels',
   {
     id: uuid('id').primaryKey().defaultRandom(),
-    classCode: text('class_code').notNull(),
+    classCode: text('class_code')
+      .notNull()
+      .references(() => classes.code, { onDelete: 'cascade' }),
     fromMemberId: uuid('from_member_id').notNull(),
     toMemberId: uuid('to_member_id').notNull(),
     questionIds: text('question_ids').array().notNull(),
     fromScore: smallint('from_score'),
     toScore: smallint('to_score'),
     status: duelStatus('status').notNull(),
+    reason: closingReason('reason'),
     createdAt: instant('created_at'),
   },
   (table) => [
-    foreignKey({
-      name: 'duels_from_member',
-      columns: [table.classCode, table.fromMemberId],
-      foreignColumns: [members.classCode, members.memberId],
-    }).onDelete('cascade'),
-    foreignKey({
-      name: 'duels_to_member',
-      columns: [table.classCode, table.toMemberId],
-      foreignColumns: [members.classCode, members.memberId],
-    }).onDelete('cascade'),
     index('duels_by_challenger').on(table.classCode, table.fromMemberId),
     index('duels_by_challenged').on(table.classCode, table.toMemberId),
     uniqueIndex('one_open_duel_per_pair')

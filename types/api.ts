@@ -6,6 +6,7 @@ export const FAULT_STATUS = {
   badPassword: 400,
   badNickname: 400,
   rudeNickname: 400,
+  contactNickname: 400,
   badAvatar: 400,
   badQuestions: 400,
   badScore: 400,
@@ -13,12 +14,15 @@ export const FAULT_STATUS = {
   signedOut: 401,
   wrongCredentials: 401,
   notYours: 403,
+  accountNotFound: 404,
   badCode: 404,
   codeNotFound: 404,
   memberNotFound: 404,
   duelNotFound: 404,
   emailTaken: 409,
   classFull: 409,
+  classClosed: 409,
+  tooManyMembers: 409,
   duelOpen: 409,
   duelExpired: 409,
   tooLarge: 413,
@@ -61,6 +65,21 @@ export interface ClassMember extends MemberCard {
   joinedAt: string;
 }
 
+/** A class as its creator sees it: nothing about who is in it. */
+export interface OwnClass {
+  code: string;
+  /** Closed to newcomers. Its members play on. */
+  closed: boolean;
+  createdAt: string;
+}
+
+/** What the server holds for the signed-in parent. */
+export interface Account {
+  email: string;
+  members: ClassMember[];
+  classes: OwnClass[];
+}
+
 export interface Challenge {
   classCode: string;
   fromMemberId: string;
@@ -71,10 +90,16 @@ export interface Challenge {
 export const DUEL_STATUSES = ['pending', 'accepted', 'done', 'expired'] as const;
 export type DuelStatus = (typeof DUEL_STATUSES)[number];
 
+/** `unplayable`: a player's device cannot ask its questions. `left`: a player left the class. */
+export const CLOSING_REASONS = ['unplayable', 'left'] as const;
+export type ClosingReason = (typeof CLOSING_REASONS)[number];
+
 export interface Duel extends Challenge {
   id: string;
   fromScore: number | null;
   toScore: number | null;
   status: DuelStatus;
+  /** Why it expired before its time. */
+  reason?: ClosingReason;
   createdAt: string;
 }

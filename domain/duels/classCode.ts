@@ -3,6 +3,8 @@ import { CLEAR_ALPHABET } from '../common/text';
 
 export const CLASS_CODE_LENGTH = 6;
 export const CLASS_SIZE = 40;
+/** In one class. */
+export const MEMBERS_PER_ACCOUNT = 3;
 
 export const drawClassCode = (random: Random): string =>
   Array.from(

@@ -3,6 +3,7 @@ import { isFault, type Fault } from '../../types/api';
 import { lookOf } from '../rewards/avatar';
 import { CLASS_CODE_LENGTH } from './classCode';
 import { DUEL_LENGTH } from './duel';
+import { hasContactDetails } from '../family/contactDetails';
 import { cleanNickname, nicknameFault } from '../family/nickname';
 import { hasRudeWord } from '../family/rudeWords';
 
@@ -40,6 +41,7 @@ export const classCodeInput = z.string(as('badCode')).check(
 export const nicknameInput = z.string(as('badNickname')).check(
   z.overwrite(cleanNickname),
   z.refine((nickname) => !nicknameFault(nickname), { ...as('badNickname'), abort: true }),
+  z.refine((nickname) => !hasContactDetails(nickname), as('contactNickname')),
   z.refine((nickname) => !hasRudeWord(nickname), as('rudeNickname')),
 );
 
@@ -68,13 +70,17 @@ const score = z
   .int(as('badScore'))
   .check(z.gte(0, as('badScore')), z.lte(DUEL_LENGTH, as('badScore')));
 
+const leaveToken = z.string().check(z.regex(/^[0-9a-f]{64}$/));
+
 export const noInput = z.optional(z.strictObject({}));
 export const credentialsInput = z.strictObject({ email: emailInput, password: passwordInput });
-export const memberCardInput = z.strictObject({
+export const joinInput = z.strictObject({
   memberId: id,
   nickname: nicknameInput,
   avatarEquipped: avatar,
+  leaveToken: z.optional(leaveToken),
 });
+export const leaveInput = z.strictObject({ leaveToken });
 export const memberInput = z.strictObject({ memberId: id });
 export const scoreInput = z.strictObject({ memberId: id, score });
 export const challengeInput = z
@@ -85,7 +91,7 @@ export const challengeInput = z
 
 export const classPath = z.object({ code: classCodeInput });
 export const memberPath = z.object({ code: classCodeInput, memberId: id });
-export const duelPath = z.object({ id });
+export const idPath = z.object({ id });
 
 export type Reading<T> = { value: T; fault?: undefined } | { fault: Fault; field?: string };
 

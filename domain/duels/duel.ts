@@ -3,7 +3,7 @@ import type { Duel } from '../../types/api';
 import { MODE_RULES } from '../round/modes';
 
 export const DUEL_LENGTH = MODE_RULES.duel.length;
-const DUEL_HOURS = 72;
+export const DUEL_HOURS = 72;
 
 export const isOpen = ({ status }: Duel): boolean => status === 'pending' || status === 'accepted';
 
@@ -12,6 +12,9 @@ export const duelAt = (duel: Duel, now: number): Duel =>
   isOpen(duel) && now >= addHours(duel.createdAt, DUEL_HOURS).getTime()
     ? { ...duel, status: 'expired' }
     : duel;
+
+const isPlayer = (duel: Duel, memberId: string): boolean =>
+  memberId === duel.fromMemberId || memberId === duel.toMemberId;
 
 export const scoreBy = (duel: Duel, memberId: string): number | null =>
   memberId === duel.fromMemberId ? duel.fromScore : duel.toScore;
@@ -29,9 +32,16 @@ export function afterAccept(duel: Duel, memberId: string): Move {
   return duel.status === 'pending' ? { ...duel, status: 'accepted' } : duel;
 }
 
+/** A player whose device cannot ask the questions ends the duel. One who has played it cannot. */
+export function afterUnplayable(duel: Duel, memberId: string): Move {
+  if (!isPlayer(duel, memberId)) return 'notYours';
+  if (!isOpen(duel) || scoreBy(duel, memberId) !== null) return duel;
+  return { ...duel, status: 'expired', reason: 'unplayable' };
+}
+
 /** A player's first score stands, so that sending one again is harmless, even after expiry. */
 export function afterScore(duel: Duel, memberId: string, score: number): Move {
-  if (memberId !== duel.fromMemberId && memberId !== duel.toMemberId) return 'notYours';
+  if (!isPlayer(duel, memberId)) return 'notYours';
   if (scoreBy(duel, memberId) !== null) return duel;
   if (duel.status === 'expired') return 'duelExpired';
   const scored: Duel =

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import type { ClassMember, Duel, MemberCard, SignedIn } from '../../types/api';
+import type { Account, ClassMember, Duel, MemberCard, SignedIn } from '../../types/api';
 
 export type Method = 'GET' | 'POST' | 'PUT' | 'DELETE';
 
@@ -49,6 +49,7 @@ export function parentWith(send: Send, { token, userId }: SignedIn) {
     token,
     userId,
     call,
+    account: () => call<Account>('GET', '/auth/account'),
     newClass: async () => (await accepted(call<{ code: string }>('POST', '/classes'))).code,
     join: (code: string, card: object = aCard()) =>
       call<ClassMember>('POST', `/classes/${code}/join`, card),
@@ -86,6 +87,8 @@ export function pupilWith(parent: Parent, classCode: string, memberId: string) {
     duels: () => parent.call<Duel[]>('GET', `/duels?memberId=${memberId}`),
     accept: (duel: { id: string }) =>
       parent.call<Duel>('POST', `/duels/${duel.id}/accept`, { memberId }),
+    close: (duel: { id: string }) =>
+      parent.call<Duel>('POST', `/duels/${duel.id}/close`, { memberId }),
     score: (duel: { id: string }, score: unknown) =>
       parent.call<Duel>('POST', `/duels/${duel.id}/score`, { memberId, score }),
   };

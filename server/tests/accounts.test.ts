@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { eq, sql } from 'drizzle-orm';
-import { SESSION_DAYS } from '../accounts';
+import { KEPT_DAYS } from '../../domain/duels/retention';
 import { sessions, users } from '../schema';
 import { atOnce, refused, tally, testBed } from '../testing/bed';
 import { aCard, accepted, aClass, parentWith, PASSWORD, signUp } from '../testing/client';
@@ -63,13 +63,13 @@ describe('accounts', () => {
 
   it('ends a session after a year', async () => {
     const parent = await signUp(bed.send);
-    bed.now += (SESSION_DAYS - 1) * 86_400_000;
+    bed.now += (KEPT_DAYS.session - 1) * 86_400_000;
     await accepted(parent.call('POST', '/classes'));
     bed.now += 2 * 86_400_000;
     await refused(parent.call('POST', '/classes'), 'signedOut');
   });
 
-  it('deletes an account with its members and their duels, and leaves the class to the others', async () => {
+  it('deletes an account with its members, closes their duels, and leaves the class to the others', async () => {
     const {
       code,
       teacher,
@@ -84,7 +84,32 @@ describe('accounts', () => {
       (await accepted(staying.parent.members(code))).map(({ memberId }) => memberId),
       [staying.memberId],
     );
-    assert.deepEqual(await accepted(staying.duels()), []);
+    const [{ status, reason }] = await accepted(staying.duels());
+    assert.deepEqual([status, reason], ['expired', 'left']);
+  });
+
+  it('shows a parent their email, members and classes, and nobody else’s', async () => {
+    const { code, teacher } = await aClass(bed.send, 1);
+    const parent = await signUp(bed.send, 'own@example.org');
+    const member = await accepted(parent.join(code));
+    assert.deepEqual(await accepted(parent.account()), {
+      email: 'own@example.org',
+      members: [member],
+      classes: [],
+    });
+    const { members, classes } = await accepted(teacher.account());
+    assert.deepEqual(
+      [members, classes],
+      [[], [{ code, closed: false, createdAt: new Date(bed.now).toISOString() }]],
+    );
+  });
+
+  it('tells a device with no session whether its account was deleted', async () => {
+    const parent = await signUp(bed.send);
+    const ask = () => bed.send('GET', `/auth/accounts/${parent.userId}`);
+    assert.deepEqual(await ask(), { status: 204, body: undefined });
+    await accepted(parent.call('DELETE', '/auth/account'));
+    await refused(ask(), 'accountNotFound');
   });
 
   it('logs no password, token, email, nickname, code or address, even when the database fails', async () => {

@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
+import { eq } from 'drizzle-orm';
+import { duels } from '../schema';
 import { atOnce, refused, tally, testBed } from '../testing/bed';
 import { aCard, accepted, aClass, enrol, signUp } from '../testing/client';
 
@@ -65,11 +67,89 @@ describe('classes', () => {
   it('gives 40 seats to 45 who ask at once, and still updates a member of a full class', async () => {
     const parent = await signUp(bed.send);
     const code = await parent.newClass();
-    await enrol(parent, code);
-    assert.deepEqual(tally(await atOnce(44, () => parent.join(code))), { 200: 39, 409: 5 });
+    const { memberId } = await enrol(parent, code);
+    const others = await atOnce(22, () => signUp(bed.send));
+    assert.deepEqual(tally(await atOnce(44, (i) => others[i % 22].join(code))), {
+      200: 39,
+      409: 5,
+    });
     await refused(parent.join(code), 'classFull');
+    await accepted(parent.join(code, aCard({ memberId, nickname: 'Nour' })));
+  });
+
+  it('gives one account three seats in a class, and another once one is freed', async () => {
+    const parent = await signUp(bed.send);
+    const code = await parent.newClass();
+    assert.deepEqual(tally(await atOnce(6, () => parent.join(code))), { 200: 3, 409: 3 });
+    await refused(parent.join(code), 'tooManyMembers');
     const [{ memberId }] = await accepted(parent.members(code));
     await accepted(parent.join(code, aCard({ memberId, nickname: 'Nour' })));
+    await accepted(parent.remove(code, memberId));
+    await accepted(parent.join(code));
+  });
+
+  it('lets its creator close a class to newcomers, while its members play on', async () => {
+    const {
+      code,
+      teacher,
+      pupils: [lea, tom],
+    } = await aClass(bed.send, 2);
+    const late = await signUp(bed.send);
+    assert.equal((await accepted(teacher.call('POST', `/classes/${code}/close`))).closed, true);
+    await refused(late.join(code), 'classClosed');
+    await refused(lea.parent.join(code), 'classClosed');
+    await accepted(lea.parent.join(code, aCard({ memberId: lea.memberId, nickname: 'Lili' })));
+    await accepted(lea.challenge(tom));
+    await accepted(teacher.call('POST', `/classes/${code}/open`));
+    await accepted(late.join(code));
+  });
+
+  it('lets its creator delete a class, with its members and duels', async () => {
+    const {
+      code,
+      teacher,
+      pupils: [lea, tom],
+    } = await aClass(bed.send, 2);
+    await accepted(lea.challenge(tom));
+    await accepted(teacher.call('DELETE', `/classes/${code}`));
+    await refused(lea.parent.members(code), 'codeNotFound');
+    assert.deepEqual((await accepted(lea.parent.account())).members, []);
+    assert.equal(await bed.database.db.$count(duels, eq(duels.classCode, code)), 0);
+  });
+
+  it('lets nobody else close, open or delete a class, or learn that it exists', async () => {
+    const {
+      code,
+      teacher,
+      pupils: [{ parent }],
+    } = await aClass(bed.send, 1);
+    for (const tried of [code, '000000']) {
+      await refused(parent.call('POST', `/classes/${tried}/close`), 'notYours');
+      await refused(parent.call('POST', `/classes/${tried}/open`), 'notYours');
+      await refused(parent.call('DELETE', `/classes/${tried}`), 'notYours');
+    }
+    assert.equal((await accepted(teacher.account())).classes[0].closed, false);
+  });
+
+  it('removes a member for the device that holds its leave token, with no session', async () => {
+    const {
+      code,
+      pupils: [tokenless],
+    } = await aClass(bed.send, 1);
+    const parent = await signUp(bed.send);
+    const [token, other] = ['a'.repeat(64), 'b'.repeat(64)];
+    const { memberId } = await enrol(parent, code, aCard({ leaveToken: token }));
+    const leave = (id, leaveToken) =>
+      bed.send('POST', `/classes/${code}/members/${id}/leave`, { body: { leaveToken } });
+
+    await accepted(parent.join(code, aCard({ memberId, nickname: 'Nour' })));
+    assert.ok(!JSON.stringify(await accepted(parent.members(code))).includes('leave'));
+    await refused(leave(memberId, other), 'notYours');
+    await refused(leave(memberId, ''), 'badRequest');
+    await refused(leave(tokenless.memberId, token), 'notYours');
+    await accepted(leave(memberId, token));
+    await accepted(leave(memberId, token));
+    assert.equal((await accepted(tokenless.parent.members(code))).length, 1);
   });
 
   it('makes one member of the same join sent at once', async () => {
@@ -79,7 +159,7 @@ describe('classes', () => {
     assert.equal((await accepted(parent.members(code))).length, 1);
   });
 
-  it('removes a member with its duels, and takes the same removal twice', async () => {
+  it('removes a member, ends its duels, and takes the same removal twice', async () => {
     const {
       code,
       pupils: [leaving, staying],
@@ -91,7 +171,7 @@ describe('classes', () => {
       (await accepted(staying.parent.members(code))).map(({ memberId }) => memberId),
       [staying.memberId],
     );
-    await refused(staying.score(duel, 5), 'duelNotFound');
+    await refused(staying.score(duel, 5), 'duelExpired');
     await refused(leaving.parent.members(code), 'notYours');
   });
 
@@ -99,7 +179,12 @@ describe('classes', () => {
     const parent = await signUp(bed.send);
     const code = await parent.newClass();
     await refused(parent.join(code, aCard({ nickname: 'c0nnard' })), 'rudeNickname', 'nickname');
+    await refused(parent.join(code, aCard({ nickname: 'grosconnard' })), 'rudeNickname');
+    await refused(parent.join(code, aCard({ nickname: 'snap: @lea_2017' })), 'contactNickname');
+    await refused(parent.join(code, aCard({ nickname: '06 12 34 56 78' })), 'badNickname');
+    await refused(parent.join(code, aCard({ nickname: '\u3164' })), 'badNickname');
+    const card = aCard();
     for (const nickname of ['Constance', 'Véronique', 'Hercule', 'محمد'])
-      assert.equal((await accepted(parent.join(code, aCard({ nickname })))).nickname, nickname);
+      assert.equal((await accepted(parent.join(code, { ...card, nickname }))).nickname, nickname);
   });
 });

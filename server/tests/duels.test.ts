@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { describe, it } from 'node:test';
+import { and, eq } from 'drizzle-orm';
 import { DUELS_LISTED } from '../duels';
+import { duels } from '../schema';
 import { atOnce, refused, tally, testBed } from '../testing/bed';
-import { accepted, aClass, QUESTION_IDS } from '../testing/client';
+import { aCard, accepted, aClass, QUESTION_IDS } from '../testing/client';
 import { pairsOf } from '../testing/rush';
 
 const HOUR = 3_600_000;
@@ -109,6 +111,35 @@ describe('duels', () => {
     });
   });
 
+  it('is closed by a player who cannot play it, which tells both and frees the pair', async () => {
+    const [lea, tom, other] = await pupils(3);
+    const duel = await accepted(lea.challenge(tom));
+    await accepted(lea.score(duel, 7));
+    await refused(other.close(duel), 'notYours');
+    assert.equal((await accepted(lea.close(duel))).status, 'pending');
+
+    const closed = { ...duel, fromScore: 7, status: 'expired', reason: 'unplayable' };
+    assert.deepEqual(await accepted(tom.close(duel)), closed);
+    assert.deepEqual(await accepted(tom.close(duel)), closed);
+    assert.deepEqual(await accepted(lea.duels()), [closed]);
+    await accepted(tom.challenge(lea));
+  });
+
+  it('tells the rival of a child who leaves, and keeps none of that child’s scores', async () => {
+    const [lea, tom] = await pupils();
+    const finished = await accepted(lea.challenge(tom));
+    await Promise.all([lea.score(finished, 1), tom.score(finished, 2)]);
+    const open = await accepted(lea.challenge(tom));
+    await accepted(lea.score(open, 7));
+    await accepted(lea.parent.remove(lea.classCode, lea.memberId));
+    assert.deepEqual(await accepted(tom.duels()), [{ ...open, status: 'expired', reason: 'left' }]);
+
+    bed.now += 1000;
+    await accepted(lea.parent.join(lea.classCode, aCard({ memberId: lea.memberId })));
+    assert.deepEqual(await accepted(lea.duels()), []);
+    await accepted(lea.challenge(tom));
+  });
+
   it('never expires a finished duel', async () => {
     const [lea, tom] = await pupils();
     const duel = await accepted(lea.challenge(tom));
@@ -145,5 +176,7 @@ describe('duels', () => {
     ]);
     assert.equal(tally(answers)[500], undefined);
     assert.equal(tally(answers)[204], 6);
+    const leftOpen = and(eq(duels.classCode, all[0].classCode), eq(duels.status, 'pending'));
+    assert.equal(await bed.database.db.$count(duels, leftOpen), 0);
   });
 });

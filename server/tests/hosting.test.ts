@@ -1,11 +1,13 @@
 import assert from 'node:assert/strict';
-import { readFileSync } from 'node:fs';
+import { mkdirSync, readdirSync, readFileSync, utimesSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { describe, it } from 'node:test';
 import { PGlite } from '@electric-sql/pglite';
 import { buildServer } from '../app';
 import { openEmbedded, openPostgres } from '../database';
+import { lockFolder } from '../folderLock';
 import { createServer } from '../index';
+import { sessions } from '../schema';
 import { readSettings } from '../settings';
 import { STAND_IN_ACCOUNT } from '../standIn';
 import { refused, sendTo } from '../testing/bed';
@@ -91,14 +93,27 @@ describe('hosting', () => {
     async (test) => {
       const DATA_DIR = scratchFolder();
       const { server } = await serverWith(test, { DATA_DIR });
-      await assert.rejects(openEmbedded(DATA_DIR), /in use/);
-      await assert.rejects(startProcess({ DATA_DIR }), /in use/);
+      await Promise.all([
+        assert.rejects(openEmbedded(DATA_DIR), /in use/),
+        assert.rejects(startProcess({ DATA_DIR }), /in use/),
+      ]);
       await server.close();
       const next = await startProcess({ DATA_DIR });
       await next.stop('SIGTERM');
       assert.match(next.url, /^http:\/\/127\.0\.0\.1:/);
+      assert.deepEqual(readdirSync(DATA_DIR), ['pglite']);
     },
   );
+
+  it('takes over a killed server’s lock, whatever process has its id now', async () => {
+    const folder = scratchFolder();
+    writeFileSync(join(folder, 'server.pid'), String(process.ppid));
+    mkdirSync(join(folder, 'server.lock'));
+    utimesSync(join(folder, 'server.lock'), 0, 0);
+    const release = await lockFolder(folder);
+    await release();
+    assert.deepEqual(readdirSync(folder), ['server.pid']);
+  });
 
   it(
     'lets servers migrate together, and outlives dropped connections',
@@ -162,5 +177,24 @@ describe('hosting', () => {
       ],
     );
     assert.equal((await accepted(tom.score(duels[0], 6))).status, 'done');
+    assert.equal(await database.db.$count(sessions), 2 + 1);
+
+    const creator = parentWith(
+      send,
+      await accepted(
+        send('POST', '/auth/login', { body: { email: 'lea@example.org', password: PASSWORD } }),
+      ),
+    );
+    assert.deepEqual(await accepted(creator.account()), {
+      email: 'lea@example.org',
+      members: [members[0]],
+      classes: [{ code: 'CLASSE', closed: false, createdAt: '2027-01-06T09:00:08.000Z' }],
+    });
+    await accepted(tom.challenge(members[0]));
+    await accepted(creator.remove('CLASSE', members[0].memberId));
+    assert.deepEqual(
+      (await accepted(tom.duels())).map(({ reason }) => reason),
+      ['left'],
+    );
   });
 });

@@ -61,6 +61,10 @@ describe('bad input', () => {
       'POST /classes': {},
       [`POST /classes/${code}/join`]: aCard(),
       [`DELETE /classes/${code}/members/${memberId}`]: {},
+      [`POST /classes/${code}/members/${memberId}/leave`]: { leaveToken: 'a'.repeat(64) },
+      [`POST /classes/${code}/close`]: {},
+      [`DELETE /classes/${code}`]: {},
+      [`POST /duels/${id}/close`]: { memberId },
       'POST /duels': {
         classCode: code,
         fromMemberId: memberId,

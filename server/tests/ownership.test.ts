@@ -24,6 +24,7 @@ describe('ownership', () => {
         fake.duels(),
         fake.accept(duel),
         fake.score(duel, 0),
+        fake.close(duel),
       ];
     };
     return { code, teacher, lea, tom, third, duel, state, asTom };
@@ -37,7 +38,10 @@ describe('ownership', () => {
       const calls = [
         ...asTom(nobody),
         nobody.members(code),
+        nobody.account(),
         nobody.call('POST', '/classes'),
+        nobody.call('POST', `/classes/${code}/close`),
+        nobody.call('DELETE', `/classes/${code}`),
         nobody.call('POST', '/auth/logout'),
         nobody.call('DELETE', '/auth/account'),
       ];
