@@ -51,6 +51,17 @@ export const switchStage = (stage: number): void => navigation.setParams({ stage
 
 export type ParentPage = BareRoute<ParentRoutes>;
 
+/** Closes the parent area and its gate, so that the child cannot come back to it from the round. */
+export const handOverPractice = (notionId: string): void =>
+  navigation.reset({
+    index: 2,
+    routes: [
+      { name: 'Entrance' },
+      { name: 'Tabs' },
+      { name: 'Play', params: { mode: 'practice', notion: notionId } },
+    ],
+  });
+
 export const openParentArea = (): void => navigation.navigate('Parent');
 export const openParentPage = (page: ParentPage): void => navigation.navigate(page);
 export const openNewChild = (): void => navigation.navigate('ChildEditor', { id: 'new' });

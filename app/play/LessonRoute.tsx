@@ -1,10 +1,10 @@
 import { useRoute, type RouteProp } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { RuleScreen } from '@/components/lessons/RuleScreen';
+import { ChildLesson } from '@/components/lessons/ChildLesson';
 import { backToLessons, goBackOr } from '@/lib/navigation';
 import type { RootRoutes } from '@/types/routes';
 
 export function LessonRoute(): ReactElement {
   const { params } = useRoute<RouteProp<RootRoutes, 'Lesson'>>();
-  return <RuleScreen id={params.id} onBack={() => goBackOr(backToLessons)} />;
+  return <ChildLesson id={params.id} onBack={() => goBackOr(backToLessons)} />;
 }

@@ -1,59 +1,103 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { SpeakerButton } from '@/components/play/SpeakerButton';
 import { LostScreen } from '@/components/shell/Mishaps';
 import { TopBar } from '@/components/shell/TopBar';
 import { Waiting } from '@/components/shell/Waiting';
-import { Button, Card, Screen, Txt } from '@/components/ui';
-import { speakable } from '@/domain/questions/reading';
+import { Button, Card, Screen, Txt, type Tone } from '@/components/ui';
+import { quotedText } from '@/domain/questions/markup';
+import { inTurn, spoken } from '@/domain/questions/spoken';
 import { useBank } from '@/hooks/useLoaded';
 import { useWording } from '@/hooks/useWording';
-import { GRADES, type Grade } from '@/types/content';
+import { GRADES, type Grade, type Marked, type Notion } from '@/types/content';
+import { ConjugationTables } from './ConjugationTables';
 import { LessonText } from './LessonText';
 
 interface RuleScreenProps {
   /** The notion's id. */
   id: string;
   onBack: () => void;
+  /** Gives the lesson its « M’entraîner » button. */
+  onPractise?: () => void;
+  /** The voice reads the lesson unasked. */
+  readsAloud?: boolean;
+  /** Shown under the title. */
+  children?: ReactNode;
 }
 
-function Lesson({ id, grade, onBack }: RuleScreenProps & { grade: Grade }): ReactElement {
+/** The tables are left out: their endings are mostly silent. */
+const spokenLesson = ({ title, worked, ruleText, check, examples }: Notion): string =>
+  inTurn(
+    [title, worked.example, ...worked.steps, ...ruleText.split('\n\n'), check, ...examples].map(
+      spoken,
+    ),
+  );
+
+function Part({ title, tone, text }: { title: string; tone?: Tone; text: Marked }): ReactElement {
+  return (
+    <Card tone={tone}>
+      <Txt kind="heading" role="heading" color={tone}>
+        {title}
+      </Txt>
+      <LessonText>{text}</LessonText>
+    </Card>
+  );
+}
+
+function Lesson({
+  id,
+  grade,
+  onBack,
+  onPractise,
+  readsAloud,
+  children,
+}: RuleScreenProps & { grade: Grade }): ReactElement {
   const t = useWording();
   const bank = useBank(grade);
   const notion = bank?.notionById.get(id);
   if (!notion) return bank ? <LostScreen /> : <Waiting />;
+
+  const speech = spokenLesson(notion);
+  const understood = (
+    <Button
+      look={onPractise ? 'outlined' : 'main'}
+      icon="checkmark"
+      label={t('explore.understood')}
+      onPress={onBack}
+    />
+  );
   return (
     <Screen
       testID="lesson"
       header={
         <TopBar title={t(`common.subjects.${notion.subject}`)} back={onBack}>
-          <SpeakerButton text={speakable([notion.ruleText, notion.check].join(' '))} />
+          <SpeakerButton text={speech} unasked={readsAloud ? speech : undefined} />
         </TopBar>
       }
-      footer={<Button icon="checkmark" label={t('explore.understood')} onPress={onBack} />}
+      footer={
+        onPractise ? (
+          <Button icon="barbell" label={t('year.lessons.practise')} onPress={onPractise} />
+        ) : (
+          understood
+        )
+      }
     >
       <Txt kind="title" role="heading" color="good" french>
-        {notion.title}
+        {quotedText(notion.title)}
       </Txt>
-      <Card>
-        <LessonText>{notion.ruleText}</LessonText>
-      </Card>
-      <Card tone="warm">
-        <Txt kind="heading" color="warm">
-          {t('explore.check')}
-        </Txt>
-        <LessonText>{notion.check}</LessonText>
-      </Card>
+      {children}
       <Card tone="info">
-        <Txt kind="heading" color="info">
-          {t('explore.examples')}
-        </Txt>
-        <LessonText>{notion.examples.join('\n\n')}</LessonText>
+        <LessonText>{[notion.worked.example, ...notion.worked.steps].join('\n\n')}</LessonText>
       </Card>
+      {notion.tables.length > 0 && <ConjugationTables tables={notion.tables} />}
+      <Part title={t('year.lessons.rule')} text={notion.ruleText} />
+      <Part title={t('explore.check')} tone="warm" text={notion.check} />
+      <Part title={t('explore.examples')} tone="info" text={notion.examples.join('\n\n')} />
+      {onPractise && understood}
     </Screen>
   );
 }
 
-export function RuleScreen({ id, onBack }: RuleScreenProps): ReactElement {
-  const grade = GRADES.find((name) => id.startsWith(`${name.toLowerCase()}.`));
-  return grade ? <Lesson id={id} grade={grade} onBack={onBack} /> : <LostScreen />;
+export function RuleScreen(props: RuleScreenProps): ReactElement {
+  const grade = GRADES.find((name) => props.id.startsWith(`${name.toLowerCase()}.`));
+  return grade ? <Lesson {...props} grade={grade} /> : <LostScreen />;
 }

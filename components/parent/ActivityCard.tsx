@@ -10,7 +10,7 @@ import { useLanguage, useWording } from '@/hooks/useWording';
 import { useTheme } from '@/lib/theme';
 import { spellDate } from '@/lib/wording';
 
-const PERIODS = [7, 30];
+const SPANS = [7, 30];
 const CHART_HEIGHT = 56;
 
 function Chart({
@@ -78,16 +78,16 @@ export function ActivityCard({ child }: { child: Child }): ReactElement {
   const { tw } = useTheme();
   const t = useWording();
   const language = useLanguage();
-  const [period, setPeriod] = useState(PERIODS[0]);
-  const { days, minutes, rounds } = activityOver(child, useToday(), period);
+  const [span, setSpan] = useState(SPANS[0]);
+  const { days, minutes, rounds } = activityOver(child, useToday(), span);
   return (
     <Card style={tw`gap-3`}>
       <Options
         bare
         label={t('parent.activity')}
-        options={PERIODS.map((value) => ({ value, label: t('common.days', { count: value }) }))}
-        value={period}
-        onChange={setPeriod}
+        options={SPANS.map((value) => ({ value, label: t('common.days', { count: value }) }))}
+        value={span}
+        onChange={setSpan}
       />
       <View style={tw`flex-row gap-3`}>
         <Total

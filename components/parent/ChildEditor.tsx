@@ -3,11 +3,11 @@ import { ProfileForm } from '@/components/setup/ProfileForm';
 import { Redirect } from '@/components/shell/Redirect';
 import { tell } from '@/components/shell/toast';
 import { Button, Notice } from '@/components/ui';
-import { MOST_CHILDREN, withProfile, type Profile } from '@/domain/family/child';
+import { MOST_CHILDREN, type Profile } from '@/domain/family/child';
 import { useVoice } from '@/hooks/useSpeech';
 import { useWording } from '@/hooks/useWording';
 import { backToParentHome } from '@/lib/navigation';
-import { addChild, deleteChild, findChild, updateChild } from '@/store/family';
+import { addChild, deleteChild, editProfile, findChild } from '@/store/family';
 import { sendRemovals } from '@/store/outbox';
 import { CodeDialog } from './CodePrompt';
 
@@ -20,7 +20,7 @@ export function ChildEditor({ id }: { id: string }): ReactElement {
   if (!child && id !== 'new') return <Redirect to={backToParentHome} />;
 
   function save(profile: Profile): void {
-    if (child) updateChild(child.id, (latest) => withProfile(latest, profile));
+    if (child) editProfile(child.id, profile);
     else if (!addChild(profile)) tell('error', t('parent.tooMany', { count: MOST_CHILDREN }));
     backToParentHome();
   }

@@ -17,6 +17,7 @@ import {
 } from '@/lib/navigation';
 import { useFamily } from '@/store/family';
 import { Report } from './Report';
+import { NextGradeOffer } from './YearNotices';
 
 const PAGES: { title: WordingKey; icon: IconName; page: ParentPage }[] = [
   { title: 'parent.plans', icon: 'card-outline', page: 'Plans' },
@@ -45,6 +46,9 @@ export function ParentHome(): ReactElement {
       header={<TopBar title={t('parent.title')} back={backToProfiles} />}
     >
       <LeftAside />
+      {children.map((child) => (
+        <NextGradeOffer key={child.id} child={child} />
+      ))}
       {shown && (
         <Options
           bare
@@ -54,7 +58,7 @@ export function ParentHome(): ReactElement {
           onChange={setShownId}
         />
       )}
-      {shown && <Report child={shown} />}
+      {shown && <Report key={shown.id} child={shown} />}
       {!firstFrame && (
         <>
           <Section title={t('parent.children')}>

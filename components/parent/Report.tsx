@@ -1,21 +1,22 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Waiting } from '@/components/shell/Waiting';
-import { Card, Meter, Notice, Pill, Row, Section, Txt } from '@/components/ui';
-import { scoreOf, WEAK_BELOW } from '@/domain/learner/learner';
-import {
-  adviceFor,
-  masteryBySubject,
-  weakestNotions,
-  type SubjectMastery,
-} from '@/domain/learner/report';
+import { Card, Meter, Notice, Section, Txt } from '@/components/ui';
+import { adviceFor } from '@/domain/learner/advice';
+import { WEAK_BELOW } from '@/domain/learner/learner';
+import { masteryBySubject, type SubjectMastery } from '@/domain/learner/report';
+import { plainText } from '@/domain/questions/markup';
 import type { Child } from '@/domain/saves';
+import { useChildName } from '@/hooks/useChildName';
+import { useToday } from '@/hooks/useClock';
 import { useBank } from '@/hooks/useLoaded';
 import { useWording } from '@/hooks/useWording';
-import { openParentLesson } from '@/lib/navigation';
 import { useTheme } from '@/lib/theme';
-import type { Grade } from '@/types/content';
+import type { Grade, Notion } from '@/types/content';
 import { ActivityCard } from './ActivityCard';
+import { PracticeButton } from './NotionDetails';
+import { AllNotions, WeakPoints } from './NotionReports';
+import { LevelNotice } from './YearNotices';
 
 function SubjectBar({ subject, mastery, grade }: SubjectMastery & { grade: Grade }): ReactElement {
   const { tw } = useTheme();
@@ -43,58 +44,49 @@ function SubjectBar({ subject, mastery, grade }: SubjectMastery & { grade: Grade
   );
 }
 
+function AdviceCard({ child, notions }: { child: Child; notions: Notion[] }): ReactElement {
+  const t = useWording();
+  const name = useChildName(child);
+  const { kind, notion } = adviceFor(child.learner, notions, useToday());
+  return (
+    <Card tone="good">
+      <Txt kind="heading" role="heading" color="good">
+        {t('parent.adviceTitle')}
+      </Txt>
+      <Txt testID="advice">
+        {t(`year.report.advice.${kind}`, { name, notion: plainText(notion?.title ?? '') })}
+      </Txt>
+      {notion && <PracticeButton child={child} notion={notion} />}
+    </Card>
+  );
+}
+
 export function Report({ child }: { child: Child }): ReactElement {
   const { tw } = useTheme();
   const t = useWording();
-  const notions = useBank(child.grade)?.notions;
-  if (!notions) return <Waiting />;
-  const advice = adviceFor(child, notions);
-  const weakest = weakestNotions(child, notions);
+  const name = useChildName(child);
+  const bank = useBank(child.grade);
+  if (!bank) return <Waiting />;
+
+  const hasActivity = child.learner.answered > 0 || Object.keys(child.days).length > 0;
   return (
     <>
-      {child.learner.answered === 0 ? (
-        <Notice>{t('parent.noData', { name: child.nickname })}</Notice>
-      ) : (
+      {hasActivity ? (
         <ActivityCard child={child} />
+      ) : (
+        <Notice>{t('parent.noData', { name })}</Notice>
       )}
-      <Card tone="good">
-        <Txt kind="heading" role="heading" color="good">
-          {t('parent.adviceTitle')}
-        </Txt>
-        <Txt testID="advice">
-          {t(`parent.advice.${advice.kind}`, {
-            name: child.nickname,
-            notion: 'notion' in advice ? advice.notion.title : '',
-          })}
-        </Txt>
-      </Card>
+      <LevelNotice child={child} />
+      <AdviceCard child={child} notions={bank.notions} />
       <Section title={t('parent.mastery')}>
         <Card style={tw`gap-3`}>
-          {masteryBySubject(child, notions).map((entry) => (
+          {masteryBySubject(child, bank.notions).map((entry) => (
             <SubjectBar key={entry.subject} {...entry} grade={child.grade} />
           ))}
         </Card>
       </Section>
-      <Section title={t('parent.weakest')}>
-        {weakest.length === 0 && <Txt color="soft">{t('parent.noWeak')}</Txt>}
-        {weakest.map(({ id, title, subject }) => (
-          <Row
-            key={id}
-            testID="weak-notion"
-            title={title}
-            detail={t(`common.subjects.${subject}`)}
-            trailing={
-              <Pill
-                tone="warm"
-                label={t('common.percent', {
-                  percent: Math.floor(scoreOf(child.learner, id) * 100),
-                })}
-              />
-            }
-            onPress={() => openParentLesson(id)}
-          />
-        ))}
-      </Section>
+      <WeakPoints child={child} bank={bank} />
+      <AllNotions child={child} bank={bank} />
     </>
   );
 }

@@ -1,18 +1,23 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { TopBar } from '@/components/shell/TopBar';
-import { Button, Dialog, Field, Notice, Options, Screen, Toggle } from '@/components/ui';
+import { Button, Dialog, Field, Notice, Options, Screen, Toggle, Txt } from '@/components/ui';
 import type { Profile } from '@/domain/family/child';
 import { NICKNAME_LIMIT, nicknameFault } from '@/domain/family/nickname';
+import { newLearner } from '@/domain/learner/learner';
+import { isSummer, withPlacement } from '@/domain/learner/schoolYear';
+import type { Child } from '@/domain/saves';
+import { useToday } from '@/hooks/useClock';
 import { useGuardedBack } from '@/hooks/useGuardedBack';
 import { useWording } from '@/hooks/useWording';
-import { GRADES } from '@/types/content';
+import { GRADES, type Grade, type Period } from '@/types/content';
+import { PeriodField } from './PeriodField';
 
 interface ProfileFormProps {
   /** Shown over the title. */
   above?: ReactNode;
   title: string;
   onBack: () => void;
-  initial?: Profile;
+  initial?: Child;
   submitLabel: string;
   onSubmit: (profile: Profile) => void;
   children?: ReactNode;
@@ -28,27 +33,36 @@ export function ProfileForm({
   children,
 }: ProfileFormProps): ReactElement {
   const t = useWording();
+  const today = useToday();
   const [nickname, setNickname] = useState(initial?.nickname ?? '');
   const [grade, setGrade] = useState(initial?.grade);
+  const [period, setPeriod] = useState<Period>();
   const [crown, setCrown] = useState(initial?.crown);
   const [easyReading, setEasyReading] = useState(initial?.easyReading ?? false);
   const [tried, setTried] = useState(false);
   const [sent, setSent] = useState(false);
   const [leaving, setLeaving] = useState(false);
   const fault = nicknameFault(nickname);
+  const placement = { date: today, period };
   const edited =
     nickname !== (initial?.nickname ?? '') ||
     grade !== initial?.grade ||
+    period !== undefined ||
     crown !== initial?.crown ||
     easyReading !== !!initial?.easyReading;
   const askFirst = edited ? () => setLeaving(true) : undefined;
   useGuardedBack(askFirst);
 
+  function chooseGrade(chosen: Grade): void {
+    if (chosen !== grade) setPeriod(undefined);
+    setGrade(chosen);
+  }
+
   function submit(): void {
     setTried(true);
     if (fault || !grade || !crown || sent) return;
     setSent(true);
-    onSubmit({ nickname, grade, crown, easyReading });
+    onSubmit({ nickname, grade, crown, easyReading, placement });
   }
 
   return (
@@ -74,12 +88,18 @@ export function ProfileForm({
         }
       />
       <Options
-        label={t('setup.grade')}
+        label={t(isSummer(today) ? 'year.form.gradeFinished' : 'setup.grade')}
         options={GRADES.map((value) => ({ value, label: value }))}
         value={grade}
-        onChange={setGrade}
+        onChange={chooseGrade}
         error={tried && !grade ? t('setup.gradeMissing') : undefined}
       />
+      {isSummer(today) && grade !== GRADES[GRADES.length - 1] && (
+        <Txt color="soft">{t('year.form.summer')}</Txt>
+      )}
+      {initial && grade && grade !== initial.grade && (
+        <Notice>{t('year.form.gradeChange', { grade })}</Notice>
+      )}
       <Options
         label={t('setup.crown')}
         options={(['queen', 'king'] as const).map((value) => ({
@@ -96,7 +116,18 @@ export function ProfileForm({
         value={easyReading}
         onChange={setEasyReading}
       />
-      {initial && grade !== initial.grade && <Notice>{t('parent.gradeChange')}</Notice>}
+      {grade && (
+        <PeriodField
+          grade={grade}
+          learner={
+            grade === initial?.grade
+              ? withPlacement(initial.learner, placement)
+              : newLearner(grade, placement)
+          }
+          today={today}
+          onChange={setPeriod}
+        />
+      )}
       {grade === 'CP' && <Notice>{t('setup.beginner')}</Notice>}
       {children}
       {leaving && (

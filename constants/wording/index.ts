@@ -5,6 +5,7 @@ import { home } from './home';
 import { parent } from './parent';
 import { play } from './play';
 import { setup } from './setup';
+import { year } from './year';
 
 export type Language = 'fr' | 'en';
 
@@ -17,6 +18,7 @@ export const wordingIn = (language: Language) => ({
   explore: explore[language],
   parent: parent[language],
   duels: duels[language],
+  year: year[language],
 });
 
 type Paths<T> = {

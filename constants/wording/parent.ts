@@ -30,24 +30,12 @@ const fr = {
   absent: 'À partir du CE2',
   discovery: 'Découverte',
   weakest: 'Points faibles',
-  noWeak: 'Aucune notion n’est fragile pour le moment.',
   adviceTitle: 'Notre conseil',
-  advice: {
-    review:
-      'Relisez avec %{name} la leçon « %{notion} », puis laissez le défi du jour la lui faire travailler.',
-    strengthen:
-      'Rien n’est fragile. %{name} peut consolider « %{notion} » sur la route du royaume.',
-    discover: '%{name} maîtrise les notions travaillées. La prochaine à découvrir : « %{notion} ».',
-    start: 'Proposez à %{name} de commencer par le défi du jour.',
-    keepUp:
-      '%{name} maîtrise toutes les notions de son niveau. Le défi du jour suffit à les entretenir.',
-  },
   children: 'Enfants',
   addChild: 'Ajouter un enfant',
   editChild: 'Modifier le profil',
   tooMany:
     'Il y a déjà %{count} profils, et c’est le maximum. Supprimez-en un pour en créer un autre.',
-  gradeChange: 'Changer de niveau conserve les pièces, les étoiles et l’historique.',
   noVoice:
     'Aucune voix française n’a été trouvée : la lecture à voix haute est désactivée. Sur iPhone : Réglages, Accessibilité, Contenu énoncé, Voix. Sur Android : Paramètres, Accessibilité, Synthèse vocale. Rouvrez ensuite l’application.',
   hasVoice:
@@ -128,22 +116,11 @@ const en: typeof fr = {
   absent: 'From CE2',
   discovery: 'Introduction',
   weakest: 'Weak points',
-  noWeak: 'No notion is weak at the moment.',
   adviceTitle: 'Our advice',
-  advice: {
-    review:
-      'Read the lesson “%{notion}” again with %{name}, then let the daily challenge practise it.',
-    strengthen: 'Nothing is weak. %{name} can strengthen “%{notion}” on the kingdom road.',
-    discover: '%{name} has mastered the notions practised. The next one to discover: “%{notion}”.',
-    start: 'Suggest that %{name} starts with the daily challenge.',
-    keepUp:
-      '%{name} has mastered every notion of the grade. The daily challenge is enough to keep them up.',
-  },
   children: 'Children',
   addChild: 'Add a child',
   editChild: 'Edit the profile',
   tooMany: 'There are already %{count} profiles, which is the most. Delete one to create another.',
-  gradeChange: 'Changing grade keeps coins, stars and history.',
   noVoice:
     'No French voice was found, so reading aloud is off. On iPhone: Settings, Accessibility, Spoken Content, Voices. On Android: Settings, Accessibility, Text-to-speech. Then reopen the app.',
   hasVoice: 'A French voice is installed: the speaker button reads instructions and explanations.',

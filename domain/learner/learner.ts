@@ -9,7 +9,7 @@ import { anchored, startSchooling, type Placement } from './schoolYear';
 
 const STARTING_SCORE = 0.5;
 export const WEAK_BELOW = 0.5;
-const ATTEMPTS_BEFORE_WEAK = 3;
+export const ATTEMPTS_BEFORE_WEAK = 3;
 const RIGHT_RUN_TO_RISE = 4;
 const WRONG_RUN_TO_DROP = 2;
 const MISSES_WHEN_STUCK = 3;

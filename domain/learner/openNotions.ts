@@ -84,3 +84,16 @@ export const withExampleShown = (child: Child, notionId: string): Child => ({
     introduced: including(child.learner.schooling?.introduced, notionId),
   }),
 });
+
+/** Why rounds don't ask a notion, if they don't. */
+export type Closure = 'later' | 'putAside';
+
+export function closureOf(
+  learner: Learner,
+  bank: Bank,
+  notionId: string,
+  date: string,
+): Closure | undefined {
+  if (isPutAside(learner, notionId, date)) return 'putAside';
+  return isOpen(learner, bank, notionId, date) ? undefined : 'later';
+}

@@ -25,11 +25,13 @@ export function notionState(learner: Learner, notionId: string): NotionState {
   return isAcquired(mastery) ? 'acquired' : 'inProgress';
 }
 
+export const countInState = (learner: Learner, notions: Notion[], state: NotionState): number =>
+  notions.filter(({ id }) => notionState(learner, id) === state).length;
+
 /** The lesson to offer a child who is ahead: the first that is not open yet, unless the parent put it aside. */
 export function nextLesson(learner: Learner, notions: Notion[], date: string): Notion | undefined {
   const open = openNotions(learner, notions, date);
-  const acquired = open.filter(({ id }) => notionState(learner, id) === 'acquired');
-  if (!acquired.length || acquired.length * AHEAD.outOf < open.length * AHEAD.acquired)
-    return undefined;
+  const acquired = countInState(learner, open, 'acquired');
+  if (!acquired || acquired * AHEAD.outOf < open.length * AHEAD.acquired) return undefined;
   return notions.find((notion) => !open.includes(notion) && !isPutAside(learner, notion.id, date));
 }

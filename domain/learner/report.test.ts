@@ -4,7 +4,7 @@ import { dateOfDay } from '../common/calendar';
 import { emptyHistory, fold, needsFold } from './history';
 import { finishRound } from '../round/outcome';
 import { seededRandom } from '../common/random';
-import { activityOver, adviceFor, masteryBySubject, weakestNotions } from './report';
+import { activityOver, masteryBySubject, weakestNotions, withLessonTime } from './report';
 import { answerQuestion, askNext, openRound } from '../round/round';
 import { childSave, historySave, readSave } from '../saves';
 
@@ -91,27 +91,10 @@ test.each([1, 2, 3])('after 40 scripted days, the report equals the log (seed %i
   expect(weakestNotions(child, bank.notions)).toEqual(weak.slice(0, 5));
 });
 
-test('the advice names the weakest notion, then the lowest, then one to discover', () => {
-  const advice = (...scores) => {
-    const mastery = Object.fromEntries(
-      scores.map((score, i) => [bank.notions[i].id, { score, attempts: 3 }]),
-    );
-    const { kind, notion } = adviceFor(aChild({ learner: { mastery } }), bank.notions);
-    return [kind, notion?.title];
-  };
-  expect([
-    advice(),
-    advice(0.4, 0.2),
-    advice(0.9, 0.6),
-    advice(0.9),
-    advice(...Array(8).fill(1)),
-  ]).toEqual([
-    ['start', undefined],
-    ['review', 'Notion 1'],
-    ['strengthen', 'Notion 1'],
-    ['discover', 'Notion 1'],
-    ['keepUp', undefined],
-  ]);
+test('time in a lesson counts, up to five minutes at a stretch', () => {
+  const read = (child, ms) => withLessonTime(child, '2027-03-10', ms);
+  const child = read(read(aChild(), 120_000.4), 3_600_000);
+  expect(activityOver(child, '2027-03-10', 7)).toMatchObject({ minutes: 7, rounds: 0 });
 });
 
 test('folding loses nothing, and folding again after an interruption changes nothing', () => {

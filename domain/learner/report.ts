@@ -1,11 +1,12 @@
 import { SUBJECTS, type Notion, type Subject } from '@/types/content';
 import { dateOfDay, dayNumber } from '../common/calendar';
 import { scoreOf, weakNotions } from './learner';
+import { addToDay } from '../round/round';
 import type { Child } from '../saves';
 
 const WEAKEST_SHOWN = 5;
-/** Above this score, a notion is not worth recommending. */
-const SOLID = 0.8;
+/** A lesson left open for longer is not being read. */
+const LONGEST_LESSON_MS = 300_000;
 
 export interface Activity {
   /** Oldest first, ending today. */
@@ -17,6 +18,9 @@ export interface Activity {
 /** To the nearest minute, except that any play at all is one. */
 export const wholeMinutes = (ms: number): number =>
   ms > 0 ? Math.max(1, Math.round(ms / 60_000)) : 0;
+
+export const withLessonTime = (child: Child, date: string, ms: number): Child =>
+  addToDay(child, date, { ms: Math.round(Math.min(ms, LONGEST_LESSON_MS)) });
 
 export function activityOver(child: Child, today: string, length: number): Activity {
   const days = Array.from({ length }, (_, i) => {
@@ -53,18 +57,3 @@ export function masteryBySubject(child: Child, notions: Notion[]): SubjectMaster
 
 export const weakestNotions = (child: Child, notions: Notion[]): Notion[] =>
   weakNotions(child.learner, notions).slice(0, WEAKEST_SHOWN);
-
-export type Advice =
-  { kind: 'review' | 'strengthen' | 'discover'; notion: Notion } | { kind: 'start' | 'keepUp' };
-
-export function adviceFor(child: Child, notions: Notion[]): Advice {
-  const [weakest] = weakestNotions(child, notions);
-  const [lowest] = practised(child, notions).sort(
-    (a, b) => scoreOf(child.learner, a.id) - scoreOf(child.learner, b.id),
-  );
-  const untried = notions.find(({ id }) => !(id in child.learner.mastery));
-  if (weakest) return { kind: 'review', notion: weakest };
-  if (!lowest) return { kind: 'start' };
-  if (scoreOf(child.learner, lowest.id) < SOLID) return { kind: 'strengthen', notion: lowest };
-  return untried ? { kind: 'discover', notion: untried } : { kind: 'keepUp' };
-}

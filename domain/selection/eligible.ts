@@ -1,8 +1,11 @@
 import { PERIODS } from '@/types/content';
+import { MODES, type Mode } from '@/types/play';
 import { dateOfDay } from '../common/calendar';
 import { isWeak } from '../learner/learner';
 import { openNotions } from '../learner/openNotions';
 import { periodOf } from '../learner/schoolYear';
+import type { Bank } from '../questions/bank';
+import type { Learner } from '../saves';
 import { poolsOf, type Pool } from './pools';
 import type { Situation } from './situation';
 
@@ -21,17 +24,32 @@ function practicePools({ bank, learner, mode, notionId, asked, today }: Situatio
   return [];
 }
 
+/** A game whose notions are all put aside keeps its first, and so stays playable. */
+function poolsFor(learner: Learner, bank: Bank, mode: Mode, date: string): Pool[] {
+  const notions = openNotions(learner, bank.notions, date);
+  const all = poolsOf(bank, mode, periodOf(learner, date));
+  const open = all.filter(({ notion }) => notions.includes(notion));
+  return open.length ? open : all.slice(0, 1);
+}
+
+export const isKeptByAGame = (
+  learner: Learner,
+  bank: Bank,
+  notionId: string,
+  date: string,
+): boolean =>
+  MODES.some((mode) =>
+    poolsFor(learner, bank, mode, date).some(({ notion }) => notion.id === notionId),
+  );
+
 /** The pools that are open to the child and that this round has not used up. */
 export function openPools(situation: Situation): Pool[] {
   if (situation.notionId) return practicePools(situation);
 
   const { bank, learner, mode, asked, today } = situation;
-  const date = dateOfDay(today);
-  const notions = openNotions(learner, bank.notions, date);
-  const all = poolsOf(bank, mode, periodOf(learner, date));
-  const open = all.filter(({ notion }) => notions.includes(notion));
-  // A game whose notions are all put aside keeps its first, and so stays playable.
-  return (open.length ? open : all.slice(0, 1)).filter((pool) => hasQuestionLeft(pool, asked));
+  return poolsFor(learner, bank, mode, dateOfDay(today)).filter((pool) =>
+    hasQuestionLeft(pool, asked),
+  );
 }
 
 /** The weak notions' pools when it is their turn, and the others' when it is not. */
