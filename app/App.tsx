@@ -8,6 +8,7 @@ import { useEffect, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ElsewhereScreen, NoStorageScreen, SaveFailure } from '@/components/shell/Mishaps';
+import { GUARDS_TAPS, SecondTapGuard } from '@/components/ui';
 import { useLanguage } from '@/hooks/useWording';
 import { navigation } from '@/lib/navigation';
 import { useTheme } from '@/lib/theme';
@@ -64,11 +65,12 @@ function Shell(): ReactElement | null {
         colors: { ...base.colors, background: colors.page, card: colors.card, border: colors.line },
       }}
     >
-      <View style={tw`flex-1 bg-page`}>
+      <View {...GUARDS_TAPS} style={tw`flex-1 bg-page`}>
         <StatusBar style="auto" />
         <SaveFailure />
         <RootStack />
         {screens && <screens.Background />}
+        <SecondTapGuard />
       </View>
     </NavigationContainer>
   );

@@ -23,9 +23,36 @@ export const SUBJECT_BADGES = {
   vocabulary: { icon: 'bulb', color: 'pink' },
 } as const satisfies Record<Subject, { icon: string; color: ColorName }>;
 
-/** The three bins of a word sort. In CP, a question and a model stand in for the grammar term. */
-export const BINS: Record<WordClass, { picture: string; question: string; model: string }> = {
-  nom: { picture: '🐱', question: 'C’est qui\u00a0? C’est quoi\u00a0?', model: 'un chat' },
-  verbe: { picture: '🏃', question: 'On fait quoi\u00a0?', model: 'sauter' },
-  adjectif: { picture: '🎨', question: 'C’est comment\u00a0?', model: 'petit' },
+interface BinLook {
+  picture: string;
+  tone: 'info' | 'warm' | 'plum';
+  /** What the voice calls it. */
+  name: string;
+  question: string;
+  model: string;
+}
+
+/** The three bins of a word sort. For a beginner, a question and a model stand in for the grammar term. */
+export const BINS: Record<WordClass, BinLook> = {
+  nom: {
+    picture: '🐱',
+    tone: 'info',
+    name: 'Boîte bleue',
+    question: 'C’est qui\u00a0? C’est quoi\u00a0?',
+    model: 'un chat',
+  },
+  verbe: {
+    picture: '🏃',
+    tone: 'warm',
+    name: 'Boîte jaune',
+    question: 'On fait quoi\u00a0?',
+    model: 'sauter',
+  },
+  adjectif: {
+    picture: '🎨',
+    tone: 'plum',
+    name: 'Boîte rose',
+    question: 'C’est comment\u00a0?',
+    model: 'petit',
+  },
 };

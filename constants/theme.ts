@@ -17,6 +17,8 @@ const light = {
   warmtint: '#FFF4D1',
   info: '#1D4ED8',
   infotint: '#EAF2FF',
+  plum: '#86198F',
+  plumtint: '#FBE8FF',
 };
 
 const dark: typeof light = {
@@ -37,6 +39,8 @@ const dark: typeof light = {
   warmtint: '#33290C',
   info: '#93C5FD',
   infotint: '#12233D',
+  plum: '#F0ABFC',
+  plumtint: '#331538',
 };
 
 /** The same by day and by night. Gold only ever lies behind `night`; the hues carry `white`. */
@@ -62,6 +66,9 @@ export type Palette = typeof PALETTES.light;
 export type ColorName = keyof Palette;
 
 export const FONTS = { regular: 'Nunito_600SemiBold', bold: 'Nunito_800ExtraBold' };
+
+/** For what a CP child reads: its a has one storey, as at school, and its I has serifs that l lacks. */
+export const BEGINNER_FONTS = { regular: 'Andika_400Regular', bold: 'Andika_700Bold' };
 
 export const TYPE_SCALE = {
   tab: { size: 12, bold: true },

@@ -1,63 +1,59 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useLayoutEffect, useState } from 'react';
-import { refusalOf, type Refusal } from '@/domain/family/access';
-import { isBoss } from '@/domain/rewards/road';
-import { switchStage } from '@/lib/navigation';
+import { useIsFocused, useNavigation, type NavigationProp } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useLayoutEffect } from 'react';
+import {
+  holdsBack,
+  isFinished,
+  isSameRequest,
+  targetOf,
+  type Session,
+} from '@/domain/round/session';
 import { loadForPlay, useLibrary } from '@/store/library';
-import { leaveRound, startRound, usePlay, type Session } from '@/store/play';
+import { leaveRound, requestRound, setRoundCovered, stepBack, usePlay } from '@/store/play';
 import type { RoundRequest } from '@/types/play';
-import { useChild, useDevice } from './useChild';
-import { useClock } from './useClock';
+import type { RootRoutes } from '@/types/routes';
+import { useChild } from './useChild';
+import { useGuardedBack } from './useGuardedBack';
 import { useLoad } from './useLoaded';
 
-export interface RoundControls {
-  /** Null before the round starts, and after leaving it. */
-  session: Session | null;
-  /** True while the round is about to start by itself. */
-  pending: boolean;
-  refusal: Refusal | null;
-  start: () => void;
-  /** Leaves Results for another round. After an ad, it waits for the child on the start card. */
-  playAgain: (nextStage?: number) => Promise<void>;
+/** Each navigation to the play screen brings a new `request`, and asks for that round. */
+function useRequest(request: RoundRequest, ready: boolean): void {
+  const navigation = useNavigation();
+  useLayoutEffect(() => {
+    if (!ready) return;
+    const { session } = usePlay.getState();
+    const isUnderWay = isSameRequest(request, targetOf(session)) && !isFinished(session);
+    // A reload or a direct link has nothing to go back to, and waits on the start card.
+    if (!isUnderWay) requestRound(request, !navigation.canGoBack());
+  }, [request, ready, navigation]);
 }
 
-/** The timed mode's clock waits for the child, and a boss is introduced. */
-const startsAtOnce = ({ mode, stage }: RoundRequest): boolean =>
-  mode !== 'timed' && !(stage && isBoss(stage));
+/** Keeps the address on the round in hand, as when the child goes on to the next stage. */
+function useAddress(request: RoundRequest, session: Session): void {
+  const navigation = useNavigation<NavigationProp<RootRoutes, 'Play'>>();
+  const follow = useEffectEvent(() => {
+    const target = targetOf(usePlay.getState().session);
+    if (!target || isSameRequest(target, request)) return;
+    const { mode, stage, duelId, notionId } = target;
+    navigation.setParams({ mode, stage, duel: duelId, notion: notionId });
+  });
+  useEffect(() => follow(), [session]);
+}
 
-/** Joins the play screen to the round engine. However the screen is left, the round is left with it. */
-export function useRound({ mode, stage, duelId, notionId }: RoundRequest): RoundControls {
+/** Joins the play screen to the round's reducer. */
+export function useRound(request: RoundRequest): Session {
   const child = useChild();
-  const device = useDevice();
   const navigation = useNavigation();
+  const focused = useIsFocused();
   const session = usePlay((play) => play.session);
   const ready = useLibrary(({ banks, histories }) => !!banks[child.grade] && !!histories[child.id]);
-  const refusal = useClock((moment) =>
-    refusalOf({ mode, stage, duelId, notionId }, child, device, moment),
-  );
-  // A reload or a direct link always waits on the start card.
-  const [wanted, setWanted] = useState(
-    () => navigation.canGoBack() && startsAtOnce({ mode, stage }),
-  );
-  const [leaving, setLeaving] = useState(false);
 
   useLoad(ready, () => loadForPlay(child));
-  useLayoutEffect(() => {
-    if (!wanted || !ready) return;
-    startRound({ mode, stage, duelId, notionId });
-    // eslint-disable-next-line react-hooks/set-state-in-effect -- a wish is granted or refused once
-    setWanted(false);
-  }, [wanted, ready, mode, stage, duelId, notionId]);
-  useEffect(() => () => void leaveRound(), []);
+  useLayoutEffect(() => setRoundCovered(!focused), [focused]);
+  useRequest(request, ready);
+  useAddress(request, session);
+  useGuardedBack(holdsBack(session) ? stepBack : undefined);
+  // Buttons, the system's back and the browser's all leave by this event.
+  useEffect(() => navigation.addListener('beforeRemove', () => leaveRound()), [navigation]);
 
-  async function playAgain(nextStage?: number): Promise<void> {
-    if (!usePlay.getState().session) return;
-    setLeaving(true);
-    if (nextStage) switchStage(nextStage);
-    const sawAd = await leaveRound();
-    setWanted(!sawAd && startsAtOnce({ mode, stage: nextStage ?? stage }));
-    setLeaving(false);
-  }
-
-  return { session, pending: wanted || leaving, refusal, start: () => setWanted(true), playAgain };
+  return session;
 }

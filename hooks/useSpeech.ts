@@ -1,18 +1,19 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { create } from 'zustand';
 import { onForegroundChange } from '@/lib/foreground';
-import { findFrenchVoice, hush, speak } from '@/lib/speech';
+import { hush, speak } from '@/lib/speech';
+import { useVoice } from '@/store/voice';
 
-/** The French voice's identifier, once one is found. */
-export const useVoice = create<string | undefined>(() => undefined);
+/** Gives the function that says a text, or nothing without a French voice. */
+export function useSay(): ((text: string) => void) | undefined {
+  const voice = useVoice();
+  return voice ? (text) => speak(text, voice) : undefined;
+}
 
-findFrenchVoice().then(
-  (voice) => useVoice.setState(voice, true),
-  () => undefined,
-);
-
-/** Gives the function that reads `text` aloud, or nothing without a French voice. Speech stops when the text or the screen changes. */
+/**
+ * Gives the function that reads `text` aloud, or nothing without a French voice, and says `unasked` at once.
+ * Speech stops when the text or the screen changes.
+ */
 export function useSpeech(text: string, unasked?: string): (() => void) | undefined {
   const voice = useVoice();
   useFocusEffect(
@@ -28,3 +29,4 @@ export function useSpeech(text: string, unasked?: string): (() => void) | undefi
   );
   return voice ? () => speak(text, voice) : undefined;
 }
+export { useVoice };

@@ -1,10 +1,19 @@
 import { phone, setForeground, settle, wait } from '@/testing/world';
 import * as fc from 'fast-check';
 import { child, device } from '@/e2e/saves';
-import { install, playing, playToResults, respond, restart, session } from '@/testing/app';
+import {
+  begin,
+  install,
+  phase,
+  playing,
+  playToResults,
+  respond,
+  restart,
+  session,
+} from '@/testing/app';
 import { chooseChild, useFamily } from './family';
 import { buyPlan } from './plans';
-import { advance, leaveRound, startRound, usePlay } from './play';
+import { advance, leaveRound } from './play';
 
 const HOUR = 3_600_000;
 const DAY = 24 * HOUR;
@@ -21,6 +30,8 @@ const SERVICES = {
   rejecting: { fails: 'later' },
   throwing: { fails: 'at once' },
 };
+
+const inRound = () => 'round' in session();
 
 const one = (...values) => fc.constantFrom(...values);
 const step = fc.oneof(
@@ -100,26 +111,26 @@ function fakeAds(model) {
 }
 
 function play(model, mode, howFar) {
-  if (!session()) {
+  if (!inRound()) {
     const day = `${playing().id} ${model.today()}`;
     const counts = model.isFree() && mode !== 'daily';
     const allowed =
       mode === 'daily'
         ? !(model.challenged[playing().id] >= model.today())
         : !counts || (model.counted[day] ?? 0) < 10;
-    const inGap = usePlay.getState().inGap;
-    startRound({ mode, stage: 1 });
+    const inGap = phase() === 'adBreak';
+    if (!inGap) begin({ mode, stage: 1 });
     model.check(
-      inGap || !!session() === allowed,
+      inGap || inRound() === allowed,
       allowed ? 'a round was refused' : 'a round started past the limit',
     );
-    model.round = session() && { day, counts, mode, date: model.today() };
+    model.round = inRound() && { day, counts, mode, date: model.today() };
   }
-  if (!session() || session().onResults || howFar === 'start') return;
+  if (!inRound() || phase() === 'results' || howFar === 'start') return;
   if (howFar === 'finish') playToResults();
-  if (howFar === 'answer') respond(true);
+  if (howFar === 'answer' && phase() === 'asking') respond(true);
   advance();
-  if (model.round.counts && session().round.attempts.length > 0) {
+  if (model.round.counts && session().outcome?.total > 0) {
     model.counted[model.round.day] = (model.counted[model.round.day] ?? 0) + 1;
     model.check(model.counted[model.round.day] <= 10, 'an eleventh round was counted');
     model.round.counts = false;
@@ -129,8 +140,13 @@ function play(model, mode, howFar) {
 }
 
 async function leave(model, taps) {
-  if (session()) {
-    const due = session().onResults && model.isFree() && phone.online && phone.inForeground;
+  if (inRound()) {
+    const due =
+      phase() === 'results' &&
+      session().outcome.total > 0 &&
+      model.isFree() &&
+      phone.online &&
+      phone.inForeground;
     model.gap = {
       due,
       at: Date.now(),
@@ -139,7 +155,7 @@ async function leave(model, taps) {
       canShow: SERVICES[model.service].ready < 1000,
     };
   }
-  for (let tap = 0; tap < taps; tap++) void leaveRound();
+  for (let tap = 0; tap < taps; tap++) leaveRound();
   await settle();
 }
 
@@ -160,10 +176,10 @@ async function take(model, [name, ...args]) {
     await until(Date.parse(model.today()) + DAY - phone.utcOffsetHours * HOUR);
   if (name === 'trialEnd') await until(model.trialEnd);
   if (name === 'expiry' && model.planEnd < Infinity) await until(model.planEnd);
-  if (name === 'switchChild' && !session())
+  if (name === 'switchChild' && !inRound())
     chooseChild(useFamily.getState().children.find(({ id }) => id !== playing().id).id);
   if (name === 'kill') await restart(() => (model.adOnScreen = false));
-  if (name === 'purchase' && !session()) {
+  if (name === 'purchase' && !inRound()) {
     await buyPlan(args[0]);
     const { expiresAt } = useFamily.getState().device.entitlement;
     model.planEnd =
@@ -175,14 +191,14 @@ async function take(model, [name, ...args]) {
 function checkState(model) {
   const { gap, check } = model;
   const age = gap ? Date.now() - gap.at : 0;
-  check(!(model.adOnScreen && session()), 'an ad covers a round');
+  check(!(model.adOnScreen && inRound()), 'an ad covers a round');
   check(!(model.adOnScreen && !phone.inForeground), 'an ad waits for the next launch');
   check(
     !(gap?.due && gap.canShow && !gap.cut && age >= 700 && gap.shown === 0),
     'a due ad was not shown',
   );
   check(
-    !usePlay.getState().inGap || age < (gap.shown ? 31_000 : 1000),
+    phase() !== 'adBreak' || age < (gap.shown ? 31_000 : 1000),
     'the child is stuck between rounds',
   );
   check(

@@ -1,7 +1,19 @@
 import { setForeground, wait } from '@/testing/world';
+import { msLeft } from '@/domain/round/timing';
 import { child, device } from '@/e2e/saves';
-import { install, playing, playToResults, respond, restart, session } from '@/testing/app';
-import { advance, leaveRound, startRound, timedMsLeft } from './play';
+import {
+  begin,
+  install,
+  phase,
+  playing,
+  playToResults,
+  respond,
+  restart,
+  session,
+} from '@/testing/app';
+import { advance, leaveRound, submitAnswer } from './play';
+
+const timedMsLeft = () => msLeft(session(), performance.now());
 
 const NOW = Date.parse('2027-03-10T09:00:00Z');
 
@@ -11,7 +23,7 @@ beforeEach(async () => {
 });
 
 test('two taps 80 ms apart are one attempt, and a second Continue skips nothing', async () => {
-  startRound({ mode: 'quiz' });
+  begin({ mode: 'quiz' });
   respond(false);
   await wait(80);
   respond(true);
@@ -22,7 +34,7 @@ test('two taps 80 ms apart are one attempt, and a second Continue skips nothing'
 });
 
 test('with 40 s left, a five-minute call leaves 40 s and is not time spent', async () => {
-  startRound({ mode: 'timed' });
+  begin({ mode: 'timed' });
   await wait(20_000);
   setForeground(false);
   await wait(300_000);
@@ -35,29 +47,29 @@ test('with 40 s left, a five-minute call leaves 40 s and is not time spent', asy
 });
 
 test('an answer after the 60 seconds is not counted, and no answer means no star and no round', async () => {
-  startRound({ mode: 'timed' });
+  begin({ mode: 'timed' });
   await wait(60_000);
-  respond(true);
-  expect(session()).toMatchObject({ onResults: true, outcome: { total: 0, stars: 0, coins: 0 } });
+  submitAnswer('a');
+  expect(session()).toMatchObject({ phase: 'results', outcome: { total: 0, stars: 0, coins: 0 } });
   expect(playing().days).toEqual({});
 });
 
-test('a round counts from its first answer, on the date on which it started, and quitting gives nothing', async () => {
-  startRound({ mode: 'quiz' });
-  await leaveRound();
+test('time goes to the date on which a round started, and quitting gives and counts nothing', async () => {
+  begin({ mode: 'quiz' });
+  leaveRound();
   expect(playing().days).toEqual({});
-  startRound({ mode: 'quiz' });
+  begin({ mode: 'quiz' });
   await wait(24 * 3_600_000);
   respond(true);
-  await leaveRound();
+  leaveRound();
   expect(playing()).toMatchObject({ coins: 0, learner: { answered: 1 } });
-  expect(playing().days).toEqual({ '2027-03-10': { counted: 1, rounds: 0, ms: 120_000 } });
+  expect(playing().days).toEqual({ '2027-03-10': { counted: 0, rounds: 0, ms: 120_000 } });
 });
 
 test('killed on Results, the rewards are kept and given once', async () => {
-  startRound({ mode: 'hunt' });
+  begin({ mode: 'hunt' });
   playToResults((index) => index < 7);
   await restart();
   expect(playing()).toMatchObject({ coins: 24, xp: 24, stars: 2 });
-  expect(session()).toBeNull();
+  expect(phase()).toBe('closed');
 });

@@ -1,166 +1,108 @@
 import { create } from 'zustand';
-import { countsTowardLimit, isAdDue, refusalOf } from '@/domain/family/access';
-import type { Verdict } from '@/domain/questions/marking';
-import { TIMED_MS } from '@/domain/round/modes';
-import { finishRound, type Outcome } from '@/domain/round/outcome';
-import { answerQuestion, askNext, isComplete, openRound, type Play } from '@/domain/round/round';
-import type { Child, Round } from '@/domain/saves';
-import { elapsed, setRunning, STOPPED } from '@/domain/round/stopwatch';
+import { isLearningToRead } from '@/domain/questions/reading';
+import { step } from '@/domain/round/phases';
+import {
+  CLOSED,
+  type Effect,
+  type Session,
+  type SessionEvent,
+  type Surroundings,
+} from '@/domain/round/session';
+import { msUntilAdvance } from '@/domain/round/timing';
 import { currentMoment, tick } from '@/lib/clock';
+import { prepareSounds, signalVerdict } from '@/lib/feedback';
 import { isInForeground, onForegroundChange } from '@/lib/foreground';
-import { isOnline } from '@/lib/network';
-import { ads } from '@/services/ads';
-import { runAdBreak } from '@/services/ads/adBreak';
-import type { Given, Question } from '@/types/content';
+import type { Given } from '@/types/content';
 import type { RoundRequest } from '@/types/play';
+import { prepareAd, showAdIfDue } from './adBreak';
 import { activeChildOf, findChild, updateChild, updateDevice, useFamily } from './family';
 import { foldHistory, useLibrary } from './library';
+import { useVoice } from './voice';
 
-export interface Session {
-  childId: string;
-  round: Round;
-  question: Question;
-  /** The question's place in the round, from 0. */
-  index: number;
-  /** Set from the tap until the next question. */
-  answer?: { given: Given; verdict: Verdict };
-  /** Set once the rewards are given, which is with the last answer. */
-  outcome?: Outcome;
-  onResults: boolean;
-  /** The child is being asked whether to quit. */
-  paused: boolean;
-}
+// The rules are in domain/round/phases.ts. This store feeds it events, and runs the effects that it asks for.
 
 interface PlayState {
-  session: Session | null;
-  /** True from leaving Results until any ad is gone. No round starts meanwhile. */
-  inGap: boolean;
-  /** How many gaps there have been since launch. */
-  gaps: number;
+  session: Session;
+  /** Another screen, such as a lesson, lies over the round. */
+  covered: boolean;
 }
 
-export const usePlay = create<PlayState>(() => ({ session: null, inGap: false, gaps: 0 }));
+export const usePlay = create<PlayState>(() => ({ session: CLOSED, covered: false }));
 
-/** Time since the last answer, and the timed mode's clock. */
-let spent = STOPPED;
-let countdown = STOPPED;
-
-function show(session: Session | null): void {
-  const playing = !!session && !session.outcome && !session.paused && isInForeground();
-  spent = setRunning(spent, playing, tick());
-  countdown = setRunning(countdown, playing && session.answer?.verdict.correct !== false, tick());
-  usePlay.setState({ session });
-}
-
-onForegroundChange(() => show(usePlay.getState().session));
-
-export const timedMsLeft = (): number => Math.max(0, TIMED_MS - elapsed(countdown, tick()));
-
-const isOutOfTime = ({ round }: Session): boolean => round.mode === 'timed' && timedMsLeft() === 0;
-
-const save = (child: Child): void => updateChild(child.id, () => child);
-
-/** Shows the round's next question. False when it has none. */
-function ask(play: Play): boolean {
+/** Gives nothing until the child's bank and history are loaded. */
+function surroundings(): Surroundings | undefined {
+  const { session, covered } = usePlay.getState();
+  const family = useFamily.getState();
   const { banks, histories } = useLibrary.getState();
-  const [bank, history] = [banks[play.child.grade], histories[play.child.id]?.value];
-  const next =
-    bank &&
-    history &&
-    askNext(play, { bank, history, moment: currentMoment(), random: Math.random });
-  if (!next) return false;
-  save(next.child);
-  show({
-    childId: next.child.id,
-    round: next.round,
-    question: next.question,
-    index: next.round.attempts.length,
-    onResults: false,
-    paused: false,
-  });
-  return true;
-}
+  const child = 'childId' in session ? findChild(session.childId) : activeChildOf(family);
+  const bank = child && banks[child.grade];
+  const history = child && histories[child.id]?.value;
+  if (!child || !bank || !history || !family.device) return undefined;
 
-/** The only way into a round. The child's bank and history must be loaded. */
-export function startRound(request: RoundRequest): void {
-  const { session, inGap } = usePlay.getState();
-  const { device } = useFamily.getState();
-  const child = activeChildOf(useFamily.getState());
-  const moment = currentMoment();
-  if (session || !child || !device) return;
-  if (inGap) return;
-  if (refusalOf(request, child, device, moment)) return;
-  spent = countdown = STOPPED;
-  ask({
+  return {
     child,
-    round: openRound(
-      child,
-      request,
-      moment.date,
-      countsTowardLimit(request.mode, device, moment.now),
-    ),
-  });
+    bank,
+    history,
+    terms: family.device,
+    moment: currentMoment(),
+    random: Math.random,
+    tick: tick(),
+    inView: isInForeground() && !covered,
+    readsAloud: isLearningToRead(child.grade) && !!useVoice.getState(),
+  };
 }
 
-export function submitAnswer(given: Given): void {
-  const { session } = usePlay.getState();
-  const child = session && findChild(session.childId);
-  if (!session || !child || session.answer || session.outcome) return;
-  if (isOutOfTime(session)) return advance();
-  const { verdict, ...play } = answerQuestion(
-    { child, round: session.round },
-    session.question,
-    given,
-    elapsed(spent, tick()),
-    currentMoment(),
-  );
-  const finished = isComplete(play.round) ? finishRound(play) : undefined;
-  spent = STOPPED;
-  save(finished?.child ?? play.child);
-  show({ ...session, round: play.round, answer: { given, verdict }, outcome: finished?.outcome });
+function run(effect: Effect, childId: string): void {
+  const muted = !!useFamily.getState().device?.muted;
+  switch (effect) {
+    case 'prepareRound':
+      prepareSounds();
+      return prepareAd();
+    case 'showAd':
+      return void showAdIfDue().then((shown) => dispatch({ type: 'adEnded', shown }));
+    case 'signalRight':
+    case 'signalWrong':
+      return signalVerdict({ correct: effect === 'signalRight', muted });
+    case 'foldHistory':
+      return void foldHistory(childId);
+  }
 }
 
-/** Moves on from a verdict, or from a timed round whose time is up. */
-export function advance(): void {
-  const { session } = usePlay.getState();
-  const child = session && findChild(session.childId);
-  if (!session || !child || session.onResults) return;
-  if (session.outcome) return show({ ...session, onResults: true });
-  const play = { child, round: session.round };
-  if (!isOutOfTime(session) && (!session.answer || ask(play))) return;
-  const finished = finishRound(play);
-  save(finished.child);
-  show({ ...session, outcome: finished.outcome, onResults: true });
+let timer: ReturnType<typeof setTimeout> | undefined;
+
+function dispatch(event: SessionEvent): void {
+  clearTimeout(timer);
+  const around = surroundings();
+  if (!around) return usePlay.setState({ session: CLOSED });
+
+  const { session, child, effects = [] } = step(usePlay.getState().session, event, around);
+  if (child) updateChild(child.id, () => child);
+  usePlay.setState({ session });
+
+  const wait = msUntilAdvance(session, around);
+  if (wait < Infinity) timer = setTimeout(advance, Math.ceil(wait));
+  for (const effect of effects) run(effect, around.child.id);
 }
 
-export function setPaused(paused: boolean): void {
-  const { session } = usePlay.getState();
-  if (session) show({ ...session, paused });
+onForegroundChange(() => dispatch({ type: 'viewChanged' }));
+
+export function setRoundCovered(covered: boolean): void {
+  usePlay.setState({ covered });
+  dispatch({ type: 'viewChanged' });
 }
 
-/** The only way out of a round or of Results, and the only place where an ad can show. Says whether one did. */
-export async function leaveRound(): Promise<boolean> {
-  const { session } = usePlay.getState();
-  if (!session) return false;
-  usePlay.setState(({ gaps }) => ({ inGap: true, gaps: gaps + 1 }));
-  show(null);
-  const leftAt = Date.now();
-  const terms = useFamily.getState().device!;
-  const shown = await runAdBreak({
-    service: ads,
-    isDue: async () =>
-      isAdDue(
-        {
-          fromResults: session.onResults,
-          online: await isOnline(),
-          inForeground: isInForeground(),
-        },
-        terms,
-        leftAt,
-      ),
-    onShown: () => updateDevice(() => ({ lastAdAt: new Date().toISOString() })),
-  });
-  usePlay.setState({ inGap: false });
-  foldHistory(session.childId);
-  return shown;
-}
+/** Asks for a round. With `waits`, it stays on its start card until the child taps. */
+export const requestRound = (request: RoundRequest, waits = false): void =>
+  dispatch({ type: 'open', request, waits });
+
+export const startRound = (): void => dispatch({ type: 'start' });
+export const submitAnswer = (given: Given): void => dispatch({ type: 'answer', given });
+export const advance = (): void => dispatch({ type: 'advance' });
+export const stepBack = (): void => dispatch({ type: 'back' });
+export const keepPlaying = (): void => dispatch({ type: 'keepPlaying' });
+export const correctMistakes = (): void => dispatch({ type: 'correct' });
+
+/** Leaves a round or Results, for another round if one is given. */
+export const leaveRound = (next?: RoundRequest): void => dispatch({ type: 'leave', next });
+
+export const toggleMute = (): void => updateDevice(({ muted }) => ({ muted: !muted }));

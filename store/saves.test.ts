@@ -1,11 +1,11 @@
-import { phone, wait } from '@/testing/world';
+import { phone, settle, wait } from '@/testing/world';
 import { readFileSync } from 'node:fs';
 import { child, device } from '@/e2e/saves';
 import { billing } from '@/services/billing';
-import { install, playing, respond, restart, session } from '@/testing/app';
+import { install, phase, playing, respond, restart } from '@/testing/app';
 import { deleteChild, useFamily, wearItem, writer } from './family';
 import { useLibrary } from './library';
-import { advance, leaveRound, startRound } from './play';
+import { leaveRound, requestRound } from './play';
 
 const NOW = Date.parse('2027-03-10T09:00:00Z');
 const history = JSON.stringify({ version: 1, seen: { older: 1 }, days: {} });
@@ -30,14 +30,14 @@ async function killAtEveryWrite(action, check) {
 }
 
 async function playWithSaves() {
-  startRound({ mode: 'daily' });
-  while (session() && !session().onResults) {
+  requestRound({ mode: 'daily' });
+  while (phase() === 'asking') {
     await wait(1000);
     respond(true);
     await wait(1000);
-    advance();
   }
-  await leaveRound();
+  leaveRound();
+  await settle();
 }
 
 test('killed at any write of a round, the child finishes it for exactly one reward, and has forgotten no question', async () => {

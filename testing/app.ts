@@ -1,8 +1,10 @@
 import { phone, settle } from './world';
+import { MODE_RULES } from '@/domain/round/modes';
+import { isRunning } from '@/domain/round/session';
 import { storageOf } from '@/e2e/saves';
 import { activeChildOf, loadFamily, useFamily, writer } from '@/store/family';
 import { loadForPlay, useLibrary } from '@/store/library';
-import { advance, submitAnswer, usePlay } from '@/store/play';
+import { advance, requestRound, startRound, submitAnswer, usePlay } from '@/store/play';
 import { answerTo } from './fixtures';
 
 const atLaunch = new Set(phone.listeners);
@@ -31,13 +33,20 @@ export const install = (device, children, more = {}) =>
 
 export const playing = () => activeChildOf(useFamily.getState());
 export const session = () => usePlay.getState().session;
+export const phase = () => session().phase;
 
 export const respond = (right) => submitAnswer(answerTo(session().question, right));
 
+/** Opens a round, past its start card if it has one. */
+export function begin(request) {
+  requestRound(request);
+  startRound();
+}
+
 export function playToResults(isRight = (_index) => true) {
-  while (!session().onResults) {
-    if (!session().answer) respond(isRight(session().index));
-    if (session().round.mode === 'timed') jest.advanceTimersByTime(60_000);
+  while (isRunning(session())) {
+    if (phase() === 'asking') respond(isRight(session().index));
+    if (MODE_RULES[session().round.mode].timeLimitMs) jest.advanceTimersByTime(60_000);
     advance();
   }
 }

@@ -20,3 +20,7 @@ jest.mock('expo-crypto', () => {
       crypto.createHash(algorithm).update(text).digest('hex'),
   };
 });
+jest.mock('expo-audio', () => ({
+  createAudioPlayer: jest.fn(() => ({ seekTo: async () => {}, play: jest.fn() })),
+  setAudioModeAsync: async () => {},
+}));

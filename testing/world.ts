@@ -20,6 +20,8 @@ jest.mock('@react-native-async-storage/async-storage', () => ({
   setItem: async (key, value) => void (mockPhone.beforeWrite(key), mockPhone.disk.set(key, value)),
   removeItem: async (key) => void (mockPhone.beforeWrite(key), mockPhone.disk.delete(key)),
 }));
+jest.mock('@/lib/feedback', () => ({ prepareSounds() {}, signalVerdict() {} }));
+jest.mock('@/lib/speech', () => ({ findFrenchVoice: async () => undefined }));
 jest.mock('@/lib/network', () => ({ isOnline: async () => mockPhone.online }));
 jest.mock('@/lib/banks', () => ({ readBank: async () => mockPhone.bank }));
 jest.mock('@/services/ads', () => ({

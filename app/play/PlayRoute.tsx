@@ -1,5 +1,5 @@
 import { useRoute, type RouteProp } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { PlayScreen } from '@/components/play/PlayScreen';
 import { LostScreen } from '@/components/shell/Mishaps';
 import { MODE_RULES } from '@/domain/round/modes';
@@ -23,8 +23,9 @@ function requestOf(params: RootRoutes['Play']): RoundRequest | undefined {
 }
 
 export function PlayRoute(): ReactElement {
-  const request = requestOf(useRoute<RouteProp<RootRoutes, 'Play'>>().params);
+  const { params } = useRoute<RouteProp<RootRoutes, 'Play'>>();
+  // One request for each navigation here, since a new one asks for a round.
+  const request = useMemo(() => requestOf(params), [params]);
   if (!request) return <LostScreen />;
-  // The next stage carries on in the same screen; another mode or notion starts afresh.
-  return <PlayScreen key={`${request.mode} ${request.notionId}`} request={request} />;
+  return <PlayScreen request={request} />;
 }

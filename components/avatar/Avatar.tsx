@@ -6,13 +6,16 @@ import { PAINTS } from '@/constants/theme';
 import { lookOf } from '@/domain/rewards/avatar';
 import { FACES, HATS, OUTFITS, PETS, SCENERY } from './clothes';
 import { HAIRS } from './hair';
+import { MOUTHS, type Mood } from './mouths';
 
 export const Avatar = memo(function Avatar({
   equipped,
   size,
+  mood = 'calm',
 }: {
   equipped: Record<string, string>;
   size: number;
+  mood?: Mood;
 }): ReactElement {
   const look = lookOf(equipped);
   const hair = HAIRS[look.hair];
@@ -47,7 +50,7 @@ export const Avatar = memo(function Avatar({
           </G>
         ))}
         <Path
-          d="M43 61Q50 70 57 61Z"
+          d={MOUTHS[mood]}
           fill={PAINTS.white}
           stroke={PAINTS.night}
           strokeWidth={1.2}

@@ -1,120 +1,69 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Icon, Span, Tap, Txt } from '@/components/ui';
-import type { TextKind } from '@/constants/theme';
-import { compare, type Stretch } from '@/domain/questions/comparison';
-import type { Verdict } from '@/domain/questions/marking';
-import { speakable } from '@/domain/questions/reading';
-import { useShortScreen } from '@/hooks/useShortScreen';
+import { Icon, Marked, Tap, Txt } from '@/components/ui';
+import { cardOf } from '@/domain/questions/card';
+import { plainText } from '@/domain/questions/markup';
+import { spokenCard } from '@/domain/questions/reading';
+import type { Answer } from '@/domain/round/session';
 import { useWording } from '@/hooks/useWording';
 import { openLesson } from '@/lib/navigation';
 import { useTheme } from '@/lib/theme';
 import { useLibrary } from '@/store/library';
 import type { Question } from '@/types/content';
+import { Correction, MisplacedCards } from './Correction';
 import { SpeakerButton } from './SpeakerButton';
 
-/** Longer answers are set one under the other. */
-const FITS_BESIDE = 11;
-const LONG_EXPLANATION = 120;
-
-function Side({
-  label,
-  stretches,
-  tone,
-  kind,
-  testID,
-}: {
-  label: string;
-  stretches: Stretch[];
-  tone: 'good' | 'bad';
-  kind: TextKind;
-  testID: string;
-}): ReactElement {
+function LessonLink({ question: { grade, notionId } }: { question: Question }): ReactElement {
   const { tw } = useTheme();
+  const t = useWording();
+  const title = useLibrary(({ banks }) => banks[grade]?.notionById.get(notionId)?.title ?? '');
   return (
-    <View
-      style={tw.style('max-w-full grow rounded-2xl border-2 bg-card px-3 py-1.5', `border-${tone}`)}
+    <Tap
+      role="link"
+      testID="lesson-link"
+      aria-label={t('play.seeLessonNamed', { title: plainText(title) })}
+      onPress={() => openLesson(notionId)}
+      style={tw`min-h-12 flex-1 flex-row items-center gap-2`}
     >
-      <View style={tw`flex-row items-center gap-1`}>
-        <Icon name={tone === 'good' ? 'checkmark' : 'close'} color={tone} size={16} />
-        <Txt kind="small" color={tone} style={tw`shrink`}>
-          {label}
-        </Txt>
-      </View>
-      <Txt french kind={kind} testID={testID}>
-        {stretches.map(({ text, differs }, i) =>
-          differs ? (
-            <Span key={i} bold underlined color={tone} ground={`${tone}tint`}>
-              {text}
-            </Span>
-          ) : (
-            text
-          ),
-        )}
+      <Icon name="book" color="info" />
+      <Txt kind="strong" color="info" style={tw`flex-1 underline`}>
+        {t('play.seeLesson')}
       </Txt>
-    </View>
+    </Tap>
   );
 }
 
-/** The child's answer beside the right one, the teacher's check, the lesson, and the right form last. */
+interface ExplanationProps {
+  question: Question;
+  answer: Answer;
+  /** The voice reads it unasked. */
+  aloud?: boolean;
+}
+
+/** The corrected sentence with the child's own form under it, one reason, and the way to the lesson. */
 export function Explanation({
   question,
-  verdict,
-}: {
-  question: Question;
-  verdict: Verdict;
-}): ReactElement {
+  answer: { given, verdict },
+  aloud,
+}: ExplanationProps): ReactElement {
   const { tw } = useTheme();
-  const t = useWording();
-  const title = useLibrary(
-    ({ banks }) => banks[question.grade]?.notionById.get(question.notionId)?.title ?? '',
-  );
-  const { given, expected } = compare(question, verdict);
-  const isHunt = question.type === 'findError';
-  const beside = Math.max(verdict.given.length, verdict.expected.length) <= FITS_BESIDE;
-  const prose =
-    useShortScreen() && verdict.explanation.length > LONG_EXPLANATION ? 'body' : 'reading';
-  const answers = beside ? 'tile' : prose;
+  const card = cardOf(question, given, verdict);
+  const said = spokenCard(question, verdict);
   return (
     <View style={tw`gap-2`}>
-      <View style={tw.style('gap-2', beside && 'flex-row flex-wrap')}>
-        <Side
-          testID="given"
-          label={t(isHunt ? 'play.theError' : 'play.yourAnswer')}
-          stretches={given}
-          tone="bad"
-          kind={answers}
-        />
-        <Side
-          testID="expected"
-          label={t(isHunt ? 'play.theRepair' : 'play.rightAnswer')}
-          stretches={expected}
-          tone="good"
-          kind={answers}
-        />
-      </View>
-      <View style={tw`flex-row items-center gap-2`}>
-        <Txt french kind={prose} testID="explanation" aria-live="polite" style={tw`flex-1`}>
-          {verdict.explanation}
-        </Txt>
-        <SpeakerButton text={speakable(verdict.explanation)} />
-      </View>
-      <Tap
-        role="link"
-        testID="lesson-link"
-        onPress={() => openLesson(question.notionId)}
-        style={tw`min-h-12 flex-row items-center gap-2`}
-      >
-        <Icon name="book" color="info" />
-        <Txt kind="strong" color="info" style={tw`flex-1 underline`}>
-          {t('play.seeLesson', { title })}
-        </Txt>
-      </Tap>
-      <View style={tw`flex-row items-center gap-2 rounded-2xl bg-goodtint px-3 py-2`}>
-        <Icon name="checkmark-circle" color="good" />
-        <Txt french kind={prose} color="good" testID="solution" style={tw`flex-1`}>
-          {question.type === 'sort' ? question.solution.replace(/\s; /g, '\n') : question.solution}
-        </Txt>
+      {card.misplaced.length > 0 ? (
+        <MisplacedCards question={question} card={card} />
+      ) : (
+        <>
+          <Correction question={question} card={card} />
+          <Marked kind="tile" testID="explanation" style={tw`px-1 pt-1`}>
+            {verdict.explanation}
+          </Marked>
+        </>
+      )}
+      <View style={tw`flex-row items-center gap-2 pb-1 pl-1`}>
+        <LessonLink question={question} />
+        <SpeakerButton text={said} unasked={aloud ? said : undefined} />
       </View>
     </View>
   );

@@ -1,35 +1,39 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button, COLUMN, KEYBOARD_SCROLLS, useAnnouncement } from '@/components/ui';
-import type { Verdict } from '@/domain/questions/marking';
+import { Button, COLUMN, KEYBOARD_SCROLLS, Squeeze, useAnnouncement } from '@/components/ui';
+import { plainText } from '@/domain/questions/markup';
+import { needsReadingAloud } from '@/domain/questions/reading';
+import type { Answer } from '@/domain/round/session';
+import { useChild } from '@/hooks/useChild';
 import { usePaging } from '@/hooks/usePaging';
+import { useShortScreen } from '@/hooks/useShortScreen';
 import { useWording } from '@/hooks/useWording';
 import { useTheme } from '@/lib/theme';
 import type { Question } from '@/types/content';
 import { Explanation } from './Explanation';
 
-const ROOM_FOR_VERDICT = 66;
+const ROOM_FOR_VERDICT = 58;
 /** The sheet has no handle, so it must not be announced as a slider. */
 const NOT_A_SLIDER = { accessible: false, accessibilityRole: null, accessibilityLabel: null };
 
-/** Waits for the child: only its button closes it, and only once the right form at its end has been in view. */
-export function ExplanationSheet({
-  question,
-  verdict,
-  onNext,
-}: {
+interface SheetProps {
   question: Question;
-  verdict: Verdict;
+  answer: Answer;
   onNext: () => void;
-}): ReactElement {
+}
+
+function Sheet({ question, answer, onNext }: SheetProps): ReactElement {
   const { tw } = useTheme();
   const t = useWording();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, bottom, left, right } = useSafeAreaInsets();
   const maxHeight = useWindowDimensions().height - top - ROOM_FOR_VERDICT;
+  const squeeze = useShortScreen() ? 1 : 0;
+  const aloud = needsReadingAloud(useChild());
   const { scrollProps, readOn } = usePaging();
-  useAnnouncement(`${t('play.wrong')}. ${verdict.explanation}`);
+  useAnnouncement(plainText(answer.verdict.explanation));
+
   return (
     <BottomSheet
       {...NOT_A_SLIDER}
@@ -37,23 +41,25 @@ export function ExplanationSheet({
       backgroundComponent={null}
       enableContentPanningGesture={false}
       enableOverDrag={false}
-      animationConfigs={{ duration: 180 }}
+      animationConfigs={{ duration: 120 }}
     >
       <BottomSheetView>
         <View
           testID="explanation-card"
           style={[
             tw`rounded-t-3xl border-2 border-b-0 border-bad bg-badtint`,
-            { maxHeight, paddingBottom: bottom + 12 },
+            { maxHeight, paddingBottom: bottom + 12, paddingLeft: left, paddingRight: right },
           ]}
         >
           <ScrollView
             {...scrollProps}
             {...KEYBOARD_SCROLLS}
             style={tw`mt-4`}
-            contentContainerStyle={[COLUMN, tw`px-4 pb-3`]}
+            contentContainerStyle={[COLUMN, tw`px-4 pb-1`]}
           >
-            <Explanation question={question} verdict={verdict} />
+            <Squeeze value={squeeze}>
+              <Explanation question={question} answer={answer} aloud={aloud} />
+            </Squeeze>
           </ScrollView>
           <View style={[COLUMN, tw`px-4`]}>
             {readOn ? (
@@ -77,4 +83,9 @@ export function ExplanationSheet({
       </BottomSheetView>
     </BottomSheet>
   );
+}
+
+/** Waits for the child: only its button closes it, once its end has been in view. It is drawn just after the verdict, so as not to delay it. */
+export function ExplanationSheet(props: SheetProps): ReactElement | null {
+  return useDeferredValue(true, false) ? <Sheet {...props} /> : null;
 }

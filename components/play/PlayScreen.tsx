@@ -4,18 +4,23 @@ import { Waiting } from '@/components/shell/Waiting';
 import { useRound } from '@/hooks/useRound';
 import type { RoundRequest } from '@/types/play';
 import { RoundScreen } from './RoundScreen';
-import { RefusalCard, StartCard } from './StartCard';
+import { StartCard } from './StartCard';
 
-/** One screen for the start card, the round and Results, in every mode. */
+/** One screen for every phase of a round, in every mode. */
 export function PlayScreen({ request }: { request: RoundRequest }): ReactElement {
-  const { session, pending, refusal, start, playAgain } = useRound(request);
-  if (session?.onResults)
-    return <ResultsScreen round={session.round} outcome={session.outcome!} onAgain={playAgain} />;
-  if (session) return <RoundScreen session={session} />;
-  if (pending) return <Waiting />;
-  return refusal ? (
-    <RefusalCard refusal={refusal} />
-  ) : (
-    <StartCard request={request} onStart={start} />
-  );
+  const session = useRound(request);
+  switch (session.phase) {
+    case 'closed':
+    case 'adBreak':
+      return <Waiting />;
+    case 'startCard':
+      return <StartCard request={session.request} />;
+    case 'example':
+    case 'asking':
+    case 'verdict':
+    case 'correcting':
+      return <RoundScreen session={session} />;
+    case 'results':
+      return <ResultsScreen session={session} />;
+  }
 }

@@ -6,7 +6,7 @@ import { TRANSLATORS } from '@/lib/wording';
 import { questionFrom } from '@/testing/fixtures';
 import { QuestionView } from './QuestionView';
 
-jest.mock('./SpeakerButton', () => ({ SpeakerButton: () => null }));
+jest.mock('./SpeakerButton', () => ({ SpeakerButton: () => null, ItemSpeaker: () => null }));
 jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
 
 function show(question, { answer = undefined, easy = false } = {}) {

@@ -1,58 +1,91 @@
 import type { ReactElement } from 'react';
 import { stageGoal } from '@/components/road/stageGoal';
 import { TopBar } from '@/components/shell/TopBar';
-import { Button, IconTile, Message, Screen } from '@/components/ui';
+import { Button, IconTile, Message, Pill, Screen } from '@/components/ui';
 import { MODE_BADGES } from '@/constants/modes';
-import { FREE_ROUNDS_A_DAY, type Refusal } from '@/domain/family/access';
+import { FREE_ROUNDS_A_DAY, refusalOf, type Barrier } from '@/domain/family/access';
+import { plainText } from '@/domain/questions/markup';
 import { bossOf } from '@/domain/rewards/road';
+import { MODE_RULES } from '@/domain/round/modes';
+import { useChild, useDevice } from '@/hooks/useChild';
+import { useClock } from '@/hooks/useClock';
+import { useBank } from '@/hooks/useLoaded';
 import { useWording } from '@/hooks/useWording';
 import { backToHome, goBack } from '@/lib/navigation';
+import type { Translate } from '@/lib/wording';
+import { startRound } from '@/store/play';
 import type { RoundRequest } from '@/types/play';
+import { ScreenVoice } from './SpeakerButton';
 
-const REFUSAL_PICTURES: Record<Refusal, string> = {
+interface Words {
+  title: string;
+  body?: string;
+}
+
+/** An address may also name a notion that the child's grade doesn't have. */
+type Obstacle = Barrier | 'noLesson';
+
+const BARRIER_PICTURES: Record<Obstacle, string> = {
   limit: '🌙',
   challengeDone: '🔥',
   stageLocked: '🔒',
-  noDuel: '🧭',
+  noDuel: '🗺️',
+  noLesson: '🗺️',
 };
 
-export function RefusalCard({ refusal }: { refusal: Refusal }): ReactElement {
+function BarrierCard({ barrier }: { barrier: Obstacle }): ReactElement {
   const t = useWording();
-  const words =
-    refusal === 'limit'
-      ? { title: t('home.limitTitle'), body: t('home.limitBody', { count: FREE_ROUNDS_A_DAY }) }
-      : { title: t(`play.${refusal}`) };
+  const wordsIn = (say: Translate): Words =>
+    barrier === 'limit'
+      ? { title: say('home.limitTitle'), body: say('home.limitBody', { count: FREE_ROUNDS_A_DAY }) }
+      : { title: say(`play.${barrier}`) };
   return (
     <Screen
       testID="refusal"
       footer={<Button icon="home" label={t('common.backHome')} onPress={backToHome} />}
     >
-      <Message picture={REFUSAL_PICTURES[refusal]} {...words} />
+      <Message picture={BARRIER_PICTURES[barrier]} {...wordsIn(t)}>
+        <ScreenVoice lines={(say) => Object.values(wordsIn(say))} />
+      </Message>
     </Screen>
   );
 }
 
 /** No round exists, and no clock runs, until its button is tapped. */
-export function StartCard({
-  request: { mode, stage },
-  onStart,
-}: {
-  request: RoundRequest;
-  onStart: () => void;
-}): ReactElement {
+export function StartCard({ request }: { request: RoundRequest }): ReactElement {
+  const { mode, stage, notionId } = request;
   const t = useWording();
+  const child = useChild();
+  const device = useDevice();
+  const notion = useBank(child.grade)?.notionById.get(notionId ?? '');
+  const barrier = useClock((moment) => refusalOf(request, child, device, moment));
+  if (barrier) return <BarrierCard barrier={barrier} />;
+  if (notionId && !notion) return <BarrierCard barrier="noLesson" />;
+
   const boss = stage ? bossOf(stage) : undefined;
+  const best = MODE_RULES[mode].timeLimitMs && child.timedBest;
+  const wordsIn = (say: Translate): Words => {
+    if (stage)
+      return { title: boss?.name ?? say('explore.stage', { stage }), body: stageGoal(say, stage) };
+    const about = notion ? plainText(notion.title) : say(`home.modes.${mode}.about`);
+    return { title: say(`home.modes.${mode}.name`), body: about };
+  };
+
   return (
     <Screen
       testID="start-card"
       header={<TopBar back={goBack} />}
-      footer={<Button testID="start" icon="play" label={t('play.start')} onPress={onStart} />}
+      footer={<Button testID="start" icon="play" label={t('play.start')} onPress={startRound} />}
     >
       <Message
         picture={boss?.picture ?? <IconTile {...MODE_BADGES[mode]} size={112} />}
-        title={boss?.name ?? (stage ? t('explore.stage', { stage }) : t(`home.modes.${mode}.name`))}
-        body={stage ? stageGoal(t, stage) : t(`home.modes.${mode}.about`)}
-      />
+        {...wordsIn(t)}
+      >
+        {best ? (
+          <Pill testID="best" tone="warm" icon="trophy" label={t('play.best', { count: best })} />
+        ) : null}
+        <ScreenVoice lines={(say) => Object.values(wordsIn(say))} />
+      </Message>
     </Screen>
   );
 }

@@ -1,38 +1,78 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { Card, Emoji, Span, Txt, useAnnouncement } from '@/components/ui';
-import type { TextKind } from '@/constants/theme';
-import { spokenQuestion, speakable } from '@/domain/questions/reading';
-import { BLANK } from '@/domain/common/text';
-import { useShortScreen } from '@/hooks/useShortScreen';
+import { useContext, type ReactElement } from 'react';
+import { Card, Emoji, Span, Squeeze, Txt } from '@/components/ui';
+import { BLANK, BLANK_WORD } from '@/domain/common/text';
+import type { Answer } from '@/domain/round/session';
 import { useWording } from '@/hooks/useWording';
 import { useTheme } from '@/lib/theme';
 import type { Question } from '@/types/content';
-import { SpeakerButton } from './SpeakerButton';
+import { Glimpse } from './Glimpse';
+import { Instruction } from './Instruction';
 
-const LONG_SENTENCE = 36;
 const FEW_WORDS = 14;
+/** A picture's size at each squeeze. */
+const PICTURE_SIZES = [88, 64, 48, 36];
+
+interface StatementProps {
+  question: Question;
+  answer?: Answer;
+  /** What the child has written so far, in a typed question. */
+  typed?: string;
+  /** The input shows the sentence itself. */
+  textless?: boolean;
+  /** The sentence's card takes the room that the input leaves. */
+  grows?: boolean;
+}
+
+/** What stands in the blank: nothing yet, the child's letters, or the right form once answered. */
+function Filling({ answer, typed }: Pick<StatementProps, 'answer' | 'typed'>): ReactElement {
+  if (answer)
+    return (
+      <Span bold color="good">
+        {answer.verdict.expected}
+      </Span>
+    );
+  if (!typed)
+    return (
+      <Span color="warm" ground="warmtint">
+        {BLANK}
+      </Span>
+    );
+  return (
+    <Span bold underlined color="warm" ground="warmtint">
+      {typed}
+    </Span>
+  );
+}
+
+/** A child may write the whole word where only some letters are missing: the blank then takes its place. */
+function aroundBlank(text: string, typed = ''): string[] {
+  const [start, end] = text.match(BLANK_WORD)?.[0].toLowerCase().split(BLANK) ?? [];
+  const written = typed.toLowerCase();
+  const isWholeWord =
+    start?.length > 1
+      ? written.startsWith(start)
+      : end?.length > 1 && written.startsWith(start) && written.endsWith(end);
+  return text.split(isWholeWord ? BLANK_WORD : BLANK);
+}
 
 function Sentence({
   question: { text, target, hint },
-  filling,
-  kind,
-}: {
-  question: Question;
-  filling?: string;
-  kind: TextKind;
-}): ReactElement {
+  answer,
+  typed,
+}: StatementProps): ReactElement {
   const t = useWording();
+  const hasBlank = text.includes(BLANK);
   const [before, after] = target
     ? [text.slice(0, target[0]), text.slice(target[1])]
-    : text.split(BLANK);
+    : aroundBlank(text, answer ? '' : typed);
+  const kind = text.length + (hint?.length ?? 0) <= FEW_WORDS ? 'letter' : 'question';
   return (
     <Txt
       french
       centered
       testID="sentence"
       kind={kind}
-      accessibilityHint={text.includes(BLANK) ? t('play.blank') : undefined}
+      accessibilityHint={hasBlank ? t('play.blank') : undefined}
     >
       {before}
       {target && (
@@ -40,70 +80,54 @@ function Sentence({
           {text.slice(...target)}
         </Span>
       )}
-      {!target &&
-        after !== undefined &&
-        (filling ? (
-          <Span bold color="good">
-            {filling}
-          </Span>
-        ) : (
-          <Span color="warm" ground="warmtint">
-            {BLANK}
-          </Span>
-        ))}
+      {!target && hasBlank && <Filling answer={answer} typed={typed} />}
       {after}
       {hint && <Span color="soft">{`${text ? ' ' : ''}(${hint})`}</Span>}
     </Txt>
   );
 }
 
-/** The instruction, then the picture and the sentence. After the verdict, the blank holds the right form. */
+/** The instruction, then the picture and the sentence. */
 export function Statement({
   question,
-  rightForm,
-}: {
-  question: Question;
-  rightForm?: string;
-}): ReactElement {
+  answer,
+  typed,
+  textless,
+  grows,
+}: StatementProps): ReactElement {
   const { tw } = useTheme();
-  const cramped = useShortScreen();
-  const { type, grade, prompt, picture, hint } = question;
-  // A hunt's sentence is the input itself.
-  const shown = type === 'findError' ? { ...question, text: '' } : question;
-  const fills = type === 'mcq' || type === 'type';
-  const length = shown.text.length + (hint?.length ?? 0);
-  const kind =
-    cramped && (!fills || length > LONG_SENTENCE)
-      ? 'tile'
-      : length <= FEW_WORDS
-        ? 'letter'
-        : 'question';
-  const spoken = spokenQuestion(question);
-  useAnnouncement(spoken);
+  const squeeze = useContext(Squeeze);
+  const { picture, hint, glimpse } = question;
+  const text = textless ? '' : question.text;
+  // A word typed with no blank to fill gets a line of its own.
+  const needsLine = typed !== undefined && (!text.includes(BLANK) || !!question.target);
+  const hasCard = !!(text || picture || hint || needsLine);
+  const pictureSize =
+    PICTURE_SIZES[squeeze] * (grows && [...(picture ?? '')].length <= 2 ? 1 : 0.7);
+
   return (
     <>
-      <View style={tw`min-h-12 flex-row items-center gap-3`}>
-        <Txt french kind="heading" role="heading" testID="prompt" style={tw`flex-1`}>
-          {prompt}
-        </Txt>
-        <SpeakerButton text={spoken} unasked={grade === 'CP' ? speakable(prompt) : undefined} />
-      </View>
-      {shown.text || picture || hint ? (
-        <Card style={tw.style('justify-center gap-0 px-3 py-2', fills && 'grow')}>
+      <Instruction question={question} answer={answer} alone={grows && !hasCard} />
+      {hasCard && (
+        <Card
+          style={tw.style('justify-center gap-0 px-3', squeeze ? 'py-1' : 'py-3', grows && 'grow')}
+        >
           {picture ? (
-            <Emoji
-              meaningful
-              size={(type === 'mcq' && [...picture].length <= 2 ? 96 : 64) * (cramped ? 0.75 : 1)}
-            >
+            <Emoji meaningful size={pictureSize}>
               {picture}
             </Emoji>
           ) : null}
-          {shown.text || hint ? (
-            <Sentence question={shown} filling={rightForm} kind={kind} />
+          {text || hint ? (
+            <Sentence question={{ ...question, text }} answer={answer} typed={typed} />
           ) : null}
+          {needsLine && (
+            <Txt french centered testID="answer-line" kind="question">
+              <Filling answer={answer} typed={typed} />
+            </Txt>
+          )}
         </Card>
-      ) : null}
-      {fills && <View style={tw`-mb-3 grow`} />}
+      )}
+      {glimpse ? <Glimpse words={glimpse} typed={typed} /> : null}
     </>
   );
 }

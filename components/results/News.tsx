@@ -1,58 +1,43 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { rankNameKey } from '@/components/home/rankName';
 import { stageGoal } from '@/components/road/stageGoal';
-import { Card, Emoji, Notice, Txt } from '@/components/ui';
+import { Notice } from '@/components/ui';
 import { RANK_PICTURES } from '@/constants/kingdom';
-import type { Outcome } from '@/domain/round/outcome';
-import { clearedStages } from '@/domain/rewards/road';
-import type { Round } from '@/domain/saves';
+import { bossOf, clearedStages } from '@/domain/rewards/road';
 import { PASS_MARK } from '@/domain/rewards/streak';
+import { MODE_RULES } from '@/domain/round/modes';
+import type { Outcome } from '@/domain/round/outcome';
+import type { Round } from '@/domain/saves';
 import { useChild } from '@/hooks/useChild';
 import { useWording } from '@/hooks/useWording';
-import { useTheme } from '@/lib/theme';
+import { Medallion } from './Medallion';
 
-function Medallion({
-  picture,
-  title,
-  body,
-}: {
-  picture: string;
-  title: string;
-  body: string;
-}): ReactElement {
-  const { tw } = useTheme();
-  return (
-    <Card tone="warm" style={tw`flex-row items-center gap-4`}>
-      <View
-        style={tw`h-16 w-16 items-center justify-center rounded-full border-4 border-gold bg-white`}
-      >
-        <Emoji size={32}>{picture}</Emoji>
-      </View>
-      <View style={tw`flex-1`}>
-        <Txt kind="strong" color="warm">
-          {title}
-        </Txt>
-        <Txt kind="heading">{body}</Txt>
-      </View>
-    </Card>
-  );
-}
-
-/** What the round changed: the road, the rank, the streak. */
+/** What the round changed: the road, the rank, the best score, the streak. */
 export function News({
   round: { mode, stage },
-  outcome: { endsRoad, newRank, newStreak },
+  outcome,
 }: {
   round: Round;
   outcome: Outcome;
 }): ReactElement {
   const t = useWording();
-  const { crown, roadStars } = useChild();
+  const { crown, roadStars, timedBest } = useChild();
+  const { endsRoad, beatsBoss, newRank, newStreak, isNewBest, correct } = outcome;
+  const { keepsStreak, timeLimitMs } = MODE_RULES[mode];
+  const boss = beatsBoss && stage ? bossOf(stage) : undefined;
+
   return (
     <>
       {endsRoad && (
         <Medallion picture="🏰" title={t('play.roadEnd')} body={t('play.roadEndBody')} />
+      )}
+      {boss && (
+        <Medallion
+          testID="boss-beaten"
+          picture={boss.picture}
+          title={t('play.bossBeaten')}
+          body={boss.name}
+        />
       )}
       {newRank !== undefined && (
         <Medallion
@@ -61,7 +46,18 @@ export function News({
           body={t(rankNameKey(crown, newRank))}
         />
       )}
-      {mode === 'daily' && newStreak === undefined && (
+      {isNewBest && (
+        <Medallion
+          testID="new-best"
+          picture="🏆"
+          title={t('play.newBest')}
+          body={t('play.rightAnswers', { count: correct })}
+        />
+      )}
+      {timeLimitMs && timedBest && !isNewBest ? (
+        <Notice>{t('play.best', { count: timedBest })}</Notice>
+      ) : null}
+      {keepsStreak && newStreak === undefined && (
         <Notice>{t('play.streakMissed', { count: PASS_MARK })}</Notice>
       )}
       {stage !== undefined && stage > clearedStages(roadStars) && (

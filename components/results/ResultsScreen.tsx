@@ -1,97 +1,65 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button, Notice, Pill, Screen, Stars, TapShield, Txt } from '@/components/ui';
-import type { WordingKey } from '@/constants/wording';
-import { FREE_ROUNDS_A_DAY, roundsLeft } from '@/domain/family/access';
-import { MODE_RULES } from '@/domain/round/modes';
-import type { Outcome } from '@/domain/round/outcome';
-import { isStageOpen } from '@/domain/rewards/road';
-import type { Round } from '@/domain/saves';
-import { useChild, useDevice } from '@/hooks/useChild';
-import { useClock } from '@/hooks/useClock';
-import { useFirstFrame } from '@/hooks/useFirstFrame';
+import { ReactingAvatar } from '@/components/avatar/ReactingAvatar';
+import { ScreenVoice } from '@/components/play/SpeakerButton';
+import { Notice, Pill, Screen, Stars, TapShield, Txt } from '@/components/ui';
+import type { SessionIn } from '@/domain/round/session';
 import { useShortScreen } from '@/hooks/useShortScreen';
 import { useWording } from '@/hooks/useWording';
-import { backToClassmates, backToHome, backToRoad } from '@/lib/navigation';
 import { useTheme } from '@/lib/theme';
+import type { Translate } from '@/lib/wording';
 import { Celebration } from './Celebration';
+import { Exits } from './Exits';
+import { Mistakes } from './Mistakes';
 import { News } from './News';
-import { Review } from './Review';
+import { NotionNews } from './NotionNews';
 import { TallyArc } from './TallyArc';
 
-const PRAISE: WordingKey[] = ['play.praise.0', 'play.praise.1', 'play.praise.2', 'play.praise.3'];
+type Results = SessionIn<'results'>;
 
-interface ResultsProps {
-  round: Round;
-  outcome: Outcome;
-  onAgain: (nextStage?: number) => void;
+const PRAISE = ['play.praise.0', 'play.praise.1', 'play.praise.2', 'play.praise.3'] as const;
+/** Results may come by itself, under a finger that was still answering. */
+const SETTLE_MS = 700;
+
+const isAllCorrected = ({ outcome, toCorrect }: Results): boolean =>
+  outcome.correct < outcome.total && toCorrect.length === 0;
+
+function spokenResults(session: Results, say: Translate): (string | undefined)[] {
+  const { correct, total, stars, coins, newRank, isNewBest } = session.outcome;
+  if (isAllCorrected(session)) return [say('play.allCorrected')];
+  return [
+    say(PRAISE[stars]),
+    correct ? say('play.saidScore', { count: correct, total }) : undefined,
+    coins ? say('play.saidCoins', { count: coins }) : undefined,
+    newRank ? say('play.newRank') : undefined,
+    isNewBest ? say('play.newBest') : undefined,
+    session.toCorrect.length ? say('play.saidCorrect') : undefined,
+  ];
 }
 
-function Exits({ round: { mode, stage }, onAgain }: Omit<ResultsProps, 'outcome'>): ReactElement {
+export function ResultsScreen({ session }: { session: Results }): ReactElement {
   const { tw } = useTheme();
   const t = useWording();
-  const child = useChild();
-  const device = useDevice();
-  const atLimit = useClock(
-    (moment) => MODE_RULES[mode].limited && roundsLeft(child, device, moment) === 0,
-  );
-  const replayable = MODE_RULES[mode].replayable && !atLimit;
-  const nextStage =
-    replayable && stage !== undefined && isStageOpen(child.roadStars, stage + 1)
-      ? stage + 1
-      : undefined;
-  const { about } = MODE_RULES[mode];
-  const backToList =
-    about === 'stage' ? backToRoad : about === 'duel' ? backToClassmates : undefined;
-  return (
-    <>
-      {atLimit && <Notice tone="warm">{t('home.limitBody', { count: FREE_ROUNDS_A_DAY })}</Notice>}
-      {nextStage !== undefined && (
-        <Button
-          testID="next-stage"
-          icon="arrow-forward"
-          label={t('play.nextStage')}
-          onPress={() => onAgain(nextStage)}
-        />
-      )}
-      <View style={tw`flex-row flex-wrap gap-2`}>
-        <Button
-          testID="leave"
-          look={replayable ? 'outlined' : 'main'}
-          icon={backToList ? 'arrow-back' : 'home'}
-          label={t(backToList ? 'common.back' : 'common.home')}
-          onPress={backToList ?? backToHome}
-          style={tw`grow px-3`}
-        />
-        {replayable && (
-          <Button
-            testID="again"
-            look={nextStage ? 'outlined' : 'main'}
-            icon="refresh"
-            label={t('play.again')}
-            onPress={() => onAgain()}
-            style={tw`grow px-3`}
-          />
-        )}
-      </View>
-    </>
-  );
-}
-
-export function ResultsScreen({ round, outcome, onAgain }: ResultsProps): ReactElement {
-  const { tw } = useTheme();
-  const t = useWording();
-  const { correct, total, stars, coins, newStreak, newRank, endsRoad } = outcome;
   const short = useShortScreen();
-  const firstFrame = useFirstFrame();
+  // The score is drawn first, and what lies under it right after.
+  const isSettled = useDeferredValue(true, false);
+  const { round, outcome } = session;
+  const { correct, total, stars, coins, newStreak } = outcome;
+  const hasNews = outcome.newRank !== undefined || outcome.isNewBest || outcome.acquired.length > 0;
+  const isFestive = stars >= 2 || hasNews || isAllCorrected(session);
+
   return (
     <>
-      <Screen testID="results" footer={<Exits round={round} onAgain={onAgain} />}>
-        <View style={tw`items-center gap-2 pt-3`}>
-          <Txt kind="title" role="heading" centered>
+      <Screen testID="results" footer={<Exits session={session} />}>
+        <View style={tw`flex-row items-center gap-3 pt-1`}>
+          <ReactingAvatar size={48} mood={isFestive ? 'delighted' : undefined} />
+          <Txt kind="title" role="heading" style={tw`flex-1`}>
             {t(PRAISE[stars])}
           </Txt>
-          <TallyArc correct={correct} total={total} size={short ? 168 : 220} />
+          <ScreenVoice lines={(say) => spokenResults(session, say)} />
+        </View>
+        <View style={tw`items-center gap-2`}>
+          <TallyArc correct={correct} total={total} size={short ? 150 : 220} />
           <View style={tw`-mt-5`}>
             <Stars count={stars} size={44} label={t('common.starsOutOf', { count: stars })} />
           </View>
@@ -102,11 +70,13 @@ export function ResultsScreen({ round, outcome, onAgain }: ResultsProps): ReactE
             )}
           </View>
         </View>
+        {isAllCorrected(session) && <Notice tone="good">{t('play.allCorrected')}</Notice>}
         <News round={round} outcome={outcome} />
-        {!firstFrame && <Review round={round} outcome={outcome} />}
+        {isSettled && <NotionNews outcome={outcome} />}
+        {isSettled && <Mistakes round={round} toCorrect={session.toCorrect} />}
       </Screen>
-      {(stars >= 2 || newRank !== undefined || endsRoad) && !firstFrame && <Celebration />}
-      <TapShield />
+      {isFestive && isSettled && <Celebration />}
+      <TapShield ms={SETTLE_MS} />
     </>
   );
 }

@@ -1,6 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { EasyReading } from '@/components/ui';
+import { EasyReading, LearningToRead } from '@/components/ui';
+import { isLearningToRead } from '@/domain/questions/reading';
+import { useBeginnerFont } from '@/hooks/useBeginnerFont';
 import { ActiveChild } from '@/hooks/useChild';
 import { backToProfiles } from '@/lib/navigation';
 import { activeChildOf, useFamily } from '@/store/family';
@@ -13,11 +15,14 @@ export function ChildGuard({ children }: { children: ReactNode }): ReactElement 
   const [covered, setCovered] = useState(live);
   if (live && live !== covered) setCovered(live);
   const child = live ?? covered;
+  const hasBeginnerFont = useBeginnerFont(!!child && isLearningToRead(child.grade));
   if (focused && !live) return <Redirect to={backToProfiles} />;
   if (!child) return null;
   return (
     <ActiveChild key={child.id} value={child}>
-      <EasyReading value={child.easyReading}>{children}</EasyReading>
+      <EasyReading value={child.easyReading}>
+        <LearningToRead value={hasBeginnerFont}>{children}</LearningToRead>
+      </EasyReading>
     </ActiveChild>
   );
 }

@@ -2,6 +2,7 @@ import { createContext, useContext, useState, type ReactElement, type ReactNode 
 import { KeyboardAvoidingView, Modal, Platform, ScrollView, View } from 'react-native';
 import { useTheme } from '@/lib/theme';
 import { IsConcealed } from './Concealable';
+import { SecondTapGuard } from './SecondTapGuard';
 import { Txt } from './Txt';
 
 /** False inside a dialog whose window is not up yet. On Android, a field focused that early gets no keyboard. */
@@ -46,6 +47,7 @@ function DialogWindow({ title, body, onDismiss, children }: DialogProps): ReactE
           </View>
         </ScrollView>
       </KeyboardAvoidingView>
+      <SecondTapGuard />
     </Modal>
   );
 }

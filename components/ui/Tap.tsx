@@ -5,13 +5,9 @@ export interface TapProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
-/** Whatever can be tapped: a button by default, which shows that it is pressed. */
+const PRESSED: ViewStyle = { opacity: 0.8, transform: [{ scale: 0.97 }] };
+
+/** Whatever can be tapped: a button by default, which sinks under the finger. */
 export function Tap({ style, ...rest }: TapProps): ReactElement {
-  return (
-    <Pressable
-      role="button"
-      style={({ pressed }) => [style, pressed && { opacity: 0.7 }]}
-      {...rest}
-    />
-  );
+  return <Pressable role="button" style={({ pressed }) => [style, pressed && PRESSED]} {...rest} />;
 }

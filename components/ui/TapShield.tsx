@@ -1,20 +1,28 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-const DOUBLE_TAP_MS = 250;
+/** About the time that a child needs to see that the screen has changed. */
+const NOTICE_MS = 250;
 
-/** Swallows touches while `held` and for a moment after mounting, so that the second tap of a double tap lands on nothing. */
-export function TapShield({ held }: { held?: boolean }): ReactElement | null {
+interface TapShieldProps {
+  held?: boolean;
+  ms?: number;
+}
+
+/** For a screen that appears by itself: swallows the taps that were meant for the one before, and any while `held`. */
+export function TapShield({ held, ms = NOTICE_MS }: TapShieldProps): ReactElement | null {
   const [fresh, setFresh] = useState(true);
   useEffect(() => {
-    const timer = setTimeout(() => setFresh(false), DOUBLE_TAP_MS);
+    const timer = setTimeout(() => setFresh(false), ms);
     return () => clearTimeout(timer);
-  }, []);
-  return fresh || held ? (
+  }, [ms]);
+
+  if (!fresh && !held) return null;
+  return (
     <View
       testID="tap-shield"
       style={StyleSheet.absoluteFill}
       onStartShouldSetResponder={() => true}
     />
-  ) : null;
+  );
 }

@@ -1,9 +1,26 @@
 import { Children, createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import { Platform, Text, type TextProps, type TextStyle } from 'react-native';
-import { FONTS, SPACING, TYPE_SCALE, type ColorName, type TextKind } from '@/constants/theme';
+import {
+  BEGINNER_FONTS,
+  FONTS,
+  SPACING,
+  TYPE_SCALE,
+  type ColorName,
+  type TextKind,
+} from '@/constants/theme';
 import { useTheme } from '@/lib/theme';
 
 export const EasyReading = createContext(false);
+
+/** French text is set in the beginners' typeface, with a picture beside each sound. */
+export const LearningToRead = createContext(false);
+
+/** How many steps smaller French text is set, so that a long question stays in view. */
+export const Squeeze = createContext(0);
+
+const SQUEEZED_SIZES = [1, 0.85, 0.75, 0.67];
+const SMALLEST_SQUEEZED = 16;
+export const MOST_SQUEEZE = SQUEEZED_SIZES.length - 1;
 
 export interface TxtProps extends TextProps {
   kind?: TextKind;
@@ -22,17 +39,26 @@ export function useWordSpacing(): (text: string) => string {
   return (text) => (widen ? text.replace(/ /g, `${THIN_SPACE} `) : text);
 }
 
+const useTypeface = (french: boolean): typeof FONTS =>
+  useContext(LearningToRead) && french ? BEGINNER_FONTS : FONTS;
+
 export function useTextStyle(kind: TextKind, color: ColorName, french: boolean): TextStyle {
   const { colors } = useTheme();
-  const { size, bold } = TYPE_SCALE[kind];
+  const fonts = useTypeface(french);
+  const squeeze = useContext(Squeeze) * Number(french);
+  const { size: fullSize, bold } = TYPE_SCALE[kind];
+  const size = Math.max(
+    Math.min(fullSize, SMALLEST_SQUEEZED),
+    Math.round(fullSize * SQUEEZED_SIZES[squeeze]),
+  );
   const { letter, word, line } = useContext(EasyReading) && french ? SPACING.easy : SPACING.normal;
   const spacedOut = letter
     ? { letterSpacing: size * letter, ...(Platform.OS === 'web' && { wordSpacing: size * word }) }
     : {};
   return {
-    fontFamily: bold ? FONTS.bold : FONTS.regular,
+    fontFamily: bold ? fonts.bold : fonts.regular,
     fontSize: size,
-    lineHeight: Math.round(size * line),
+    lineHeight: Math.round(size * (squeeze > 1 ? SPACING.normal.line : line)),
     color: colors[color],
     ...spacedOut,
   };
@@ -84,7 +110,7 @@ export function Txt({
   );
 }
 
-/** A run of other-coloured, bold or underlined letters inside a `Txt`. */
+/** A run of other-coloured, bold or underlined letters inside a French `Txt`. */
 export function Span({
   color,
   bold,
@@ -99,11 +125,13 @@ export function Span({
   children: string;
 }): ReactElement {
   const { colors } = useTheme();
+  const fonts = useTypeface(true);
   const style: TextStyle = {
     ...(color && { color: colors[color] }),
     ...(ground && { backgroundColor: colors[ground] }),
-    ...(bold && { fontFamily: FONTS.bold }),
+    ...(bold && { fontFamily: fonts.bold }),
     ...(underlined && { textDecorationLine: 'underline' }),
   };
-  return <Text style={style}>{useWordSpacing()(children)}</Text>;
+  const space = useWordSpacing();
+  return <Text style={style}>{keepEndingsWhole(space(children))}</Text>;
 }

@@ -11,5 +11,16 @@ export { Row } from './Row';
 export { COLUMN, KEYBOARD_SCROLLS, Message, Screen, Spinner } from './Screen';
 export { Tap } from './Tap';
 export { TapShield } from './TapShield';
-export { EasyReading, Span, Txt, useTextStyle, useWordSpacing } from './Txt';
+export { Marked } from './Marked';
+export { GUARDS_TAPS, SecondTapGuard } from './SecondTapGuard';
+export {
+  EasyReading,
+  LearningToRead,
+  MOST_SQUEEZE,
+  Squeeze,
+  Span,
+  Txt,
+  useTextStyle,
+  useWordSpacing,
+} from './Txt';
 export { useAnnouncement } from './useAnnouncement';

@@ -1,5 +1,6 @@
-import { seededRandom, shuffled } from '@/domain/common/random';
+import { seededRandom } from '@/domain/common/random';
 import { BLANK } from '@/domain/common/text';
+import { dealUntil, givesAway } from '@/domain/questions/reshuffle';
 import type { QuestionBody } from '@/types/content';
 import { refuse } from './fault';
 import { fillBlank, readQuestionLine, unmark } from './line';
@@ -9,7 +10,6 @@ import { typeset } from './typography';
 import { voiced } from './voice';
 
 const SPARE_NOTICES = ['', ' Une étiquette est en trop.', ' Deux étiquettes sont en trop.'];
-const DEALS_TRIED = 40;
 
 function cutTiles(order: string): string[] {
   const separator = ['+', '/'].find((sign) => order.includes(sign)) ?? ' ';
@@ -35,12 +35,8 @@ function tileValues(answer: string[]): Values['named'] {
 
 /** Shuffles the tiles until they give no right order away. */
 function deal(tiles: string[], rightOrders: string[][], id: string): string[] {
-  const solved = rightOrders.map((order) => order.join());
-  const isSolved = (dealt: string[]): boolean =>
-    solved.includes(dealt.filter((tile) => rightOrders[0].includes(tile)).join());
-  const random = seededRandom(id);
-  const deals = Array.from({ length: DEALS_TRIED }, () => shuffled(tiles, random));
-  return deals.find((dealt) => !isSolved(dealt)) ?? refuse('every order of these tiles is right');
+  const dealt = dealUntil(tiles, (order) => !givesAway(order, rightOrders), seededRandom(id));
+  return dealt ?? refuse('every order of these tiles is right');
 }
 
 export function readOrder(body: string, context: Context): QuestionBody {

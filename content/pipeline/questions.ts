@@ -1,6 +1,7 @@
 import { seededRandom, shuffled } from '@/domain/common/random';
 import { BLANK, wordAround, wordsOf } from '@/domain/common/text';
 import { foreseenMistakes } from '@/domain/questions/marking';
+import { areNumbers } from '@/domain/questions/reshuffle';
 import { describeSlip } from '@/domain/questions/slips';
 import type { QuestionBody, Subject } from '@/types/content';
 import { refuse } from './fault';
@@ -38,8 +39,7 @@ export function readChoice(body: string, context: Context): QuestionBody {
   }
 
   const texts = line.options.map((option) => option.text);
-  const areNumbers = texts.every((text) => /^\d$/.test(text));
-  const choices = areNumbers ? texts.sort() : shuffled(texts, seededRandom(context.id));
+  const choices = areNumbers(texts) ? texts.sort() : shuffled(texts, seededRandom(context.id));
   return voiced({ ...shown, ...replies, type: 'mcq', choices, answer }, values, context);
 }
 

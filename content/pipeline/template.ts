@@ -27,9 +27,13 @@ function patternFor(answer: string): RegExp {
   return patterns.get(answer)!;
 }
 
-/** The first rule that fits, in the order written. */
+/** The first rule that fits, in the order written. A tile's end punctuation is no part of its word. */
 export const findRule = (rules: Rule[], text: string): Rule | undefined =>
-  rules.find((rule) => rule.answers.some((answer) => patternFor(answer).test(text)));
+  rules.find((rule) =>
+    rule.answers.some((answer) =>
+      patternFor(answer).test(text.replace(/(?<=\p{L})\s?[.,?!]$/u, '')),
+    ),
+  );
 
 function valueOf(name: string, { named, fragment = '' }: Values): string {
   const [verb, ...words] = name.split(' ');

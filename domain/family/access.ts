@@ -9,7 +9,8 @@ import { trialEndOf, type Trial } from './trial';
 export const FREE_ROUNDS_A_DAY = 10;
 
 export type Tier = 'free' | 'trial' | PaidPlan;
-export type Refusal = 'limit' | 'challengeDone' | 'stageLocked' | 'noDuel';
+/** What keeps a round from starting. */
+export type Barrier = 'limit' | 'challengeDone' | 'stageLocked' | 'noDuel';
 export type Terms = Trial & Pick<Device, 'entitlement'>;
 
 function lastsUntil({ plan, expiresAt }: Entitlement): number {
@@ -43,7 +44,7 @@ export function refusalOf(
   child: Child,
   terms: Terms,
   moment: Moment,
-): Refusal | null {
+): Barrier | null {
   const { keepsStreak, about } = MODE_RULES[request.mode];
   if (keepsStreak && isChallengeDone(child, moment.date)) return 'challengeDone';
   if (about === 'duel' && !findUnfinished(child, request, moment.date)) return 'noDuel';

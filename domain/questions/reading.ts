@@ -1,8 +1,22 @@
-import type { Question, QuestionBody } from '@/types/content';
+import { BINS } from '@/constants/modes';
+import {
+  WORD_CLASSES,
+  type Grade,
+  type Question,
+  type QuestionBody,
+  type WordClass,
+} from '@/types/content';
 import { BLANK, BLANK_WORD } from '../common/text';
 import type { Verdict } from './marking';
 import { splitPicture } from './pictures';
 import { inTurn, named, speakable, spoken } from './spoken';
+
+/** The voice carries this child through every screen. */
+export const isLearningToRead = (grade: Grade): boolean => grade === 'CP';
+
+/** Cards and lessons are read to this child unasked. */
+export const needsReadingAloud = (child: { grade: Grade; easyReading: boolean }): boolean =>
+  child.easyReading || isLearningToRead(child.grade);
 
 /** The sentence with a pause for its blank, then the hint. A blank for punctuation takes no word with it. */
 function withPause({ text, hint, solution }: QuestionBody): string {
@@ -30,9 +44,20 @@ export function spokenChoices(question: QuestionBody): string[] {
   return question.choices.flatMap((choice) => spokenChoice(question, choice) ?? []);
 }
 
+export const spokenBin = (bin: WordClass): string =>
+  speakable(`${BINS[bin].name} : ${BINS[bin].question}`);
+
 /** All that the voice says before the answer. */
-export const spokenQuestion = (question: QuestionBody): string =>
-  inTurn([spoken(question.prompt), heardPart(question), ...spokenChoices(question)]);
+export function spokenQuestion(question: Question): string {
+  const bins =
+    question.type === 'sort' && isLearningToRead(question.grade) ? WORD_CLASSES.map(spokenBin) : [];
+  return inTurn([
+    spoken(question.prompt),
+    heardPart(question),
+    ...spokenChoices(question),
+    ...bins,
+  ]);
+}
 
 /** The right sentence or word. */
 export const spokenAnswer = ({ saidAnswer, solution }: QuestionBody): string =>
@@ -41,4 +66,5 @@ export const spokenAnswer = ({ saidAnswer, solution }: QuestionBody): string =>
 /** The card: the right form, then the reason. The child's own spelling is never said. */
 export const spokenCard = (question: Question, verdict: Verdict): string =>
   inTurn([spokenAnswer(question), spoken(verdict.explanation)]);
+
 export { speakable } from './spoken';

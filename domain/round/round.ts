@@ -4,6 +4,7 @@ import type { Bank } from '../questions/bank';
 import { dayNumber } from '../common/calendar';
 import { learnFrom, scoreOf } from '../learner/learner';
 import { withPractised } from '../learner/openNotions';
+import { notionState } from '../learner/progress';
 import { mark, type Verdict } from '../questions/marking';
 import { MODE_RULES } from './modes';
 import type { Random } from '../common/random';
@@ -66,6 +67,9 @@ export function addToDay(child: Child, date: string, more: Partial<DayTotal>): C
   return { ...child, days: { ...child.days, [date]: total } };
 }
 
+export const addTimeSpent = (child: Child, date: string, ms: number): Child =>
+  addToDay(child, date, { ms: Math.round(Math.min(Math.max(ms, 0), LONGEST_ANSWER_MS)) });
+
 export function openRound(
   child: Child,
   request: RoundRequest,
@@ -84,6 +88,10 @@ export function openRound(
     };
   return kept.attempts.length ? kept : { ...kept, date: today };
 }
+
+/** Right answers since the round's last miss. */
+export const runOf = ({ attempts }: Round): number =>
+  attempts.length - 1 - attempts.map(({ correct }) => correct).lastIndexOf(false);
 
 export const isComplete = (round: Round): boolean =>
   round.attempts.length >= MODE_RULES[round.mode].length;
@@ -140,16 +148,13 @@ export function answerQuestion(
     correct,
     given,
     scoreBefore: scoreOf(child.learner, question.notionId),
+    stateBefore: notionState(child.learner, question.notionId),
   };
   const weakTurn =
     (child.learner.weakTurn + (round.current?.inWeakCycle ? 1 : 0)) % WEAK_CYCLE.length;
   const taught = { ...learnFrom(child.learner, question, attempt, moment), weakTurn };
   const learner = round.notionId ? withPractised(taught, round.notionId) : taught;
-  const counted = round.countsTowardLimit && round.attempts.length === 0 ? 1 : 0;
-  const updated = addToDay({ ...child, learner }, round.date, {
-    counted,
-    ms: Math.round(Math.min(Math.max(ms, 0), LONGEST_ANSWER_MS)),
-  });
+  const updated = addTimeSpent({ ...child, learner }, round.date, ms);
   return {
     ...keepRound({
       child: updated,

@@ -1,37 +1,56 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { Squeeze } from '@/components/ui';
+import { splitPicture } from '@/domain/questions/pictures';
+import { isLearningToRead, spokenChoice } from '@/domain/questions/reading';
 import { useTheme } from '@/lib/theme';
+import { ItemSpeaker } from '../SpeakerButton';
+import { Statement } from '../Statement';
 import { InputLayout } from './InputLayout';
 import { pickState, Tile } from './Tile';
 import type { InputProps } from './types';
 
-/** Choices of this many characters or fewer sit side by side. */
+/** Choices of this many letters or fewer sit side by side. */
 const SHORT = 3;
 
-export function ChoiceInput({
-  question,
-  answer,
-  onAnswer,
-  children,
-}: InputProps<'mcq'>): ReactElement {
+function Choices({ question, answer, onAnswer }: InputProps<'mcq'>): ReactElement {
   const { tw } = useTheme();
-  const sideBySide = question.choices.every((choice) => [...choice].length <= SHORT);
+  const tight = useContext(Squeeze) > 1;
+  const sideBySide = question.choices.every((choice) => splitPicture(choice).words.length <= SHORT);
+  const gap = tight ? 'gap-1.5' : 'gap-3';
+
   return (
-    <InputLayout>
-      {children}
-      <View style={tw.style('gap-3', sideBySide && 'flex-row flex-wrap')}>
-        {question.choices.map((choice) => (
-          <Tile
+    <View style={tw.style('grow', gap, sideBySide ? 'max-h-48 flex-row' : 'max-h-80')}>
+      {question.choices.map((choice) => {
+        // A beginner can hear each choice by itself, to know which is which.
+        const said = isLearningToRead(question.grade) && spokenChoice(question, choice);
+        return (
+          <View
             key={choice}
-            testID="choice"
-            label={choice}
-            kind={sideBySide ? 'letter' : 'tile'}
-            state={pickState(choice, question.answer, answer?.given)}
-            onPress={() => onAnswer(choice)}
-            style={sideBySide ? tw`min-h-24 grow basis-14` : tw`min-h-15`}
-          />
-        ))}
-      </View>
+            style={tw.style('items-center gap-2', sideBySide ? 'flex-1' : 'grow flex-row')}
+          >
+            <Tile
+              testID="choice"
+              label={choice}
+              aria-label={question.pictureNames?.[choice]}
+              kind={sideBySide ? 'letter' : 'tile'}
+              pictureSize={sideBySide ? 56 : 36}
+              state={pickState(choice, question.answer, answer?.given)}
+              onPress={() => onAnswer(choice)}
+              style={tw.style('self-stretch', sideBySide ? 'min-h-18 grow px-1' : 'flex-1')}
+            />
+            {said ? <ItemSpeaker text={said} /> : null}
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+export function ChoiceInput(props: InputProps<'mcq'>): ReactElement {
+  return (
+    <InputLayout statement={<Statement grows question={props.question} answer={props.answer} />}>
+      <Choices {...props} />
     </InputLayout>
   );
 }

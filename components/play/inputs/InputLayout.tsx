@@ -1,28 +1,82 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
-import { COLUMN, KEYBOARD_SCROLLS } from '@/components/ui';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, View, type ScrollViewProps } from 'react-native';
+import { COLUMN, KEYBOARD_SCROLLS, MOST_SQUEEZE, Squeeze } from '@/components/ui';
+import { useShortScreen } from '@/hooks/useShortScreen';
+import { useWideScreen } from '@/hooks/useWideScreen';
 import { useTheme } from '@/lib/theme';
 
-/** The question, which scrolls if it must, over the controls that stay in reach. */
-export function InputLayout({
-  footer,
-  children,
-}: {
+const SCROLLS: ScrollViewProps = {
+  ...KEYBOARD_SCROLLS,
+  keyboardShouldPersistTaps: 'always',
+  // A scroll view that bounces would take a sliding finger away from its button.
+  alwaysBounceVertical: false,
+};
+
+/** Sets the question a step smaller for as long as it overflows. Once it is touched, nothing moves under the finger. */
+function useSqueezeToFit(): { squeeze: number; watching: ScrollViewProps } {
+  const [squeeze, setSqueeze] = useState(useShortScreen() ? 1 : 0);
+  const room = useRef({ visible: Infinity, needed: 0, touched: false });
+
+  function measure(change: Partial<typeof room.current>): void {
+    const { visible, needed, touched } = Object.assign(room.current, change);
+    if (!touched && needed > visible + 1) setSqueeze(Math.min(squeeze + 1, MOST_SQUEEZE));
+  }
+
+  return {
+    squeeze,
+    watching: {
+      onLayout: ({ nativeEvent }) => measure({ visible: nativeEvent.layout.height }),
+      onContentSizeChange: (_, needed) => measure({ needed }),
+      onTouchStart: () => measure({ touched: true }),
+    },
+  };
+}
+
+interface InputLayoutProps {
+  statement: ReactNode;
+  /** The tiles, words or bins. */
+  children?: ReactNode;
+  /** Stays in reach, whatever scrolls. */
   footer?: ReactNode;
-  children: ReactNode;
-}): ReactElement {
+}
+
+/** The question over its input, or beside it on a phone held sideways. */
+export function InputLayout({ statement, children, footer }: InputLayoutProps): ReactElement {
   const { tw } = useTheme();
+  const wide = useWideScreen();
+  const { squeeze, watching } = useSqueezeToFit();
+  const content = [
+    COLUMN,
+    tw.style('grow px-4 pt-1', squeeze > 1 ? 'gap-1.5 pb-1.5' : 'gap-3 pb-3'),
+  ];
+  const controls = footer ? <View style={[COLUMN, tw`px-4 pb-2 pt-1`]}>{footer}</View> : null;
+
   return (
-    <>
-      <ScrollView
-        testID="board"
-        {...KEYBOARD_SCROLLS}
-        keyboardShouldPersistTaps="always"
-        contentContainerStyle={[COLUMN, tw`grow gap-3 px-4 pb-3 pt-1`]}
-      >
-        {children}
-      </ScrollView>
-      {footer ? <View style={[COLUMN, tw`px-4 pb-3 pt-1`]}>{footer}</View> : null}
-    </>
+    <Squeeze value={squeeze}>
+      <View style={tw.style('flex-1', wide && 'flex-row')}>
+        <ScrollView
+          testID="board"
+          {...SCROLLS}
+          {...watching}
+          style={tw`flex-1`}
+          contentContainerStyle={content}
+        >
+          {statement}
+          {!wide && children}
+        </ScrollView>
+        {wide ? (
+          <View style={tw`w-3/5 justify-end`}>
+            {children ? (
+              <ScrollView {...SCROLLS} contentContainerStyle={content}>
+                {children}
+              </ScrollView>
+            ) : null}
+            {controls}
+          </View>
+        ) : (
+          controls
+        )}
+      </View>
+    </Squeeze>
   );
 }

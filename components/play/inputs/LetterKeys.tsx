@@ -1,111 +1,87 @@
-import { memo, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Icon, Tap, Txt } from '@/components/ui';
+import { Icon, Txt } from '@/components/ui';
 import { KEY_ROWS } from '@/domain/questions/keyboard';
 import { useWording } from '@/hooks/useWording';
+import { TAPS_REPEAT } from '@/lib/taps';
 import { useTheme } from '@/lib/theme';
+import { Key, useKeyName, type KeysProps } from './Key';
 
-function Key({
-  label,
-  width = 1,
-  ground = 'card',
-  onPress,
-  children,
+const [ACCENTS, TOP, MIDDLE, BOTTOM, SIGNS] = KEY_ROWS;
+
+function LetterRow({
+  letters,
+  onLetter,
 }: {
-  label: string;
-  width?: number;
-  ground?: string;
-  onPress: () => void;
-  children: ReactNode;
-}): ReactElement {
-  const { tw } = useTheme();
-  // The gap between keys is inside each key's target.
-  return (
-    <Tap
-      aria-label={label}
-      focusable={false}
-      onPress={onPress}
-      style={[tw`h-12 p-0.5`, { flex: width }]}
+  letters: string;
+  onLetter: KeysProps['onLetter'];
+}): ReactElement[] {
+  const nameOf = useKeyName();
+  return [...letters].map((letter) => (
+    <Key
+      key={letter}
+      label={nameOf(letter)}
+      ground={/[a-z’-]/i.test(letter) ? 'card' : 'infotint'}
+      onPress={() => onLetter(letter)}
     >
-      <View
-        style={tw.style(
-          'flex-1 items-center justify-center rounded-lg border border-edge',
-          `bg-${ground}`,
-        )}
-      >
-        {children}
-      </View>
-    </Tap>
-  );
+      <Txt kind="tile" maxFontSizeMultiplier={1.3}>
+        {letter}
+      </Txt>
+    </Key>
+  ));
 }
 
 /** The app's own keys: a phone's keyboard corrects and suggests even when asked not to. */
-export const LetterKeys = memo(function LetterKeys({
-  onLetter,
-  onErase,
-}: {
-  onLetter: (letter: string) => void;
-  onErase: () => void;
-}): ReactElement {
+export function LetterKeys({ onLetter, onErase, submit }: KeysProps): ReactElement {
   const { tw } = useTheme();
   const t = useWording();
   const [capital, setCapital] = useState(false);
-  const names: Record<string, string> = { '’': t('play.apostropheKey'), '-': t('play.hyphenKey') };
+  const cased = (letters: string): string => (capital ? letters.toUpperCase() : letters);
 
   function press(letter: string): void {
     onLetter(letter);
     setCapital(false);
   }
 
-  const keys = (row: string): ReactElement[] =>
-    [...(capital ? row.toUpperCase() : row)].map((letter) => (
-      <Key
-        key={letter}
-        label={names[letter] ?? letter}
-        ground={/[a-z’-]/i.test(letter) ? 'card' : 'infotint'}
-        onPress={() => press(letter)}
-      >
-        <Txt kind="tile" maxFontSizeMultiplier={1.3}>
-          {letter}
-        </Txt>
-      </Key>
-    ));
-
-  const [accents, top, middle, bottom, signs] = KEY_ROWS;
   return (
     <View testID="keys" style={tw`-mx-3`}>
-      {[accents, top, middle].map((row) => (
-        <View key={row} style={tw`flex-row`}>
-          {keys(row)}
-        </View>
-      ))}
-      <View style={tw`flex-row`}>
-        <Key
-          label={t('play.capitalKey')}
-          width={2}
-          ground={capital ? 'warmtint' : 'muted'}
-          onPress={() => setCapital(!capital)}
-        >
-          <Txt kind="strong" maxFontSizeMultiplier={1.3}>
-            {capital ? 'a' : 'A'}
-          </Txt>
-          <View style={tw`absolute left-1`}>
-            <Icon name={capital ? 'arrow-down' : 'arrow-up'} size={16} />
+      <View {...TAPS_REPEAT}>
+        {[ACCENTS, TOP, MIDDLE].map((letters) => (
+          <View key={letters} style={tw`flex-row`}>
+            <LetterRow letters={cased(letters)} onLetter={press} />
           </View>
-        </Key>
-        {keys(bottom)}
-        <Key label={t('play.eraseKey')} width={2} ground="muted" onPress={onErase}>
-          <Icon name="backspace-outline" />
-        </Key>
+        ))}
+        <View style={tw`flex-row`}>
+          <Key
+            label={t('play.capitalKey')}
+            width={2}
+            ground={capital ? 'warmtint' : 'muted'}
+            onPress={() => setCapital(!capital)}
+          >
+            <Txt kind="strong" maxFontSizeMultiplier={1.3}>
+              {capital ? 'a' : 'A'}
+            </Txt>
+            <View style={tw`absolute left-1`}>
+              <Icon name={capital ? 'arrow-down' : 'arrow-up'} size={16} />
+            </View>
+          </Key>
+          <LetterRow letters={cased(BOTTOM)} onLetter={press} />
+          <Key label={t('play.eraseKey')} width={2} ground="muted" onPress={onErase}>
+            <Icon name="backspace-outline" />
+          </Key>
+        </View>
       </View>
-      <View style={tw`flex-row`}>
-        {keys(signs)}
-        <Key label={t('play.spaceKey')} width={5} onPress={() => press(' ')}>
-          <Txt color="soft" maxFontSizeMultiplier={1.3}>
-            {t('play.spaceKey')}
-          </Txt>
-        </Key>
+      <View style={tw`flex-row gap-1`}>
+        <View {...TAPS_REPEAT} style={tw`w-3/4 flex-row`}>
+          <LetterRow letters={cased(SIGNS)} onLetter={press} />
+          <Key label={t('play.spaceKey')} width={2.5} onPress={() => press(' ')}>
+            <Txt kind="small" color="soft" maxFontSizeMultiplier={1.2}>
+              {t('play.spaceKey')}
+            </Txt>
+          </Key>
+        </View>
+        {submit}
       </View>
     </View>
   );
-});
+}

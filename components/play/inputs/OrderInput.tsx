@@ -1,44 +1,53 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button, Txt } from '@/components/ui';
+import { spokenChoice } from '@/domain/questions/reading';
+import { useSay } from '@/hooks/useSpeech';
 import { useWording } from '@/hooks/useWording';
 import { useTheme } from '@/lib/theme';
+import { Statement } from '../Statement';
 import { InputLayout } from './InputLayout';
 import { Tile } from './Tile';
 import type { InputProps } from './types';
 
-export function OrderInput({
-  question: { choices },
-  answer,
-  onAnswer,
-  children,
-}: InputProps<'order'>): ReactElement {
+export function OrderInput({ question, answer, onAnswer }: InputProps<'order'>): ReactElement {
   const { tw } = useTheme();
   const t = useWording();
+  const say = useSay();
+  const { choices } = question;
   /** Places in `choices`, since two tiles may read the same. */
   const [placed, setPlaced] = useState<number[]>([]);
+  // The line holds as many tiles as the answer, so the spare ones stay out.
+  const isFull = placed.length === question.answer.length;
   const state = !answer ? 'selected' : answer.verdict.correct ? 'right' : 'wrong';
+  const kind = question.separator ? 'tile' : 'letter';
 
-  function move(tile: number, onLine: boolean): void {
-    if (!answer)
-      setPlaced((tiles) => [...tiles.filter((other) => other !== tile), ...(onLine ? [tile] : [])]);
+  function place(tile: number): void {
+    if (answer || isFull || placed.includes(tile)) return;
+    const said = spokenChoice(question, choices[tile]);
+    if (said) say?.(said);
+    setPlaced([...placed, tile]);
+  }
+
+  function takeBack(tile: number): void {
+    if (!answer) setPlaced(placed.filter((other) => other !== tile));
   }
 
   return (
     <InputLayout
+      statement={<Statement question={question} answer={answer} />}
       footer={
         <Button
           testID="submit"
           icon="checkmark"
           label={t('play.submit')}
-          disabled={placed.length < choices.length}
+          disabled={!isFull}
           onPress={() => onAnswer(placed.map((tile) => choices[tile]))}
         />
       }
     >
-      {children}
       <View
-        style={tw`min-h-24 grow flex-row flex-wrap content-center items-center justify-center gap-2 rounded-2xl border-2 border-dashed border-edge p-2`}
+        style={tw`min-h-16 grow flex-row flex-wrap content-center items-center justify-center gap-1.5 rounded-2xl border-2 border-dashed border-edge p-1.5`}
       >
         {placed.length === 0 && (
           <Txt color="soft" centered style={tw`shrink`}>
@@ -49,10 +58,11 @@ export function OrderInput({
           <Tile
             key={tile}
             testID="placed"
+            kind={kind}
             label={choices[tile]}
             aria-label={t('play.takeBack', { tile: choices[tile] })}
             state={state}
-            onPress={() => move(tile, false)}
+            onPress={() => takeBack(tile)}
           />
         ))}
       </View>
@@ -61,14 +71,21 @@ export function OrderInput({
           // A placed tile keeps its room, so that the others do not move under the finger.
           placed.includes(tile) ? (
             <View key={tile} aria-hidden style={tw`max-w-full rounded-2xl bg-muted`}>
-              <Tile label={label} disabled style={tw`opacity-0`} />
+              <Tile kind={kind} label={label} disabled style={tw`opacity-0`} />
             </View>
           ) : (
-            <Tile key={tile} testID="tile" label={label} onPress={() => move(tile, true)} />
+            <Tile
+              key={tile}
+              testID="tile"
+              kind={kind}
+              label={label}
+              disabled={isFull}
+              onPress={() => place(tile)}
+              style={isFull && tw`border-dashed bg-muted`}
+            />
           ),
         )}
       </View>
-      <View style={tw`-mt-3 grow`} />
     </InputLayout>
   );
 }

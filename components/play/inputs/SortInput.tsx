@@ -1,150 +1,141 @@
-import { useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Button, Emoji, Tap, Txt } from '@/components/ui';
-import { BINS } from '@/constants/modes';
+import { useContext, useRef, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button, Squeeze, Txt } from '@/components/ui';
+import { isLearningToRead, spokenBin, spokenChoice } from '@/domain/questions/reading';
+import { usePlainBins } from '@/hooks/usePlainBins';
+import { useSay } from '@/hooks/useSpeech';
 import { useWording } from '@/hooks/useWording';
 import { useTheme } from '@/lib/theme';
 import { WORD_CLASSES, type WordClass } from '@/types/content';
-import { InputLayout } from './InputLayout';
+import { Statement } from '../Statement';
+import { Bin } from './Bin';
 import { DraggableTile } from './DraggableTile';
+import { InputLayout } from './InputLayout';
 import type { TileState } from './Tile';
 import type { InputProps } from './types';
 
-function BinLabel({ bin, beginner }: { bin: WordClass; beginner: boolean }): ReactElement {
-  const { tw } = useTheme();
-  const { picture, question, model } = BINS[bin];
-  return (
-    <View
-      aria-hidden
-      style={[tw`min-h-12 max-w-full flex-row items-center gap-2`, { pointerEvents: 'none' }]}
-    >
-      <Emoji size={24}>{picture}</Emoji>
-      <View style={tw`shrink`}>
-        <Txt french kind={beginner ? 'strong' : 'heading'} color="info">
-          {beginner ? question : bin}
-        </Txt>
-        {beginner && <Txt french kind="small" color="info">{`${model} · ${bin}`}</Txt>}
-      </View>
-    </View>
+function SortHelp(): ReactElement | null {
+  const t = useWording();
+  return useContext(Squeeze) > 1 ? null : (
+    <Txt kind="small" color="soft" centered>
+      {t('play.sortHelp')}
+    </Txt>
   );
 }
 
-export function SortInput({
-  question,
-  answer,
-  onAnswer,
-  children,
-}: InputProps<'sort'>): ReactElement {
+export function SortInput({ question, answer, onAnswer }: InputProps<'sort'>): ReactElement {
   const { tw } = useTheme();
   const t = useWording();
+  const voice = useSay();
+  const plain = usePlainBins(question);
+  /** The bin that each card lies in. */
   const [bins, setBins] = useState<(WordClass | undefined)[]>(() =>
     question.choices.map(() => undefined),
   );
   const [held, setHeld] = useState<number>();
   const views = useRef<Partial<Record<WordClass, View | null>>>({});
   const sorted = bins.filter((bin) => bin !== undefined);
+  const isDone = sorted.length === bins.length;
 
-  function place(card: number | undefined, bin: WordClass): void {
-    if (answer || card === undefined) return;
+  function say(text: string | undefined): void {
+    if (text && isLearningToRead(question.grade)) voice?.(text);
+  }
+
+  function hold(card: number): void {
+    say(spokenChoice(question, question.choices[card]));
+    setHeld(card);
+  }
+
+  function place(card: number, bin: WordClass): void {
+    if (answer) return;
     setBins((all) => all.map((other, i) => (i === card ? bin : other)));
     setHeld(undefined);
   }
 
   function drop(card: number, x: number, y: number): void {
     for (const bin of WORD_CLASSES) {
-      views.current[bin]?.measure(
-        (_x, _y, width, height, left, top) =>
-          x >= left && x <= left + width && y >= top && y <= top + height && place(card, bin),
-      );
+      views.current[bin]?.measure((_x, _y, width, height, left, top) => {
+        if (x >= left && x <= left + width && y >= top && y <= top + height) place(card, bin);
+      });
     }
   }
 
   /** With a word in hand, a tap on a word that lies in another bin is a tap on that bin. */
-  function tap(card: number): void {
+  function tapCard(card: number): void {
     const bin = bins[card];
     if (bin && held !== undefined && bins[held] !== bin) place(held, bin);
-    else setHeld(card === held ? undefined : card);
+    else if (card === held) setHeld(undefined);
+    else hold(card);
   }
 
-  const stateOf = (card: number): TileState =>
-    answer
-      ? bins[card] === question.answer[card]
-        ? 'right'
-        : 'wrong'
-      : card === held
-        ? 'selected'
-        : 'idle';
+  function stateOf(card: number): TileState {
+    if (answer) return bins[card] === question.answer[card] ? 'right' : 'wrong';
+    return card === held ? 'selected' : 'idle';
+  }
+
   const cardsIn = (bin: WordClass | undefined): (ReactElement | false)[] =>
     question.choices.map(
-      (word, card) =>
+      (face, card) =>
         bins[card] === bin && (
           <DraggableTile
-            key={word}
-            label={word}
-            spoken={[word, bin && t('play.bin', { name: bin }), card === held && t('play.inHand')]
+            key={face}
+            label={face}
+            spoken={[
+              question.pictureNames?.[face] ?? face,
+              bin && t('play.bin', { name: bin }),
+              card === held && t('play.inHand'),
+            ]
               .filter(Boolean)
               .join(', ')}
             state={stateOf(card)}
             locked={!!answer}
-            onTap={() => tap(card)}
-            onLift={() => setHeld(card)}
+            onTap={() => tapCard(card)}
+            onLift={() => hold(card)}
             onDrop={(x, y) => drop(card, x, y)}
           />
         ),
     );
-  const layerOf = (bin: WordClass | undefined): { zIndex: number } => ({
-    zIndex: held !== undefined && bins[held] === bin ? 1 : 0,
-  });
+  const holdsCardInHand = (bin: WordClass | undefined): boolean =>
+    held !== undefined && bins[held] === bin;
 
-  const done = sorted.length === bins.length;
   return (
     <InputLayout
+      statement={<Statement question={question} answer={answer} />}
       footer={
-        done ? (
+        isDone && (
           <Button
             testID="submit"
             icon="checkmark"
             label={t('play.submit')}
             onPress={() => onAnswer(sorted)}
           />
-        ) : undefined
+        )
       }
     >
-      {children}
-      {!done && (
-        <View style={[tw`flex-row flex-wrap justify-center gap-2`, layerOf(undefined)]}>
+      {!isDone && (
+        <View
+          style={tw.style(
+            'flex-row flex-wrap justify-center gap-1.5',
+            holdsCardInHand(undefined) ? 'z-10' : 'z-0',
+          )}
+        >
           {cardsIn(undefined)}
         </View>
       )}
       {WORD_CLASSES.map((bin) => (
-        <View
+        <Bin
           key={bin}
           ref={(view) => void (views.current[bin] = view)}
-          collapsable={false}
-          style={[
-            tw.style(
-              'grow flex-row flex-wrap content-center items-center gap-2 rounded-2xl border-2 bg-infotint px-3 py-1.5',
-              held === undefined ? 'border-infotint' : 'border-dashed border-info',
-            ),
-            layerOf(bin),
-          ]}
+          bin={bin}
+          plain={plain}
+          inviting={held !== undefined}
+          raised={holdsCardInHand(bin)}
+          onPress={() => (held === undefined ? say(spokenBin(bin)) : place(held, bin))}
         >
-          <Tap
-            testID={`bin-${bin}`}
-            aria-label={t('play.bin', { name: bin })}
-            accessibilityHint={t('play.sortHelp')}
-            onPress={() => place(held, bin)}
-            style={StyleSheet.absoluteFill}
-          />
-          <BinLabel bin={bin} beginner={question.grade === 'CP'} />
           {cardsIn(bin)}
-        </View>
+        </Bin>
       ))}
-      {sorted.length === 0 && (
-        <Txt kind="small" color="soft" centered>
-          {t('play.sortHelp')}
-        </Txt>
-      )}
+      {sorted.length === 0 && <SortHelp />}
     </InputLayout>
   );
 }

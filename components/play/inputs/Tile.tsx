@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Icon, Tap, Txt } from '@/components/ui';
+import { Emoji, Icon, Squeeze, Tap, Txt } from '@/components/ui';
 import type { TapProps } from '@/components/ui/Tap';
 import type { TextKind } from '@/constants/theme';
+import { splitPicture } from '@/domain/questions/pictures';
 import { useTheme } from '@/lib/theme';
 import type { Given } from '@/types/content';
 
@@ -15,16 +16,18 @@ const STATES = {
 
 export type TileState = keyof typeof STATES;
 
-/** Where one tap answers: once it is given, the key turns green and a wrong pick red. */
-export function pickState(label: string, key: string, given: Given | undefined): TileState {
+/** Where one tap answers: once it is given, the right tile turns green and a wrong pick red. */
+export function pickState(label: string, right: string, given: Given | undefined): TileState {
   if (given === undefined) return 'idle';
-  return label === key ? 'right' : label === given ? 'wrong' : 'idle';
+  return label === right ? 'right' : label === given ? 'wrong' : 'idle';
 }
 
 interface TileProps extends Omit<TapProps, 'children'> {
+  /** Words, a picture, or a picture and its words. */
   label: string;
   state?: TileState;
   kind?: TextKind;
+  pictureSize?: number;
 }
 
 /** A word or a choice to tap. Its verdict is a badge on the corner, so that nothing moves when it shows. */
@@ -32,25 +35,36 @@ export function Tile({
   label,
   state = 'idle',
   kind = 'tile',
+  pictureSize = 30,
   style,
   ...rest
 }: TileProps): ReactElement {
   const { tw } = useTheme();
+  const tight = useContext(Squeeze) > 1;
   const { box, ink } = STATES[state];
+  const { picture, words } = splitPicture(label);
   return (
     <Tap
       style={[
         tw.style(
-          'min-h-12 min-w-12 max-w-full items-center justify-center rounded-2xl border-2 px-3 py-1',
+          'min-h-12 min-w-12 max-w-full flex-row items-center justify-center gap-1.5 rounded-2xl border-2 border-b-4',
+          tight ? 'px-2' : 'px-3 py-0.5',
           box,
         ),
         style,
       ]}
       {...rest}
     >
-      <Txt french kind={kind} color={ink} centered>
-        {label}
-      </Txt>
+      {picture ? (
+        <Emoji meaningful size={pictureSize}>
+          {picture}
+        </Emoji>
+      ) : null}
+      {words ? (
+        <Txt french kind={kind} color={ink} centered style={tw`shrink`}>
+          {words}
+        </Txt>
+      ) : null}
       {(state === 'right' || state === 'wrong') && (
         <View style={tw`absolute -right-1.5 -top-2 rounded-full bg-card`}>
           <Icon

@@ -1,0 +1,215 @@
+import { diffArrays } from 'diff';
+import type { Given, Marked, Question, QuestionOf, Span, WordClass } from '@/types/content';
+import { BLANK, BLANK_WORD, wordAround, wordMeant } from '../common/text';
+import { misplacedCards, type Verdict } from './marking';
+import { citationsOf } from './markup';
+import { describeSlip, spellingsOf } from './slips';
+
+/** A run of characters that the card sets alike. */
+export interface Stretch {
+  text: string;
+  /** `answer`: the right form, or the child's. `cited`: words that the reason or the instruction cites. */
+  role?: 'answer' | 'cited';
+  /** The letters that differ from the other form, or a word's hard spot. */
+  spot?: boolean;
+}
+
+export interface MisplacedCard {
+  face: string;
+  bin: WordClass;
+  givenBin?: WordClass;
+  reason: Marked;
+}
+
+/** What the card shows above its reason. */
+export interface Card {
+  /** The question's own text, where the answer is no part of it. */
+  asked: Stretch[];
+  /** The corrected sentence, or the right answer alone. */
+  solution: Stretch[];
+  /** The child's form of what `solution` marks. */
+  given: Stretch[];
+  /** For a sort, in place of `solution` and `given`. */
+  misplaced: MisplacedCard[];
+}
+
+interface Marks {
+  answer?: Span[];
+  cited?: Span[];
+  spots?: Span[];
+}
+
+const whole = (text: string): Span => [0, text.length];
+const shifted = (spans: Span[], by: number): Span[] =>
+  spans.map(([start, end]) => [start + by, end + by]);
+
+function stretchesOf(text: string, { answer = [], cited = [], spots = [] }: Marks): Stretch[] {
+  const cuts = [...new Set([0, text.length, ...[...answer, ...cited, ...spots].flat()])].sort(
+    (a, b) => a - b,
+  );
+  return cuts.slice(1).map((end, i) => {
+    const within = (spans: Span[]): boolean =>
+      spans.some(([from, to]) => from <= cuts[i] && end <= to);
+    const role = within(answer) ? 'answer' : within(cited) ? 'cited' : undefined;
+    return { text: text.slice(cuts[i], end), role, spot: within(spots) };
+  });
+}
+
+/** Where whole words stand in a text, whatever their case. */
+function findWords(text: string, words: string): Span | undefined {
+  const [haystack, needle] = [text.toLowerCase(), words.toLowerCase()];
+  const isLetter = (at: number): boolean => /\p{L}/u.test(haystack[at] ?? '');
+  for (
+    let at = haystack.indexOf(needle);
+    needle && at >= 0;
+    at = haystack.indexOf(needle, at + 1)
+  ) {
+    const end = at + needle.length;
+    if (!isLetter(at - 1) && !(isLetter(end) && isLetter(end - 1))) return [at, end];
+  }
+  return undefined;
+}
+
+/** Where the reason's citations stand in the text. « Léa avait » tries a stand-in, so only « Léa » is there. */
+function citedIn(text: string, reason: Marked): Span[] {
+  return citationsOf(reason)
+    .filter(({ kind }) => kind === 'words')
+    .flatMap(({ text: cited }) => {
+      const words = cited.split(' ');
+      const tries = [words, words.slice(0, -1), words.slice(1)];
+      const found = tries.map((kept) => findWords(text, kept.join(' '))).find(Boolean);
+      return found ? [found] : [];
+    });
+}
+
+/** The spellings of `word` that `other` lacks. Two different words have none worth marking. */
+function differingSpots(word: string, other: string, exactCase: boolean): Span[] {
+  if (!describeSlip(other, word)) return [];
+  const cut = (text: string): string[] => spellingsOf(exactCase ? text : text.toLowerCase());
+  const spots: Span[] = [];
+  let at = 0;
+  for (const { value, added, removed } of diffArrays(cut(other), cut(word))) {
+    if (removed) continue;
+    const end = at + value.join('').length;
+    if (added) spots.push([at, end]);
+    at = end;
+  }
+  return spots;
+}
+
+const NOTHING: Card = { asked: [], solution: [], given: [], misplaced: [] };
+
+function askedText({ text, target }: Question, reason: Marked): Stretch[] {
+  return stretchesOf(text, { cited: [...(target ? [target] : []), ...citedIn(text, reason)] });
+}
+
+/** A card on which `right` stands in `sentence` from `start`, and the child gave `wrong`. */
+function wordCard(
+  question: Question,
+  reason: Marked,
+  sentence: string,
+  start: number,
+  [right, wrong]: [string, string],
+): Card {
+  const exactCase = question.type !== 'type' || !!question.exactCase;
+  const isFirstSpelling = question.type === 'type' && right.includes(question.answer[0]);
+  const hardSpot =
+    isFirstSpelling && question.hardSpot
+      ? shifted([question.hardSpot], right.indexOf(question.answer[0]))
+      : [];
+  const spots = [...differingSpots(right, wrong, exactCase), ...hardSpot];
+  return {
+    ...NOTHING,
+    solution: stretchesOf(sentence, {
+      answer: shifted([whole(right)], start),
+      cited: citedIn(sentence, reason),
+      spots: shifted(spots, start),
+    }),
+    given: stretchesOf(wrong, {
+      answer: [whole(wrong)],
+      spots: differingSpots(wrong, right, exactCase),
+    }),
+  };
+}
+
+function blankCard(
+  question: QuestionOf<'mcq' | 'type'>,
+  { given, expected, explanation }: Verdict,
+): Card {
+  const { text } = question;
+  const wrong =
+    question.type === 'type' ? wordMeant(text, given, expected) : wordAround(text, given);
+  if (!text.includes(BLANK))
+    return {
+      ...wordCard(question, explanation, expected, 0, [expected, wrong]),
+      asked: askedText(question, explanation),
+    };
+
+  // Punctuation may bring a space with it, which only the solution has.
+  const isWord = /\p{L}/u.test(expected);
+  const sentence = isWord ? text.replace(BLANK, () => expected) : question.solution;
+  const start = isWord
+    ? text.search(BLANK_WORD)
+    : sentence.indexOf(expected, text.indexOf(BLANK) - 1);
+  return wordCard(question, explanation, sentence, start, [wordAround(text, expected), wrong]);
+}
+
+function huntCard(question: QuestionOf<'findError'>, { explanation }: Verdict): Card {
+  const { text, solution, answer, repair } = question;
+  const start = findWords(text, answer)?.[0] ?? solution.indexOf(repair);
+  return wordCard(question, explanation, solution, start, [repair, answer]);
+}
+
+/** Where the tiles stand that are not in the same place in the other order. */
+function tilesAstray(tiles: string[], others: string[], separator: string): Span[] {
+  let start = 0;
+  return tiles.flatMap((tile, i): Span[] => {
+    const span: Span = [start, start + tile.length];
+    start = span[1] + separator.length;
+    return tile === others[i] ? [] : [span];
+  });
+}
+
+function puzzleCard(
+  question: QuestionOf<'order'>,
+  tiles: string[],
+  { given, expected, explanation }: Verdict,
+): Card {
+  const { answer, otherOrders, separator } = question;
+  const right = otherOrders.find((order) => order.join(separator) === expected) ?? answer;
+  const misplaced = tilesAstray(tiles, right, separator);
+  return {
+    ...NOTHING,
+    asked: askedText(question, ''),
+    solution: stretchesOf(expected, {
+      answer: tilesAstray(right, tiles, separator),
+      cited: citedIn(expected, explanation),
+    }),
+    given: stretchesOf(given, { answer: misplaced }),
+  };
+}
+
+function sortCard(question: QuestionOf<'sort'>, bins: string[], { explanation }: Verdict): Card {
+  const misplaced = misplacedCards(question, bins).map((i) => ({
+    face: question.choices[i],
+    bin: question.answer[i],
+    givenBin: bins[i] as WordClass | undefined,
+    reason: question.reasons[i],
+  }));
+  return { ...NOTHING, asked: askedText(question, explanation), misplaced };
+}
+
+/** The corrected sentence with its right form and the reason's citations marked, and the child's own form. */
+export function cardOf(question: Question, given: Given, verdict: Verdict): Card {
+  switch (question.type) {
+    case 'mcq':
+    case 'type':
+      return blankCard(question, verdict);
+    case 'findError':
+      return huntCard(question, verdict);
+    case 'order':
+      return puzzleCard(question, [given].flat(), verdict);
+    case 'sort':
+      return sortCard(question, [given].flat(), verdict);
+  }
+}
