@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from '@playwright/test';
+import { MEMBERS_PER_ACCOUNT } from '@/domain/duels/classCode';
 import { pickDuelQuestions } from '@/domain/duels/duelQuestions';
 import { accepted, aCard, enrol, PASSWORD, signUp } from '@/server/testing/client';
-import { banks, button, byId, child, enterCode, launch, text } from './support';
+import { banks, button, byId, child, enterCode, launch, parisDate, text } from './support';
 
 // A browser keeps the token in memory, so these helpers move through the app by taps and never by address.
 
@@ -22,23 +23,25 @@ export async function send(method, url, { token, body } = {}) {
   return { status: response.status, body: await response.json().catch(() => undefined) };
 }
 
-/** A class whose members all belong to one other account. Each is a nickname, or changes to a card. */
+/** A class whose members belong to other accounts. Each is a nickname, or changes to a card. */
 export async function classWith(...cards) {
-  const parent = await signUp(send);
-  const code = await parent.newClass();
+  const teacher = await signUp(send);
+  const code = await teacher.newClass();
   const rivals = [];
-  for (const card of cards)
+  for (const [i, card] of cards.entries()) {
+    const parent = i < MEMBERS_PER_ACCOUNT ? teacher : await signUp(send);
     rivals.push(
       await enrol(parent, code, aCard(typeof card === 'string' ? { nickname: card } : card)),
     );
-  return { code, rivals, members: () => accepted(parent.members(code)) };
+  }
+  return { code, teacher, rivals, members: () => accepted(teacher.members(code)) };
 }
 
 export const challengeFrom = (rival, { id }, grade = 'CE2') =>
   accepted(
     rival.challenge(
       { memberId: id },
-      { questionIds: pickDuelQuestions(banks[grade], Math.random) },
+      { questionIds: pickDuelQuestions(banks[grade], parisDate(), Math.random) },
     ),
   );
 

@@ -1,11 +1,15 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { failureOf, type Failure } from '@/lib/http';
+import { logError } from '@/lib/log';
 import type { Door } from '@/services/backend';
 import { loadToken, signIn, useToken } from '@/store/account';
+import { fetchAccount } from '@/store/accountClasses';
+import { catchUp } from '@/store/catchUp';
 import { useFamily } from '@/store/family';
-import { sendRemovals } from '@/store/outbox';
-import type { Credentials } from '@/types/api';
+import type { Account, Credentials } from '@/types/api';
+
+const ACCOUNT_QUERY = { queryKey: ['account'] };
 
 /** `lapsed`: the parent did not sign out, but the token is gone. */
 export type AccountStatus = 'unknown' | 'signedOut' | 'lapsed' | 'signedIn';
@@ -18,7 +22,27 @@ export function useAccountStatus(): AccountStatus {
   return token === undefined ? 'unknown' : token ? 'signedIn' : 'lapsed';
 }
 
-/** A call that a parent starts with a button. */
+export interface AccountReading {
+  /** Missing until it has loaded. */
+  account?: Account;
+  /** False while `account` may be behind a change. */
+  upToDate: boolean;
+  failure?: Failure;
+  refresh: () => void;
+}
+
+/** What the server holds for the signed-in parent. */
+export function useAccount(): AccountReading {
+  const query = useQuery({ ...ACCOUNT_QUERY, queryFn: fetchAccount, gcTime: 0 });
+  return {
+    account: query.data,
+    upToDate: query.isSuccess && !query.isFetching,
+    failure: query.error ? failureOf(query.error) : undefined,
+    refresh: () => void query.refetch(),
+  };
+}
+
+/** A change that a parent starts with a button. The account is read again after it. */
 export interface Action<Input, Result = void> {
   run: (input: Input) => void;
   busy: boolean;
@@ -31,7 +55,13 @@ export interface Action<Input, Result = void> {
 export function useAction<Input = void, Result = void>(
   work: (input: Input) => Promise<Result>,
 ): Action<Input, Result> {
-  const { mutate, isPending, data, error, reset } = useMutation({ mutationFn: work, gcTime: 0 });
+  const client = useQueryClient();
+  const { mutate, isPending, data, error, reset } = useMutation({
+    mutationFn: work,
+    gcTime: 0,
+    onError: (failure) => logError('account.action', failure),
+    onSettled: () => void client.invalidateQueries(ACCOUNT_QUERY),
+  });
   return {
     run: (input) => isPending || mutate(input),
     busy: isPending,
@@ -42,8 +72,9 @@ export function useAction<Input = void, Result = void>(
 }
 
 export function useSignIn(door: Door): Action<Credentials> {
+  const client = useQueryClient();
   return useAction(async (credentials) => {
     await signIn(door, credentials);
-    void sendRemovals();
+    void catchUp().then(() => client.invalidateQueries(ACCOUNT_QUERY));
   });
 }

@@ -1,7 +1,9 @@
-import { useQuery } from '@tanstack/react-query';
 import type { Child } from '@/domain/saves';
-import { failureOf, type Failure } from '@/lib/http';
-import { createClass, fetchMembers, joinClass } from '@/store/accountClasses';
+import type { Failure } from '@/lib/http';
+import { createClass, joinClass } from '@/store/accountClasses';
+import { useFamily } from '@/store/family';
+import { useStuckRemovals, type StuckRemoval } from '@/store/outbox';
+import { isSame } from '@/store/removalQueue';
 import { useAction, type Action } from './useAccount';
 
 /** The server knows the class no more, or not the child in it under this account. */
@@ -13,12 +15,8 @@ export const useClassCreation = (): Action<void, string> => useAction(createClas
 export const useClassJoin = (child: Child): Action<string> =>
   useAction((code) => joinClass(child, code));
 
-/** Whether the server has said that the child is not in the class that the device remembers. */
-export function useLostMembership(childId: string, classCode: string): boolean {
-  const { error } = useQuery({
-    queryKey: ['members', childId, classCode],
-    queryFn: () => fetchMembers(childId, classCode),
-    gcTime: 0,
-  });
-  return !!error && isOutOfClass(failureOf(error));
+/** The removals that failed and are still wanted. */
+export function useWaitingRemovals(): StuckRemoval[] {
+  const queued = useFamily((family) => family.device?.unsentRemovals);
+  return useStuckRemovals().filter((stuck) => queued?.some((removal) => isSame(removal, stuck)));
 }

@@ -1,14 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { addNetworkStateListener, useNetworkState } from 'expo-network';
 import { useEffect } from 'react';
-import { boardOf, type Board } from '@/domain/duels/duelBoard';
+import { lobbyOf, type Lobby } from '@/domain/duels/lobby';
 import type { Child } from '@/domain/saves';
 import { failureOf, type Failure } from '@/lib/http';
+import { logError } from '@/lib/log';
 import { openDuel } from '@/lib/navigation';
-import { challenge, fetchClassNews, takeUp } from '@/store/accountDuels';
-import { useFamily } from '@/store/family';
-import { sendRemovals, sendScores } from '@/store/outbox';
+import { actOnNews, challenge, fetchClassNews, takeUp } from '@/store/accountDuels';
+import { sendScores } from '@/store/outbox';
 import type { ClassMember, Duel } from '@/types/api';
 import { useBank } from './useLoaded';
 
@@ -28,7 +28,7 @@ export type Choice = ClassMember | Duel;
 
 export interface DuelControls {
   /** Missing while it loads. */
-  board?: Board;
+  lobby?: Lobby;
   failure?: Failure;
   refreshing: boolean;
   refresh: () => void;
@@ -38,21 +38,7 @@ export interface DuelControls {
   lastPlayedId?: string;
 }
 
-/** Sends a score as the last answer is given, while the round still covers this screen, and forgets the board that had the duel unplayed. */
-function useScoreUpload(childId: string): void {
-  const client = useQueryClient();
-  useEffect(() => {
-    const waiting = (children: Child[]): number =>
-      children.find(({ id }) => id === childId)?.unsentScores.length ?? 0;
-    return useFamily.subscribe((now, before) => {
-      if (waiting(now.children) <= waiting(before.children)) return;
-      void client.resetQueries();
-      sendScores(childId).catch(() => undefined);
-    });
-  }, [childId, client]);
-}
-
-/** The board is fetched whenever the screen comes into view, and kept fresh while it stays there. */
+/** The lobby is fetched whenever the screen comes into view, and kept fresh while it stays there. */
 export function useDuels(
   child: Child,
   classCode: string,
@@ -60,8 +46,9 @@ export function useDuels(
 ): DuelControls {
   const bank = useBank(child.grade);
   const news = useQuery({
-    queryKey: ['news', child.id, classCode],
-    queryFn: () => fetchClassNews(child.id, classCode),
+    // A score that is queued or sent outdates the news, which had its duel unplayed.
+    queryKey: ['news', child.id, classCode, child.unsentScores.length],
+    queryFn: () => fetchClassNews(child.id),
     enabled: useIsFocused(),
     refetchInterval: REFRESH_MS,
     gcTime: 0,
@@ -70,14 +57,23 @@ export function useDuels(
     mutationFn: (choice: Choice) =>
       'nickname' in choice ? challenge(child.id, choice, bank!) : takeUp(child.id, choice),
   });
-  useScoreUpload(child.id);
-  useEffect(() => void sendRemovals(), []);
+  const { mutate: followUp } = useMutation({
+    mutationFn: actOnNews,
+    onSuccess: (closedSome) => closedSome && news.refetch(),
+    onError: (error) => logError('duels.followUp', error),
+  });
+  const { mutate: retryScores } = useMutation({ mutationFn: sendScores });
+
+  const { data, dataUpdatedAt } = news;
+  useEffect(() => retryScores(), [retryScores, dataUpdatedAt]);
+  useEffect(() => data && followUp(data), [followUp, data, dataUpdatedAt]);
 
   function start(choice: Choice): void {
     if (move.isPending) return;
     move.mutate(choice, {
       onSuccess: ({ id }) => openDuel(id),
       onError(error) {
+        logError('duels.start', error);
         onRefused(failureOf(error));
         void news.refetch();
       },
@@ -86,8 +82,8 @@ export function useDuels(
 
   const failure = news.error ? failureOf(news.error) : undefined;
   return {
-    board: news.data && bank && boardOf(news.data, child, bank),
-    // One refresh that does not get through leaves a loaded board in place.
+    lobby: news.data && bank && lobbyOf(news.data, child, bank),
+    // One refresh that does not get through leaves a loaded lobby in place.
     failure: failure === 'unreachable' && news.data ? undefined : failure,
     refreshing: news.isFetching,
     refresh: () => void news.refetch(),

@@ -1,6 +1,7 @@
-import { useState } from 'react';
-import { lockSecondsLeft, triesLeft } from '@/domain/family/gate';
-import { trySecret, type SecretName } from '@/store/parent';
+import { useEffect, useRef, useState } from 'react';
+import { triesLeft } from '@/domain/family/gate';
+import { onBackground } from '@/lib/foreground';
+import { secondsLocked, trySecret, type SecretName } from '@/store/parent';
 import { useDevice } from './useChild';
 import { useClock } from './useClock';
 import { useWording } from './useWording';
@@ -15,11 +16,27 @@ interface Gate {
 export function useGate(name: SecretName, onPass: () => void): Gate {
   const t = useWording();
   const { gate } = useDevice();
-  const seconds = useClock(({ now }) => lockSecondsLeft(gate, now));
+  const seconds = useClock(() => secondsLocked(gate));
   const [missed, setMissed] = useState(false);
 
+  // Checking takes a moment. If the prompt closes or the app leaves meanwhile, nothing follows.
+  const interruptions = useRef(0);
+  useEffect(() => {
+    const interrupt = (): void => {
+      interruptions.current += 1;
+    };
+    const stopWatching = onBackground(interrupt);
+    return () => {
+      stopWatching();
+      interrupt();
+    };
+  }, []);
+
   async function attempt(typed: string): Promise<void> {
-    if (await trySecret(name, typed)) onPass();
+    const before = interruptions.current;
+    const right = await trySecret(name, typed);
+    if (interruptions.current !== before) return;
+    if (right) onPass();
     else setMissed(true);
   }
 

@@ -1,6 +1,6 @@
 import { create, isAxiosError, type Method } from 'axios';
 import { Platform } from 'react-native';
-import { isFault, type Fault, type FaultBody } from '@/types/api';
+import { isErrorCode, type ErrorCode, type ErrorBody } from '@/types/api';
 import { serverAddress } from './httpAddress';
 import { isOnline } from './network';
 
@@ -9,11 +9,13 @@ const TIMEOUT_MS = 10_000;
 const GATEWAY_STATUSES = [502, 503, 504];
 
 /** `unreachable`: offline, or no answer in time. `noServer`: this build has no server address. */
-export type Failure = Fault | 'unreachable' | 'noServer';
+export type Failure = ErrorCode | 'unreachable' | 'noServer';
 
 export class CallError extends Error {
   constructor(readonly failure: Failure) {
     super(failure);
+    // The log keeps an error's name and not its message.
+    this.name = `CallError(${failure})`;
   }
 }
 
@@ -35,9 +37,9 @@ export const http = create({
 });
 
 function failureIn(error: unknown): Failure {
-  if (!isAxiosError<FaultBody | undefined>(error)) return 'serverError';
+  if (!isAxiosError<ErrorBody | undefined>(error)) return 'serverError';
   const { status, data } = error.response ?? {};
-  if (isFault(data?.error)) return data.error;
+  if (isErrorCode(data?.error)) return data.error;
   if (status === 401) return 'signedOut';
   return !status || GATEWAY_STATUSES.includes(status) ? 'unreachable' : 'serverError';
 }

@@ -9,7 +9,7 @@ import { transact } from './database';
 import { digest } from './digest';
 import { dismissMembers, membersOf } from './members';
 import type { Records } from './records';
-import { Refusal } from './refusals';
+import { ApiError } from './errors';
 import { members, sessions, users } from './schema';
 
 /** Argon2id, the library's default, with 19 MiB and two passes. */
@@ -41,7 +41,7 @@ export const passwordDoors: Doors = {
       .values({ email, passwordHash, createdAt: records.now() })
       .onConflictDoNothing()
       .returning({ id: users.id });
-    if (!user) throw new Refusal('emailTaken', { field: 'email' });
+    if (!user) throw new ApiError('emailTaken', { field: 'email' });
     return openSession(records, user.id);
   },
 
@@ -51,7 +51,7 @@ export const passwordDoors: Doors = {
     const right = user
       ? await verify(user.passwordHash, password)
       : await hash(password, ARGON2).then(() => false);
-    if (!right) throw new Refusal('wrongCredentials');
+    if (!right) throw new ApiError('wrongCredentials');
     return openSession(records, user.id);
   },
 };
@@ -61,7 +61,7 @@ export async function ownerOfToken({ db, now }: Records, token: string): Promise
     .select({ userId: sessions.userId })
     .from(sessions)
     .where(and(eq(sessions.tokenHash, digest(token)), gt(sessions.expiresAt, now())));
-  if (!session) throw new Refusal('signedOut');
+  if (!session) throw new ApiError('signedOut');
   return session.userId;
 }
 
@@ -71,7 +71,7 @@ export async function revokeToken({ db }: Records, token: string): Promise<void>
 
 export async function requireAccount({ db }: Records, userId: string): Promise<{ email: string }> {
   const [user] = await db.select({ email: users.email }).from(users).where(eq(users.id, userId));
-  if (!user) throw new Refusal('accountNotFound');
+  if (!user) throw new ApiError('accountNotFound');
   return user;
 }
 

@@ -5,7 +5,7 @@ import { passwordDoors } from './accounts';
 import type { Database } from './database';
 import { createLimiter } from './limits';
 import { startPurging } from './purge';
-import { answerError, withoutValues } from './refusals';
+import { answerError, withoutValues } from './errors';
 import { openRoutes, signedInRoutes } from './routes';
 import type { Settings } from './settings';
 import { addFailureSwitch, standInDoors } from './standIn';

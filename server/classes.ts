@@ -5,7 +5,7 @@ import { hasRudeWord } from '../domain/family/rudeWords';
 import type { OwnClass } from '../types/api';
 import { transact, type Db } from './database';
 import type { Records } from './records';
-import { Refusal } from './refusals';
+import { ApiError } from './errors';
 import { classes } from './schema';
 
 const secureRandom = (): number => randomInt(2 ** 47) / 2 ** 47;
@@ -32,7 +32,7 @@ export async function createClass(records: Records, userId: string): Promise<str
 }
 
 export async function requireClass(db: Db, code: string): Promise<void> {
-  if ((await db.$count(classes, eq(classes.code, code))) === 0) throw new Refusal('codeNotFound');
+  if ((await db.$count(classes, eq(classes.code, code))) === 0) throw new ApiError('codeNotFound');
 }
 
 export async function classesCreatedBy({ db }: Records, userId: string): Promise<OwnClass[]> {
@@ -51,7 +51,7 @@ export async function setClosed(
   closed: boolean,
 ): Promise<OwnClass> {
   const [row] = await db.update(classes).set({ closed }).where(ownClass(userId, code)).returning();
-  if (!row) throw new Refusal('notYours');
+  if (!row) throw new ApiError('notYours');
   return shown(row);
 }
 
@@ -60,5 +60,5 @@ export async function deleteClass({ db }: Records, userId: string, code: string)
   const deleted = await transact(db, (tx) =>
     tx.delete(classes).where(ownClass(userId, code)).returning(),
   );
-  if (deleted.length === 0) throw new Refusal('notYours');
+  if (deleted.length === 0) throw new ApiError('notYours');
 }

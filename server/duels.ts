@@ -4,7 +4,7 @@ import type { Challenge, Duel } from '../types/api';
 import { transact } from './database';
 import { actAs, holdMembers } from './members';
 import type { Records } from './records';
-import { Refusal } from './refusals';
+import { ApiError } from './errors';
 import { duels } from './schema';
 
 /** More than the 39 that can be open at once, which are listed first. */
@@ -23,11 +23,11 @@ export async function createDuel(
   const { classCode, fromMemberId, toMemberId } = challenge;
   const pair = [fromMemberId, toMemberId];
   const challenger = await actAs({ db, now }, userId, fromMemberId);
-  if (challenger.classCode !== classCode) throw new Refusal('notYours');
+  if (challenger.classCode !== classCode) throw new ApiError('notYours');
 
   return transact(db, async (tx) => {
     if (!(await holdMembers(tx, classCode, pair)))
-      throw new Refusal('memberNotFound', { field: 'toMemberId' });
+      throw new ApiError('memberNotFound', { field: 'toMemberId' });
     const [last] = await tx
       .select()
       .from(duels)
@@ -40,14 +40,14 @@ export async function createDuel(
         ),
       )
       .for('update');
-    if (last && isOpen(shownAt(last, now()))) throw new Refusal('duelOpen');
+    if (last && isOpen(shownAt(last, now()))) throw new ApiError('duelOpen');
     if (last) await tx.update(duels).set({ status: 'expired' }).where(eq(duels.id, last.id));
     const [created] = await tx
       .insert(duels)
       .values({ ...challenge, status: 'pending', createdAt: now() })
       .onConflictDoNothing()
       .returning();
-    if (!created) throw new Refusal('duelOpen');
+    if (!created) throw new ApiError('duelOpen');
     return shownAt(created, now());
   });
 }
@@ -84,9 +84,9 @@ export async function moveInDuel(
   const { classCode } = await actAs({ db, now }, userId, memberId);
   return transact(db, async (tx) => {
     const [row] = await tx.select().from(duels).where(eq(duels.id, duelId)).for('update');
-    if (!row) throw new Refusal('duelNotFound');
+    if (!row) throw new ApiError('duelNotFound');
     const after = row.classCode === classCode ? move(shownAt(row, now())) : 'notYours';
-    if (typeof after === 'string') throw new Refusal(after);
+    if (typeof after === 'string') throw new ApiError(after);
 
     const { status, reason, fromScore, toScore } = after;
     await tx.update(duels).set({ status, reason, fromScore, toScore }).where(eq(duels.id, duelId));

@@ -1,8 +1,8 @@
 import type { RateLimitOptions } from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { credentialsInput } from '../domain/duels/classInputs';
-import type { Fault } from '../types/api';
-import { checked, Refusal } from './refusals';
+import type { ErrorCode } from '../types/api';
+import { checked, ApiError } from './errors';
 
 const MINUTE = 60_000;
 /** By each limit, in this process's memory. */
@@ -32,7 +32,7 @@ export interface Limiter {
   /** Counts a try before it is made, so that parallel guesses gain nothing, and gives it back unless it ends in `wrong`. */
   guess: <T>(
     names: LimitName[],
-    wrong: Fault,
+    wrong: ErrorCode,
     request: FastifyRequest,
     attempt: () => Promise<T>,
   ) => Promise<T>;
@@ -51,7 +51,7 @@ export function createLimiter(api: FastifyInstance): Limiter {
     const state = await counters[name](request);
     if (state.isAllowed || !state.isExceeded) return;
     await counters[name](request, { refund: true });
-    throw new Refusal('tooManyTries', { retryAfterSeconds: state.ttlInSeconds });
+    throw new ApiError('tooManyTries', { retryAfterSeconds: state.ttlInSeconds });
   };
 
   const guess: Limiter['guess'] = async (names, wrong, request, attempt) => {
@@ -63,7 +63,7 @@ export function createLimiter(api: FastifyInstance): Limiter {
       }
       return await attempt();
     } catch (error) {
-      if (error instanceof Refusal && error.fault === wrong) owed = [];
+      if (error instanceof ApiError && error.errorCode === wrong) owed = [];
       throw error;
     } finally {
       await Promise.all(owed.map((name) => counters[name](request, { refund: true })));

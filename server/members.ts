@@ -7,7 +7,7 @@ import type { ClassMember, MemberCard } from '../types/api';
 import { transact, type Db } from './database';
 import { digest } from './digest';
 import type { Records } from './records';
-import { Refusal } from './refusals';
+import { ApiError } from './errors';
 import { classes, duels, members } from './schema';
 
 type MemberRow = typeof members.$inferSelect;
@@ -51,7 +51,7 @@ export async function actAs(
   memberId: string,
 ): Promise<MemberRow> {
   const [member] = await db.select().from(members).where(ofAccount(userId, memberId));
-  if (!member) throw new Refusal('notYours');
+  if (!member) throw new ApiError('notYours');
   if (now().getTime() - member.activeAt.getTime() >= millisecondsInDay)
     await db.update(members).set({ activeAt: now() }).where(ofAccount(userId, memberId));
   return member;
@@ -82,10 +82,10 @@ export async function dismissMembers({ db, now }: Records, condition: Condition)
 }
 
 function requireSeat(classmates: MemberRow[], userId: string, memberId: string): void {
-  if (classmates.some((member) => member.memberId === memberId)) throw new Refusal('notYours');
+  if (classmates.some((member) => member.memberId === memberId)) throw new ApiError('notYours');
   if (classmates.filter((member) => member.userId === userId).length >= MEMBERS_PER_ACCOUNT)
-    throw new Refusal('tooManyMembers');
-  if (classmates.length >= CLASS_SIZE) throw new Refusal('classFull');
+    throw new ApiError('tooManyMembers');
+  if (classmates.length >= CLASS_SIZE) throw new ApiError('classFull');
 }
 
 /** Joining again updates the member. Joining another class leaves the first. */
@@ -105,7 +105,7 @@ export function joinClass(
       .from(classes)
       .where(eq(classes.code, classCode))
       .for('no key update');
-    if (!joined) throw new Refusal('codeNotFound');
+    if (!joined) throw new ApiError('codeNotFound');
 
     const [updated] = await tx
       .update(members)
@@ -114,7 +114,7 @@ export function joinClass(
       .returning();
     if (updated) return shown(updated);
 
-    if (joined.closed) throw new Refusal('classClosed');
+    if (joined.closed) throw new ApiError('classClosed');
     requireSeat(await membersWhere(tx, eq(members.classCode, classCode)), userId, card.memberId);
     await dismissMembers({ db: tx, now }, own);
     const [added] = await tx
@@ -131,7 +131,7 @@ export async function listMembers(
   code: string,
 ): Promise<ClassMember[]> {
   const rows = await membersWhere(db, eq(members.classCode, code));
-  if (!rows.some((member) => member.userId === userId)) throw new Refusal('notYours');
+  if (!rows.some((member) => member.userId === userId)) throw new ApiError('notYours');
   return rows.map(shown);
 }
 
@@ -142,7 +142,7 @@ export const membersOf = async ({ db }: Records, userId: string): Promise<ClassM
 function removeIfAllowed({ db, now }: Records, member: Condition, allowed: SQL): Promise<void> {
   return transact(db, async (tx) => {
     await dismissMembers({ db: tx, now }, and(member, allowed));
-    if ((await tx.$count(members, member)) > 0) throw new Refusal('notYours');
+    if ((await tx.$count(members, member)) > 0) throw new ApiError('notYours');
   });
 }
 

@@ -26,7 +26,7 @@ import { createDuel, listDuels, moveInDuel } from './duels';
 import type { Limiter } from './limits';
 import { hasMemberIn, joinClass, leaveWithToken, listMembers, removeMember } from './members';
 import type { Records } from './records';
-import { checked } from './refusals';
+import { checked } from './errors';
 
 declare module 'fastify' {
   interface FastifyRequest {

@@ -6,7 +6,8 @@ import { streakOn } from '@/domain/rewards/streak';
 import { child, CODE, device, RECOVERY_KEY } from '@/e2e/saves';
 import { currentMoment } from '@/lib/clock';
 import { install, playing, restart } from '@/testing/app';
-import { deleteChild, discardUnreadable, updateChild, useFamily, writer } from './family';
+import { deleteChild, discardUnreadable } from './erasure';
+import { updateChild, useFamily, writer } from './family';
 import { foldHistory, followDate } from './library';
 import { installDevice, replaceSecret, secondsLocked, trySecret } from './parent';
 

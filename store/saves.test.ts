@@ -3,7 +3,8 @@ import { readFileSync } from 'node:fs';
 import { child, device } from '@/e2e/saves';
 import { billing } from '@/services/billing';
 import { install, phase, playing, respond, restart } from '@/testing/app';
-import { deleteChild, useFamily, wearItem, writer } from './family';
+import { deleteChild } from './erasure';
+import { useFamily, wearItem, writer } from './family';
 import { useLibrary } from './library';
 import { leaveRound, requestRound } from './play';
 

@@ -1,5 +1,5 @@
 /** Every cause for which the server refuses a call, with its HTTP status. */
-export const FAULT_STATUS = {
+export const ERROR_STATUS = {
   badRequest: 400,
   badJson: 400,
   badEmail: 400,
@@ -31,14 +31,14 @@ export const FAULT_STATUS = {
   serverError: 500,
 } as const;
 
-export type Fault = keyof typeof FAULT_STATUS;
+export type ErrorCode = keyof typeof ERROR_STATUS;
 
-export const isFault = (name: unknown): name is Fault =>
-  typeof name === 'string' && Object.keys(FAULT_STATUS).includes(name);
+export const isErrorCode = (name: unknown): name is ErrorCode =>
+  typeof name === 'string' && Object.keys(ERROR_STATUS).includes(name);
 
 /** The body of every refusal. */
-export interface FaultBody {
-  error: Fault;
+export interface ErrorBody {
+  error: ErrorCode;
   /** The input at fault, where there is one. */
   field?: string;
 }

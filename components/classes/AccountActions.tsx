@@ -1,48 +1,40 @@
-import { useState, type ReactElement } from 'react';
-import { CodeDialog } from '@/components/parent/CodePrompt';
-import { tell } from '@/components/shell/toast';
-import { Button, Notice, Section } from '@/components/ui';
+import type { ReactElement } from 'react';
+import { ConfirmedButton } from '@/components/parent/ConfirmedButton';
+import { Button, Notice, Section, Txt } from '@/components/ui';
 import { useAction } from '@/hooks/useAccount';
 import { useWording } from '@/hooks/useWording';
 import { signOut } from '@/store/account';
-import { deleteAccount } from '@/store/accountClasses';
+import { deleteAccount, UNCERTAIN } from '@/store/accountClasses';
 import { failureText } from './failureText';
 
-export function AccountActions(): ReactElement {
+export function AccountActions({ email }: { email?: string }): ReactElement {
   const t = useWording();
-  const [asking, setAsking] = useState(false);
-  const { run, busy, failure } = useAction(() =>
-    deleteAccount().then(() => tell('success', t('duels.account.deleted'))),
-  );
-
-  function confirm(): void {
-    setAsking(false);
-    run();
-  }
+  const { run, busy, failure } = useAction(deleteAccount);
 
   return (
-    <Section title={t('duels.account.title')}>
+    <Section title={t('classes.account.title')}>
+      {email && <Txt selectable>{t('classes.account.signedInAs', { email })}</Txt>}
       <Button
         look="outlined"
-        label={t('duels.account.signOut')}
+        label={t('classes.account.signOut')}
         disabled={busy}
         onPress={() => void signOut()}
       />
-      {failure && <Notice tone="bad">{failureText(t, failure)}</Notice>}
-      <Button
-        look="danger"
-        label={t('duels.account.delete')}
-        busy={busy}
-        onPress={() => setAsking(true)}
-      />
-      {asking && (
-        <CodeDialog
-          title={t('duels.account.deleteTitle')}
-          body={t('duels.account.deleteBody')}
-          onPass={confirm}
-          onCancel={() => setAsking(false)}
-        />
+      {failure && (
+        <Notice tone="bad">
+          {UNCERTAIN.includes(failure)
+            ? t('classes.account.deletionUnconfirmed')
+            : failureText(t, failure)}
+        </Notice>
       )}
+      <ConfirmedButton
+        look="danger"
+        label={t('classes.account.delete')}
+        busy={busy}
+        question={t('classes.account.deleteTitle')}
+        consequence={t('classes.account.deleteBody')}
+        onConfirmed={() => run()}
+      />
     </Section>
   );
 }

@@ -11,8 +11,8 @@ export function NewClass(): ReactElement {
   const t = useWording();
   const { run, busy, result: code, failure } = useClassCreation();
   return (
-    <Section title={t('duels.class.createTitle')}>
-      <Txt color="soft">{t('duels.class.createBody', { size: CLASS_SIZE })}</Txt>
+    <Section title={t('classes.class.createTitle')}>
+      <Txt color="soft">{t('classes.class.createBody', { size: CLASS_SIZE })}</Txt>
       {code && (
         <Card tone="good" role="status">
           <Txt
@@ -26,14 +26,14 @@ export function NewClass(): ReactElement {
           >
             {code}
           </Txt>
-          <Txt centered>{t('duels.class.created')}</Txt>
+          <Txt centered>{t('classes.class.created')}</Txt>
         </Card>
       )}
       {failure && <Notice tone="bad">{failureText(t, failure)}</Notice>}
       <Button
         look="outlined"
         icon="add"
-        label={t(code ? 'duels.class.createAnother' : 'duels.class.create')}
+        label={t(code ? 'classes.class.createAnother' : 'classes.class.create')}
         busy={busy}
         onPress={() => run()}
       />

@@ -1,9 +1,10 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Button, Field, Notice, Options, Toggle, Txt } from '@/components/ui';
 import { emailInput, PASSWORD_LENGTH, passwordInput, readInput } from '@/domain/duels/classInputs';
 import { useSignIn } from '@/hooks/useAccount';
 import { useWording } from '@/hooks/useWording';
 import type { Door } from '@/services/backend';
+import { noticeDeletion, useAccountDeleted } from '@/store/account';
 import { failureText } from './failureText';
 
 const DOORS: Door[] = ['signup', 'login'];
@@ -15,9 +16,13 @@ export function SignInForm({ lapsed }: { lapsed: boolean }): ReactElement {
   const [revealed, setRevealed] = useState(false);
   const [tried, setTried] = useState(false);
   const { run, busy, failure, clear } = useSignIn(door);
+  const deleted = useAccountDeleted();
+  // A session also ends when its account is deleted.
+  useEffect(() => void noticeDeletion(), []);
+
   const email = readInput(emailInput, typed.email);
   const password = readInput(passwordInput, typed.password);
-  const emailFault = failure === 'emailTaken' ? failure : tried && email.fault;
+  const emailError = failure === 'emailTaken' ? failure : tried && email.errorCode;
 
   function type(change: Partial<typeof typed>): void {
     clear();
@@ -31,51 +36,53 @@ export function SignInForm({ lapsed }: { lapsed: boolean }): ReactElement {
 
   function submit(): void {
     setTried(true);
-    if (!email.fault && !password.fault) run({ email: email.value, password: password.value });
+    if (!email.errorCode && !password.errorCode)
+      run({ email: email.value, password: password.value });
   }
 
   return (
     <>
+      {deleted && <Notice tone="good">{t('classes.account.deleted')}</Notice>}
       {lapsed ? (
-        <Notice tone="warm">{t('duels.failures.signedOut')}</Notice>
+        <Notice tone="warm">{t('classes.failures.signedOut')}</Notice>
       ) : (
-        <Txt color="soft">{t('duels.account.why')}</Txt>
+        <Txt color="soft">{t('classes.account.why')}</Txt>
       )}
       <Options
         bare
-        label={t('duels.account.title')}
-        options={DOORS.map((value) => ({ value, label: t(`duels.account.doors.${value}`) }))}
+        label={t('classes.account.title')}
+        options={DOORS.map((value) => ({ value, label: t(`classes.account.doors.${value}`) }))}
         value={door}
         onChange={choose}
       />
       <Field
-        label={t('duels.account.email')}
+        label={t('classes.account.email')}
         value={typed.email}
         onChangeText={(text) => type({ email: text })}
         onSubmitEditing={submit}
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"
-        error={emailFault ? failureText(t, emailFault) : undefined}
+        error={emailError ? failureText(t, emailError) : undefined}
       />
       <Field
-        label={t('duels.account.password')}
+        label={t('classes.account.password')}
         value={typed.password}
         onChangeText={(text) => type({ password: text })}
         onSubmitEditing={submit}
         secureTextEntry={!revealed}
         autoComplete={door === 'signup' ? 'new-password' : 'current-password'}
         autoCapitalize="none"
-        error={tried && password.fault ? failureText(t, password.fault) : undefined}
+        error={tried && password.errorCode ? failureText(t, password.errorCode) : undefined}
       />
       <Toggle
-        label={t('duels.account.reveal')}
-        detail={t('duels.account.passwordAdvice', PASSWORD_LENGTH)}
+        label={t('classes.account.reveal')}
+        detail={t('classes.account.passwordAdvice', PASSWORD_LENGTH)}
         value={revealed}
         onChange={setRevealed}
       />
       {failure && failure !== 'emailTaken' && <Notice tone="bad">{failureText(t, failure)}</Notice>}
-      <Button label={t(`duels.account.submit.${door}`)} busy={busy} onPress={submit} />
+      <Button label={t(`classes.account.submit.${door}`)} busy={busy} onPress={submit} />
     </>
   );
 }

@@ -7,7 +7,7 @@ import { useChild } from '@/hooks/useChild';
 import { useIsOffline } from '@/hooks/useDuels';
 import { useWording } from '@/hooks/useWording';
 import { goBack } from '@/lib/navigation';
-import { DuelBoard } from './DuelBoard';
+import { DuelLobby } from './DuelLobby';
 import { Obstacle } from './Obstacle';
 import { ServerData } from './ServerData';
 
@@ -19,7 +19,7 @@ function Content(): ReactElement {
   if (!classCode) return <Obstacle kind="noClass" />;
   if (account === 'unknown') return <Waiting />;
   return account === 'signedIn' ? (
-    <DuelBoard classCode={classCode} />
+    <DuelLobby classCode={classCode} />
   ) : (
     <Obstacle kind="signedOut" />
   );

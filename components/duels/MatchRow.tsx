@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Avatar } from '@/components/avatar/Avatar';
 import { Card, Pill, Txt } from '@/components/ui';
 import { DUEL_LENGTH, scoreBy } from '@/domain/duels/duel';
-import type { Match } from '@/domain/duels/duelBoard';
+import type { Match } from '@/domain/duels/lobby';
 import { useChild } from '@/hooks/useChild';
 import { useWording } from '@/hooks/useWording';
 import { useTheme } from '@/lib/theme';
@@ -35,7 +35,7 @@ function Player({
 
 /** One duel. The rival's score shows only when both have played. */
 export function MatchRow({
-  match: { duel, rival, standing, score },
+  match: { duel, rival, state, score },
   action,
 }: {
   match: Match;
@@ -44,8 +44,15 @@ export function MatchRow({
   const { tw } = useTheme();
   const t = useWording();
   const child = useChild();
-  const invited = standing === 'play' && duel.toMemberId === child.id;
-  const news = t(invited ? 'duels.invited' : `duels.standings.${standing}`, {
+  if (!rival)
+    return (
+      <Card testID="duel">
+        <Txt color="soft">{t('duels.states.left')}</Txt>
+      </Card>
+    );
+
+  const invited = state === 'play' && duel.toMemberId === child.id;
+  const news = t(invited ? 'duels.invited' : `duels.states.${state}`, {
     name: rival.nickname,
     score: score ?? 0,
     total: DUEL_LENGTH,
@@ -59,7 +66,7 @@ export function MatchRow({
   return (
     <Card testID="duel">
       <View style={tw`flex-row flex-wrap items-center justify-between gap-2`}>
-        <Txt kind="heading" color={standing === 'won' ? 'good' : 'ink'} style={tw`shrink`}>
+        <Txt kind="heading" color={state === 'won' ? 'good' : 'ink'} style={tw`shrink`}>
           {news}
         </Txt>
         <Pill tone="good" icon="checkmark" label={t('duels.done')} />

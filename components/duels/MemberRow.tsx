@@ -14,7 +14,7 @@ export function MemberRow({
   testID,
   children,
 }: {
-  member: MemberCard;
+  member: Omit<MemberCard, 'memberId'>;
   detail?: string;
   testID: string;
   children?: ReactNode;

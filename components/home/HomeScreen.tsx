@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { NextLessonCard } from '@/components/lessons/NextLessonCard';
+import { DuelsToPlay } from '@/components/duels/DuelsToPlay';
 import { Button, Card, IconTile, Pill, Row, Screen, Section, Txt } from '@/components/ui';
 import { MODE_BADGES } from '@/constants/modes';
 import { FREE_ROUNDS_A_DAY, roundsLeft } from '@/domain/family/access';
@@ -38,6 +39,7 @@ export function HomeScreen(): ReactElement {
     <Screen aboveTabs testID="home">
       <ChildBanner />
       <ChallengeCard />
+      <DuelsToPlay />
       <NextLessonCard />
       <Section title={t('home.games')}>
         {left > 0 && left < Infinity && (

@@ -1,33 +1,25 @@
 import { useState, type ReactElement } from 'react';
+import { DeleteChild } from '@/components/profiles/DeleteChild';
 import { ProfileForm } from '@/components/setup/ProfileForm';
 import { Redirect } from '@/components/shell/Redirect';
 import { tell } from '@/components/shell/toast';
-import { Button, Notice } from '@/components/ui';
+import { Notice } from '@/components/ui';
 import { MOST_CHILDREN, type Profile } from '@/domain/family/child';
 import { useVoice } from '@/hooks/useSpeech';
 import { useWording } from '@/hooks/useWording';
 import { backToParentHome } from '@/lib/navigation';
-import { addChild, deleteChild, editProfile, findChild } from '@/store/family';
-import { sendRemovals } from '@/store/outbox';
-import { CodeDialog } from './CodePrompt';
+import { addChild, editProfile, findChild } from '@/store/family';
 
 /** Creates a child, at the id `new`, or edits one. */
 export function ChildEditor({ id }: { id: string }): ReactElement {
   const t = useWording();
   const voice = useVoice();
   const [child] = useState(() => findChild(id));
-  const [deleting, setDeleting] = useState(false);
   if (!child && id !== 'new') return <Redirect to={backToParentHome} />;
 
   function save(profile: Profile): void {
     if (child) editProfile(child.id, profile);
     else if (!addChild(profile)) tell('error', t('parent.tooMany', { count: MOST_CHILDREN }));
-    backToParentHome();
-  }
-
-  function remove(): void {
-    setDeleting(false);
-    void deleteChild(id).then(sendRemovals);
     backToParentHome();
   }
 
@@ -42,22 +34,7 @@ export function ChildEditor({ id }: { id: string }): ReactElement {
       <Notice tone={voice ? 'good' : 'warm'}>
         {t(voice ? 'parent.hasVoice' : 'parent.noVoice')}
       </Notice>
-      {child && (
-        <Button
-          look="danger"
-          icon="trash"
-          label={t('parent.deleteChild')}
-          onPress={() => setDeleting(true)}
-        />
-      )}
-      {child && deleting && (
-        <CodeDialog
-          title={t('parent.deleteTitle', { name: child.nickname })}
-          body={t('parent.deleteBody')}
-          onPass={remove}
-          onCancel={() => setDeleting(false)}
-        />
-      )}
+      {child && <DeleteChild child={child} onDeleted={backToParentHome} />}
     </ProfileForm>
   );
 }

@@ -1,12 +1,12 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { NewCode } from '@/components/setup/NewCode';
 import { TopBar } from '@/components/shell/TopBar';
 import { tell } from '@/components/shell/toast';
-import { Button, Field, Screen, Txt } from '@/components/ui';
+import { Button, Field, Screen, Section, Txt } from '@/components/ui';
 import { foldSecret, RECOVERY_KEY_LENGTH } from '@/domain/family/gate';
+import { useAutoLock } from '@/hooks/useAutoLock';
 import { useGate } from '@/hooks/useGate';
 import { useWording } from '@/hooks/useWording';
-import { onBackground } from '@/lib/foreground';
 import { replaceSecret } from '@/store/parent';
 
 export function ChangeCode({
@@ -18,7 +18,7 @@ export function ChangeCode({
 }): ReactElement {
   const t = useWording();
   async function change(code: string): Promise<void> {
-    await replaceSecret('parentCodeHash', code);
+    if (!(await replaceSecret('parentCodeHash', code))) return tell('error', t('safety.codeKept'));
     tell('success', t('parent.codeChanged'));
     onChanged();
   }
@@ -38,17 +38,17 @@ export function CodeRecovery({
   onPass: () => void;
 }): ReactElement {
   const t = useWording();
-  const [key, setKey] = useState('');
+  const [typed, setTyped] = useState('');
   const [incomplete, setIncomplete] = useState(false);
   const [accepted, setAccepted] = useState(false);
   const { locked, message, attempt } = useGate('recoveryKeyHash', () => setAccepted(true));
   // Leaving the app before choosing the new code asks for the key again.
-  useEffect(() => (accepted ? onBackground(onBack) : undefined), [accepted, onBack]);
+  useAutoLock(accepted, onBack);
 
   function submit(): void {
-    const whole = foldSecret(key).length === RECOVERY_KEY_LENGTH;
+    const whole = foldSecret(typed).length === RECOVERY_KEY_LENGTH;
     setIncomplete(!whole);
-    if (whole) void attempt(key);
+    if (whole) void attempt(typed);
   }
 
   if (accepted) return <ChangeCode onBack={onBack} onChanged={onPass} />;
@@ -60,14 +60,17 @@ export function CodeRecovery({
       <Txt color="soft">{t('parent.recoveryBody')}</Txt>
       <Field
         label={t('parent.recoveryKey')}
-        value={key}
-        onChangeText={setKey}
+        value={typed}
+        onChangeText={setTyped}
         onSubmitEditing={submit}
         autoCapitalize="characters"
         autoComplete="off"
         autoFocus
         error={incomplete ? t('parent.keyLength', { count: RECOVERY_KEY_LENGTH }) : message}
       />
+      <Section title={t('safety.noKeyTitle')}>
+        <Txt color="soft">{t('safety.noKeyBody')}</Txt>
+      </Section>
     </Screen>
   );
 }

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { Avatar } from '@/components/avatar/Avatar';
-import { LeftAside } from '@/components/shell/Mishaps';
 import { TopBar } from '@/components/shell/TopBar';
 import { tell } from '@/components/shell/toast';
 import { Button, Icon, Options, Row, Screen, Section, type IconName } from '@/components/ui';
 import type { WordingKey } from '@/constants/wording';
 import { MOST_CHILDREN } from '@/domain/family/child';
+import { nameAmong } from '@/domain/family/names';
 import { useFirstFrame } from '@/hooks/useFirstFrame';
 import { switchLanguage, useLanguage, useWording } from '@/hooks/useWording';
 import {
@@ -16,6 +16,7 @@ import {
   type ParentPage,
 } from '@/lib/navigation';
 import { useFamily } from '@/store/family';
+import { LooseEnds } from './LooseEnds';
 import { Report } from './Report';
 import { NextGradeOffer } from './YearNotices';
 
@@ -45,7 +46,7 @@ export function ParentHome(): ReactElement {
       testID="parent-home"
       header={<TopBar title={t('parent.title')} back={backToProfiles} />}
     >
-      <LeftAside />
+      <LooseEnds />
       {children.map((child) => (
         <NextGradeOffer key={child.id} child={child} />
       ))}
@@ -53,7 +54,10 @@ export function ParentHome(): ReactElement {
         <Options
           bare
           label={t('parent.children')}
-          options={children.map(({ id, nickname }) => ({ value: id, label: nickname }))}
+          options={children.map((child) => ({
+            value: child.id,
+            label: nameAmong(child, children),
+          }))}
           value={shown.id}
           onChange={setShownId}
         />
@@ -62,14 +66,14 @@ export function ParentHome(): ReactElement {
       {!firstFrame && (
         <>
           <Section title={t('parent.children')}>
-            {children.map(({ id, nickname, grade, equipped }) => (
+            {children.map((child) => (
               <Row
-                key={id}
+                key={child.id}
                 testID="edit-child"
-                title={nickname}
-                detail={`${grade} · ${t('parent.editChild')}`}
-                picture={<Avatar equipped={equipped} size={48} />}
-                onPress={() => openChildEditor(id)}
+                title={nameAmong(child, children)}
+                detail={`${child.grade} · ${t('parent.editChild')}`}
+                picture={<Avatar equipped={child.equipped} size={48} />}
+                onPress={() => openChildEditor(child.id)}
               />
             ))}
             <Button look="outlined" icon="add" label={t('parent.addChild')} onPress={add} />

@@ -1,15 +1,17 @@
 import type { ReactElement } from 'react';
 import { TopBar } from '@/components/shell/TopBar';
 import { Card, Icon, Screen, Txt } from '@/components/ui';
+import { KEPT_DAYS } from '@/domain/duels/retention';
 import { useWording } from '@/hooks/useWording';
 import { backToParentHome } from '@/lib/navigation';
 import { useTheme } from '@/lib/theme';
 
 const POINTS = [
-  ['device', 'phone-portrait-outline'],
-  ['reinstall', 'trash-outline'],
-  ['duels', 'people-outline'],
-  ['ads', 'eye-off-outline'],
+  ['parent.privacyPoints.device', 'phone-portrait-outline'],
+  ['parent.privacyPoints.reinstall', 'trash-outline'],
+  ['parent.privacyPoints.duels', 'people-outline'],
+  ['safety.retention', 'time-outline'],
+  ['parent.privacyPoints.ads', 'eye-off-outline'],
 ] as const;
 
 export function PrivacyScreen(): ReactElement {
@@ -20,7 +22,7 @@ export function PrivacyScreen(): ReactElement {
       {POINTS.map(([point, icon]) => (
         <Card key={point} style={tw`flex-row gap-3`}>
           <Icon name={icon} color="good" />
-          <Txt style={tw`flex-1`}>{t(`parent.privacyPoints.${point}`)}</Txt>
+          <Txt style={tw`flex-1`}>{t(point, KEPT_DAYS)}</Txt>
         </Card>
       ))}
     </Screen>

@@ -16,9 +16,10 @@ export const ChangeCodeScreen = (): ReactElement => (
 /** The old key holds until the parent says that the new one is noted. */
 export function RenewKeyScreen(): ReactElement {
   const t = useWording();
-  const [key] = useState(newRecoveryKey);
+  const [recoveryKey] = useState(newRecoveryKey);
   async function adopt(): Promise<void> {
-    await replaceSecret('recoveryKeyHash', key);
+    if (!(await replaceSecret('recoveryKeyHash', recoveryKey)))
+      return tell('error', t('safety.recoveryKeyKept'));
     tell('success', t('parent.keyRenewed'));
     backToParentHome();
   }
@@ -27,7 +28,7 @@ export function RenewKeyScreen(): ReactElement {
       header={<TopBar title={t('parent.recoveryKey')} back={backToParentHome} />}
       footer={<Button label={t('setup.keyNoted')} onPress={adopt} />}
     >
-      <RecoveryKey value={key} />
+      <RecoveryKey value={recoveryKey} />
     </Screen>
   );
 }

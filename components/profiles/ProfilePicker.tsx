@@ -4,6 +4,9 @@ import { Avatar } from '@/components/avatar/Avatar';
 import { Crest } from '@/components/shell/Crest';
 import { LeftAside } from '@/components/shell/Mishaps';
 import { Button, Icon, Notice, Screen, Tap, Txt } from '@/components/ui';
+import { nameAmong } from '@/domain/family/names';
+import { nextGradeToOffer } from '@/domain/learner/schoolYear';
+import { useToday } from '@/hooks/useClock';
 import { useWording } from '@/hooks/useWording';
 import { APP_TITLE } from '@/lib/identity';
 import { backToHome, openParentArea } from '@/lib/navigation';
@@ -19,6 +22,8 @@ export function ProfilePicker(): ReactElement {
   const { tw } = useTheme();
   const t = useWording();
   const children = useFamily((family) => family.children);
+  const today = useToday();
+  const gradeToConfirm = children.some((child) => nextGradeToOffer(child, today));
   return (
     <Screen
       footer={
@@ -40,22 +45,27 @@ export function ProfilePicker(): ReactElement {
             {t('home.who')}
           </Txt>
         </View>
-        {children.map(({ id, nickname, grade, equipped }) => (
+        {children.map((child) => (
           <Tap
-            key={id}
+            key={child.id}
             testID="profile"
-            onPress={() => enter(id)}
+            onPress={() => enter(child.id)}
             style={tw`flex-row items-center gap-4 rounded-3xl border-2 border-line bg-card p-3`}
           >
-            <Avatar equipped={equipped} size={76} />
+            <Avatar equipped={child.equipped} size={76} />
             <View style={tw`flex-1`}>
-              <Txt kind="title">{nickname}</Txt>
-              <Txt color="soft">{grade}</Txt>
+              <Txt kind="title">{nameAmong(child, children)}</Txt>
+              <Txt color="soft">{child.grade}</Txt>
             </View>
             <Icon name="play-circle" color="brand" size={40} />
           </Tap>
         ))}
         {children.length === 0 && <Notice>{t('home.noChild')}</Notice>}
+        {gradeToConfirm && (
+          <Txt color="soft" centered>
+            {t('safety.newYear')}
+          </Txt>
+        )}
         <LeftAside />
       </View>
     </Screen>

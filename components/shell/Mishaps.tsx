@@ -73,6 +73,7 @@ export function SaveFailure(): ReactElement | null {
   ) : null;
 }
 
+/** Says that some saves could not be opened. The parent area offers to discard them. */
 export function LeftAside(): ReactElement {
   const t = useWording();
   const faults = useFamily((family) => family.leftAside);

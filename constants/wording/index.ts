@@ -1,9 +1,11 @@
+import { classes } from './classes';
 import { common } from './common';
 import { duels } from './duels';
 import { explore } from './explore';
 import { home } from './home';
 import { parent } from './parent';
 import { play } from './play';
+import { safety } from './safety';
 import { setup } from './setup';
 import { year } from './year';
 
@@ -18,6 +20,8 @@ export const wordingIn = (language: Language) => ({
   explore: explore[language],
   parent: parent[language],
   duels: duels[language],
+  classes: classes[language],
+  safety: safety[language],
   year: year[language],
 });
 

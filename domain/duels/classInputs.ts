@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { isFault, type Fault } from '../../types/api';
+import { isErrorCode, type ErrorCode } from '../../types/api';
 import { lookOf } from '../rewards/avatar';
 import { CLASS_CODE_LENGTH } from './classCode';
 import { DUEL_LENGTH } from './duel';
@@ -7,12 +7,12 @@ import { hasContactDetails } from '../family/contactDetails';
 import { cleanNickname, nicknameFault } from '../family/nickname';
 import { hasRudeWord } from '../family/rudeWords';
 
-/** The rules of every input of the API, shared by the forms and the server. A broken rule's message is its `Fault`. */
+/** The rules of every input of the API, shared by the forms and the server. A broken rule's message is its `ErrorCode`. */
 
 export const PASSWORD_LENGTH = { least: 8, most: 128 };
 const EMAIL_LIMIT = 254;
 
-const as = (fault: Fault): { error: Fault } => ({ error: fault });
+const as = (errorCode: ErrorCode): { error: ErrorCode } => ({ error: errorCode });
 
 const id = z.uuid().check(z.toLowerCase());
 
@@ -93,7 +93,8 @@ export const classPath = z.object({ code: classCodeInput });
 export const memberPath = z.object({ code: classCodeInput, memberId: id });
 export const idPath = z.object({ id });
 
-export type Reading<T> = { value: T; fault?: undefined } | { fault: Fault; field?: string };
+export type Reading<T> =
+  { value: T; errorCode?: undefined } | { errorCode: ErrorCode; field?: string };
 
 /** Gives the cleaned value, or the first rule that it breaks. */
 export function readInput<T>(rules: z.ZodMiniType<T>, input: unknown): Reading<T> {
@@ -101,5 +102,5 @@ export function readInput<T>(rules: z.ZodMiniType<T>, input: unknown): Reading<T
   if (result.success) return { value: result.data };
   const [issue] = result.error.issues;
   const field = issue.code === 'unrecognized_keys' ? issue.keys[0] : issue.path[0]?.toString();
-  return { fault: isFault(issue.message) ? issue.message : 'badRequest', field };
+  return { errorCode: isErrorCode(issue.message) ? issue.message : 'badRequest', field };
 }

@@ -1,10 +1,11 @@
-import type { MemberCard } from '@/types/api';
+import type { ErrorCode, MemberCard } from '@/types/api';
 import { lookOf } from '../rewards/avatar';
 import { nicknameInput, readInput } from './classInputs';
 import type { Child } from '../saves';
 
-export const hasRefusedNickname = (child: Child): boolean =>
-  !!readInput(nicknameInput, child.nickname).fault;
+/** Why the class may not be shown the child's nickname, if it may not. */
+export const nicknameErrorOf = (child: Child): ErrorCode | undefined =>
+  readInput(nicknameInput, child.nickname).errorCode;
 
 export const cardOf = ({ id, nickname, equipped }: Child): MemberCard => ({
   memberId: id,
@@ -12,16 +13,15 @@ export const cardOf = ({ id, nickname, equipped }: Child): MemberCard => ({
   avatarEquipped: lookOf(equipped),
 });
 
-/** The card to send so that classmates see the child as they now are, or nothing if they already do. A refused nickname leaves the old one. */
-export function cardUpdate(child: Child, shown: MemberCard): MemberCard | undefined {
-  const card = { ...cardOf(child), ...(hasRefusedNickname(child) && { nickname: shown.nickname }) };
-  const same =
-    card.nickname === shown.nickname &&
-    Object.entries(card.avatarEquipped).every(
-      ([slot, item]) => shown.avatarEquipped[slot] === item,
-    );
-  return same ? undefined : card;
-}
+/** How classmates should now see the child. A refused nickname leaves the one that they see. */
+export const cardReplacing = (child: Child, shown: MemberCard): MemberCard => ({
+  ...cardOf(child),
+  ...(nicknameErrorOf(child) && { nickname: shown.nickname }),
+});
+
+export const looksTheSame = (card: MemberCard, shown: MemberCard): boolean =>
+  card.nickname === shown.nickname &&
+  Object.entries(card.avatarEquipped).every(([slot, item]) => shown.avatarEquipped[slot] === item);
 
 /** The class's duels end with the membership. */
 export const withoutClass = (child: Child): Child => ({

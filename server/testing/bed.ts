@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, before, beforeEach } from 'node:test';
 import type { FastifyInstance } from 'fastify';
-import { FAULT_STATUS, type Fault, type FaultBody } from '../../types/api';
+import { ERROR_STATUS, type ErrorCode, type ErrorBody } from '../../types/api';
 import { buildServer } from '../app';
 import { openEmbedded, openPostgres, type Database } from '../database';
 import { readSettings } from '../settings';
@@ -53,10 +53,14 @@ export function testBed(env: Record<string, string> = {}): Bed {
   return bed;
 }
 
-export async function refused(call: Promise<Answer>, fault: Fault, field?: string): Promise<void> {
+export async function refused(
+  call: Promise<Answer>,
+  errorCode: ErrorCode,
+  field?: string,
+): Promise<void> {
   const { status, body } = await call;
-  assert.deepEqual([status, (body as FaultBody)?.error], [FAULT_STATUS[fault], fault]);
-  if (field) assert.equal((body as FaultBody).field, field);
+  assert.deepEqual([status, (body as ErrorBody)?.error], [ERROR_STATUS[errorCode], errorCode]);
+  if (field) assert.equal((body as ErrorBody).field, field);
 }
 
 /** How many of the answers have each status. */

@@ -13,7 +13,7 @@ import { Obstacle, obstacleFor } from './Obstacle';
 /** Enough to leave the classmates within reach. */
 const SHOWN_AT_FIRST = 3;
 
-export function DuelBoard({ classCode }: { classCode: string }): ReactElement {
+export function DuelLobby({ classCode }: { classCode: string }): ReactElement {
   const t = useWording();
   const [showAll, setShowAll] = useState(false);
 
@@ -25,11 +25,11 @@ export function DuelBoard({ classCode }: { classCode: string }): ReactElement {
       failure === 'memberNotFound';
     tell(
       'error',
-      t(ofTheDuel ? `duels.refusals.${failure}` : `duels.obstacles.${obstacleFor(failure)}.title`),
+      t(ofTheDuel ? `duels.setbacks.${failure}` : `duels.obstacles.${obstacleFor(failure)}.title`),
     );
   }
 
-  const { board, failure, refreshing, refresh, start, starting, lastPlayedId } = useDuels(
+  const { lobby, failure, refreshing, refresh, start, starting, lastPlayedId } = useDuels(
     useChild(),
     classCode,
     explain,
@@ -40,9 +40,8 @@ export function DuelBoard({ classCode }: { classCode: string }): ReactElement {
         <Button label={t('common.retry')} icon="refresh" busy={refreshing} onPress={refresh} />
       </Obstacle>
     );
-  if (!board) return <Waiting />;
-  const { toPlay, others, classmates } = board;
-  if (classmates.length === 0) return <Obstacle kind="alone" />;
+  if (!lobby) return <Waiting />;
+  const { toPlay, others, classmates } = lobby;
   const latestFirst = [...others].sort(
     (a, b) => Number(b.duel.id === lastPlayedId) - Number(a.duel.id === lastPlayedId),
   );
@@ -52,11 +51,11 @@ export function DuelBoard({ classCode }: { classCode: string }): ReactElement {
       {toPlay.length > 0 && (
         <Section title={t('duels.yourTurn')}>
           {toPlay.map((match) => {
-            const verb = match.standing === 'resume' ? 'resume' : 'play';
+            const verb = match.state === 'resume' ? 'resume' : 'play';
             const action = (
               <Button
                 label={t(`duels.${verb}`)}
-                aria-label={t(`duels.${verb}Against`, { name: match.rival.nickname })}
+                aria-label={t(`duels.${verb}Against`, { name: match.rival?.nickname ?? '' })}
                 busy={starting === match.duel}
                 onPress={() => start(match.duel)}
               />
@@ -79,26 +78,30 @@ export function DuelBoard({ classCode }: { classCode: string }): ReactElement {
           )}
         </Section>
       )}
-      <Section title={t('duels.yourClass')}>
-        {classmates.map(({ member, engaged }) => (
-          <MemberRow
-            key={member.memberId}
-            testID="classmate"
-            member={member}
-            detail={engaged ? t('duels.engaged') : undefined}
-          >
-            {!engaged && (
-              <Button
-                look="outlined"
-                label={t('duels.challenge')}
-                aria-label={t('duels.challengeName', { name: member.nickname })}
-                busy={starting === member}
-                onPress={() => start(member)}
-              />
-            )}
-          </MemberRow>
-        ))}
-      </Section>
+      {classmates.length === 0 ? (
+        <Obstacle kind="alone" />
+      ) : (
+        <Section title={t('duels.yourClass')}>
+          {classmates.map(({ member, engaged }) => (
+            <MemberRow
+              key={member.memberId}
+              testID="classmate"
+              member={member}
+              detail={engaged ? t('duels.engaged') : undefined}
+            >
+              {!engaged && (
+                <Button
+                  look="outlined"
+                  label={t('duels.challenge')}
+                  aria-label={t('duels.challengeName', { name: member.nickname })}
+                  busy={starting === member}
+                  onPress={() => start(member)}
+                />
+              )}
+            </MemberRow>
+          ))}
+        </Section>
+      )}
     </>
   );
 }

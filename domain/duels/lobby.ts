@@ -1,6 +1,8 @@
-import type { ClassMember, Duel } from '@/types/api';
+import type { ClassMember, ClosingReason, Duel } from '@/types/api';
 import type { Bank } from '../questions/bank';
 import { isOpen, rivalOf, scoreBy } from './duel';
+import { canAskAll } from './duelQuestions';
+import { numberedName } from '../family/names';
 import { keepRound } from '../round/round';
 import type { Child, Round } from '../saves';
 
@@ -10,19 +12,20 @@ export interface ClassNews {
   duels: Duel[];
 }
 
-/** Where a duel stands for one child. `unsent`: played, with the score still on the device. `otherGrade`: its questions are not in the child's bank. */
-export type Standing =
-  'play' | 'resume' | 'unsent' | 'waiting' | 'otherGrade' | 'expired' | 'won' | 'lost' | 'drawn';
+/** Where a duel stands for one child. `unsent`: played, with the score still on the device. */
+export type MatchState =
+  'play' | 'resume' | 'unsent' | 'waiting' | 'expired' | ClosingReason | 'won' | 'lost' | 'drawn';
 
 export interface Match {
   duel: Duel;
-  rival: ClassMember;
-  standing: Standing;
+  /** Missing once they have left the class. */
+  rival?: ClassMember;
+  state: MatchState;
   /** The child's own score, once they have played. */
   score: number | null;
 }
 
-export interface Board {
+export interface Lobby {
   toPlay: Match[];
   /** Newest first. */
   others: Match[];
@@ -38,41 +41,54 @@ const ownScore = (child: Child, duel: Duel): number | null =>
   child.unsentScores.find(({ duelId }) => duelId === duel.id)?.score ??
   null;
 
-function standingOf(duel: Duel, child: Child, bank: Bank): Standing {
-  if (duel.status === 'expired') return 'expired';
+function stateOf(duel: Duel, child: Child, bank: Bank): MatchState {
+  if (duel.status === 'expired') return duel.reason ?? 'expired';
   if (duel.status === 'done') {
     const lead = scoreBy(duel, child.id)! - scoreBy(duel, rivalOf(duel, child.id))!;
     return lead > 0 ? 'won' : lead < 0 ? 'lost' : 'drawn';
   }
   if (scoreBy(duel, child.id) !== null) return 'waiting';
   if (ownScore(child, duel) !== null) return 'unsent';
-  if (!duel.questionIds.every((id) => bank.questionById.has(id))) return 'otherGrade';
+  if (!canAskAll(bank, duel.questionIds)) return 'unplayable';
   return roundOf(child, duel)?.attempts.length ? 'resume' : 'play';
 }
 
-export function boardOf({ members, duels }: ClassNews, child: Child, bank: Bank): Board {
-  const matches = duels
-    .flatMap((duel): Match[] => {
+/** Namesakes are numbered in the order in which they joined, which is the server's. */
+const toldApart = (members: ClassMember[]): ClassMember[] =>
+  members.map((member) => ({ ...member, nickname: numberedName(member, members) }));
+
+const isToPlay = ({ state }: Match): boolean => state === 'play' || state === 'resume';
+
+export function lobbyOf(news: ClassNews, child: Child, bank: Bank): Lobby {
+  const members = toldApart(news.members).filter(({ memberId }) => memberId !== child.id);
+
+  const matches = news.duels
+    .map((duel): Match => {
       const rival = members.find(({ memberId }) => memberId === rivalOf(duel, child.id));
-      return rival
-        ? [{ duel, rival, standing: standingOf(duel, child, bank), score: ownScore(child, duel) }]
-        : [];
+      const state = rival ? stateOf(duel, child, bank) : 'left';
+      return { duel, rival, state, score: ownScore(child, duel) };
     })
     .sort((a, b) => Date.parse(b.duel.createdAt) - Date.parse(a.duel.createdAt));
-  const isToPlay = ({ standing }: Match): boolean => standing === 'play' || standing === 'resume';
+
   const classmates = members
-    .filter(({ memberId }) => memberId !== child.id)
     .sort((a, b) => a.nickname.localeCompare(b.nickname, 'fr'))
     .map((member) => ({
       member,
       engaged: matches.some(({ duel, rival }) => rival === member && isOpen(duel)),
     }));
+
   return {
     toPlay: matches.filter(isToPlay),
     others: matches.filter((match) => !isToPlay(match)),
     classmates,
   };
 }
+
+/** The open duels that this device cannot play, and must close so that the rival is told. */
+export const duelsToClose = ({ others }: Lobby): Duel[] =>
+  others
+    .filter(({ duel, state }) => state === 'unplayable' && isOpen(duel))
+    .map(({ duel }) => duel);
 
 /** Readies the duel for the round engine. One already started keeps its answers, and one already played is never played again. */
 export function withDuelRound(child: Child, duel: Duel, date: string): Child {

@@ -1,31 +1,31 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import type { ZodMiniType } from 'zod/mini';
 import { readInput } from '../domain/duels/classInputs';
-import { FAULT_STATUS, type Fault, type FaultBody } from '../types/api';
+import { ERROR_STATUS, type ErrorCode, type ErrorBody } from '../types/api';
 import { sqlStateOf } from './database';
 
-export class Refusal extends Error {
+export class ApiError extends Error {
   constructor(
-    readonly fault: Fault,
+    readonly errorCode: ErrorCode,
     readonly details: { field?: string; retryAfterSeconds?: number } = {},
   ) {
-    super(fault);
+    super(errorCode);
   }
 }
 
 /** The cleaned input, or a refusal that names the rule that it breaks. */
 export function checked<T>(rules: ZodMiniType<T>, input: unknown): T {
   const reading = readInput(rules, input);
-  if (reading.fault) throw new Refusal(reading.fault, { field: reading.field });
+  if (reading.errorCode) throw new ApiError(reading.errorCode, { field: reading.field });
   return reading.value;
 }
 
-function refusalFor(error: FastifyError): Refusal {
-  if (error instanceof Refusal) return error;
-  if (error.statusCode === FAULT_STATUS.tooLarge) return new Refusal('tooLarge');
+function apiErrorFor(error: FastifyError): ApiError {
+  if (error instanceof ApiError) return error;
+  if (error.statusCode === ERROR_STATUS.tooLarge) return new ApiError('tooLarge');
   if (error.code?.startsWith('FST_ERR_CTP_'))
-    return new Refusal(error.statusCode === FAULT_STATUS.notJson ? 'notJson' : 'badJson');
-  return new Refusal(error.statusCode && error.statusCode < 500 ? 'badRequest' : 'serverError');
+    return new ApiError(error.statusCode === ERROR_STATUS.notJson ? 'notJson' : 'badJson');
+  return new ApiError(error.statusCode && error.statusCode < 500 ? 'badRequest' : 'serverError');
 }
 
 /** A database error's message quotes the query's values, so only its kind and its frames are logged. */
@@ -42,10 +42,10 @@ export function answerError(
   request: FastifyRequest,
   reply: FastifyReply,
 ): FastifyReply {
-  const { fault, details } = refusalFor(error);
-  if (fault === 'serverError') request.log.error(withoutValues(error), 'request failed');
+  const { errorCode, details } = apiErrorFor(error);
+  if (errorCode === 'serverError') request.log.error(withoutValues(error), 'request failed');
   if (details.retryAfterSeconds) reply.header('retry-after', details.retryAfterSeconds);
   return reply
-    .status(FAULT_STATUS[fault])
-    .send({ error: fault, field: details.field } satisfies FaultBody);
+    .status(ERROR_STATUS[errorCode])
+    .send({ error: errorCode, field: details.field } satisfies ErrorBody);
 }
