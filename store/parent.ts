@@ -26,12 +26,18 @@ export async function installDevice(
   saveDevice(deviceFrom(known, children, Date.now()));
 }
 
-/** When each lock ends, on the clock that cannot be set. The date is read once, when first seen. */
+/** When each lock ends on the clock that cannot be set, counted from when it was first seen. */
 const lockEnds = new WeakMap<Device['gate'], number>();
 
+/** A lock ends once both the date and the running time say so. */
 export function secondsLocked(gate: Device['gate']): number {
-  if (!lockEnds.has(gate)) lockEnds.set(gate, tick() + 1000 * lockSecondsLeft(gate, Date.now()));
-  return Math.max(0, Math.ceil(Math.round(lockEnds.get(gate)! - tick()) / 1000));
+  const byDate = lockSecondsLeft(gate, Date.now());
+  if (!lockEnds.has(gate)) lockEnds.set(gate, tick() + 1000 * byDate);
+  const byRunningTime = Math.ceil(Math.round(lockEnds.get(gate)! - tick()) / 1000);
+
+  // A date before the lock is wrong, and might take years to reach its end.
+  const dateIsWrong = !!gate.lockedAt && Date.now() < Date.parse(gate.lockedAt);
+  return Math.max(0, byRunningTime, dateIsWrong ? 0 : byDate);
 }
 
 /**

@@ -1,7 +1,6 @@
-import { useContext, useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button, Dialog, DigitBoxes, FieldError, Notice } from '@/components/ui';
-import { IsConcealed } from '@/components/ui/Concealable';
 import { PARENT_CODE_DIGITS } from '@/domain/family/gate';
 import { useGate } from '@/hooks/useGate';
 import { useWording } from '@/hooks/useWording';
@@ -20,7 +19,7 @@ export function CodePrompt({ onPass }: { onPass: () => void }): ReactElement {
   );
 }
 
-/** Asks for the code again before a purchase, a restore or a deletion. The gate's closing cancels it. */
+/** Asks for the code again before a purchase, a restore or a deletion. */
 export function CodeDialog({
   title,
   body,
@@ -33,11 +32,6 @@ export function CodeDialog({
   onCancel: () => void;
 }): ReactElement {
   const t = useWording();
-  const gateClosed = useContext(IsConcealed);
-  useEffect(() => {
-    if (gateClosed) onCancel();
-  }, [gateClosed, onCancel]);
-
   return (
     <Dialog
       title={title}

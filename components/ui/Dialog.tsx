@@ -1,4 +1,11 @@
-import { createContext, useContext, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { KeyboardAvoidingView, Modal, Platform, ScrollView, View } from 'react-native';
 import { useTheme } from '@/lib/theme';
 import { IsConcealed } from './Concealable';
@@ -52,7 +59,13 @@ function DialogWindow({ title, body, onDismiss, children }: DialogProps): ReactE
   );
 }
 
-/** A question over the screen. Render it only while it is asked. */
+/** A question over the screen. Render it only while it is asked. Concealing its screen dismisses it. */
 export function Dialog(props: DialogProps): ReactElement | null {
-  return useContext(IsConcealed) ? null : <DialogWindow {...props} />;
+  const { onDismiss } = props;
+  const concealed = useContext(IsConcealed);
+  useEffect(() => {
+    if (concealed) onDismiss();
+  }, [concealed, onDismiss]);
+
+  return concealed ? null : <DialogWindow {...props} />;
 }
