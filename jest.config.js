@@ -3,6 +3,18 @@ const shared = {
   modulePathIgnorePatterns: ['<rootDir>/(dist|\\.cache)/'],
 };
 
+const reactNative = {
+  ...shared,
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '<rootDir>/testing/seed.ts',
+    '<rootDir>/testing/nativeMocks.ts',
+  ],
+  transformIgnorePatterns: [
+    'node_modules/(?!(jest-)?react-native|@react-native|expo|@expo|@react-navigation|twrnc|i18n-js|make-plural|toastify|@gorhom)',
+  ],
+};
+
 /** @type {import('jest').Config} */
 module.exports = {
   projects: [
@@ -15,18 +27,16 @@ module.exports = {
       setupFiles: ['<rootDir>/testing/seed.ts'],
     },
     {
-      ...shared,
+      ...reactNative,
       displayName: 'app',
       preset: 'jest-expo',
       testMatch: ['<rootDir>/(components|hooks|store|services|lib)/**/*.test.ts?(x)'],
-      setupFiles: [
-        'react-native-gesture-handler/jestSetup',
-        '<rootDir>/testing/seed.ts',
-        '<rootDir>/testing/nativeMocks.ts',
-      ],
-      transformIgnorePatterns: [
-        'node_modules/(?!(jest-)?react-native|@react-native|expo|@expo|@react-navigation|twrnc|i18n-js|make-plural|toastify|@gorhom)',
-      ],
     },
+    ...['ios', 'android'].map((platform) => ({
+      ...reactNative,
+      displayName: platform,
+      preset: `jest-expo/${platform}`,
+      testMatch: ['<rootDir>/testing/phone/*.test.ts'],
+    })),
   ],
 };

@@ -25,7 +25,6 @@ const TASKS = {
     run('tsx', ['scripts/web/serve.ts']);
   },
   phone() {
-    buildContent();
     run('expo', ['start', ...args]);
   },
   bench() {
@@ -33,7 +32,10 @@ const TASKS = {
     buildWeb();
     run('tsx', ['scripts/bench/app.ts', ...args]);
   },
-  e2e: browserTests,
+  e2e() {
+    buildContent();
+    browserTests();
+  },
   test() {
     buildContent();
     run('prettier', ['--check', '--log-level=warn', '.']);

@@ -8,6 +8,7 @@ const APP_INPUTS = [
   'assets',
   'components',
   'constants',
+  'content/pictures.txt',
   'content/pipeline',
   'content/sources',
   'domain',
@@ -21,6 +22,7 @@ const APP_INPUTS = [
   'babel.config.js',
   'metro.config.js',
   'package.json',
+  'package-lock.json',
 ];
 
 /** Installs the dependencies if they are missing, or older than the lock file. */
@@ -38,7 +40,6 @@ export function buildWeb() {
   const dist = process.env.DIST_DIR ?? 'dist';
   const settings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
   whenStale({ stamp: path.join(dist, '.stamp'), inputs: APP_INPUTS, settings }, () => {
-    buildContent();
     run('expo', ['export', '--platform', 'web', '--output-dir', dist], { NODE_ENV: 'production' });
     run('tsx', ['scripts/web/compress.ts', dist]);
   });

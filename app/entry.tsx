@@ -1,9 +1,16 @@
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
+import type { ReactElement } from 'react';
+import { useFreshActivity } from '@/hooks/useFreshActivity';
 import { loadFamily } from '@/store/family';
 import { App } from './App';
 
 void preventAutoHideAsync();
 void loadFamily();
 
-registerRootComponent(App);
+function Root(): ReactElement {
+  useFreshActivity();
+  return <App />;
+}
+
+registerRootComponent(Root);
