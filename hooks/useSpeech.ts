@@ -29,4 +29,3 @@ export function useSpeech(text: string, unasked?: string): (() => void) | undefi
   );
   return voice ? () => speak(text, voice) : undefined;
 }
-export { useVoice };

@@ -41,11 +41,9 @@ export const openStage = (stage: number): void =>
   navigation.navigate('Play', { mode: 'road', stage });
 export const openDuel = (duelId: string): void =>
   navigation.navigate('Play', { mode: 'duel', duel: duelId });
+/** From a lesson over a round or Results, it returns to that play screen. */
 export const openPractice = (notionId: string): void =>
-  navigation.navigate('Play', { mode: 'practice', notion: notionId });
-
-/** Keeps the play screen in place, and points its address at another stage. */
-export const switchStage = (stage: number): void => navigation.setParams({ stage });
+  navigation.navigate('Play', { mode: 'practice', notion: notionId }, { pop: true });
 
 // The parent's screens. All but the first are opened from within the parent area.
 

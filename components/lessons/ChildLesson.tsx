@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Waiting } from '@/components/shell/Waiting';
 import { closureOf } from '@/domain/learner/openNotions';
 import { notionState } from '@/domain/learner/progress';
+import { needsReadingAloud } from '@/domain/questions/reading';
 import { useChild } from '@/hooks/useChild';
 import { useToday } from '@/hooks/useClock';
 import { useLessonTime } from '@/hooks/useLessonTime';
@@ -31,7 +32,7 @@ export function ChildLesson({ id, onBack }: { id: string; onBack: () => void }):
       id={id}
       onBack={onBack}
       onPractise={isOwn ? practise : undefined}
-      readsAloud={child.grade === 'CP' || child.easyReading}
+      readsAloud={needsReadingAloud(child)}
     >
       {isOwn && (
         <NotionStatus

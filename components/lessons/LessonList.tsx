@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { inFrench, ItemSpeaker } from '@/components/play/SpeakerButton';
 import { TopBar } from '@/components/shell/TopBar';
 import { Waiting } from '@/components/shell/Waiting';
 import { Button, IconTile, Meter, Options, Screen, Txt } from '@/components/ui';
@@ -8,6 +9,8 @@ import { closureOf } from '@/domain/learner/openNotions';
 import { countInState, notionState } from '@/domain/learner/progress';
 import type { Bank } from '@/domain/questions/bank';
 import { plainText } from '@/domain/questions/markup';
+import { isLearningToRead } from '@/domain/questions/reading';
+import { spoken } from '@/domain/questions/spoken';
 import { useChild } from '@/hooks/useChild';
 import { useToday } from '@/hooks/useClock';
 import { useBank } from '@/hooks/useLoaded';
@@ -62,6 +65,13 @@ function OwnLessons({ bank }: { bank: Bank }): ReactElement {
         testID={`notion-${notion.id}`}
         notion={notion}
         status={<NotionStatus state={state} closure={closure} />}
+        speaker={
+          isLearningToRead(bank.grade) && (
+            <ItemSpeaker
+              text={inFrench((say) => [spoken(notion.title), say(`year.states.${state}`)])}
+            />
+          )
+        }
         muted={!!closure}
         onPress={() => openLesson(notion.id)}
       >

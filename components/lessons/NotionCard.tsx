@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Icon, Tap, Txt, type IconName } from '@/components/ui';
-import { quotedText } from '@/domain/questions/markup';
+import { Icon, Marked, Tap, type IconName } from '@/components/ui';
 import { useTheme } from '@/lib/theme';
 import type { Notion } from '@/types/content';
 
@@ -9,6 +8,8 @@ interface NotionCardProps {
   notion: Notion;
   /** Under the title, and tapped with it. */
   status?: ReactNode;
+  /** Beside the part that is tapped. */
+  speaker?: ReactNode;
   /** Stands back, for a notion that rounds don't ask. */
   muted?: boolean;
   /** Set when a tap shows or hides `children`. */
@@ -27,6 +28,7 @@ function chevron(expanded: boolean | undefined): IconName {
 export function NotionCard({
   notion,
   status,
+  speaker,
   muted,
   expanded,
   onPress,
@@ -36,20 +38,23 @@ export function NotionCard({
   const { tw } = useTheme();
   return (
     <View style={tw.style('rounded-2xl border border-line', muted ? 'bg-page' : 'bg-card')}>
-      <Tap
-        testID={testID}
-        aria-expanded={expanded}
-        onPress={onPress}
-        style={tw`min-h-14 flex-row items-center gap-3 p-3`}
-      >
-        <View style={tw`flex-1 gap-1`}>
-          <Txt kind="heading" color={muted ? 'soft' : 'ink'} french>
-            {quotedText(notion.title)}
-          </Txt>
-          {status}
-        </View>
-        <Icon name={chevron(expanded)} color="soft" size={20} />
-      </Tap>
+      <View style={tw`flex-row items-center`}>
+        <Tap
+          testID={testID}
+          aria-expanded={expanded}
+          onPress={onPress}
+          style={tw`min-h-14 flex-1 flex-row items-center gap-3 p-3`}
+        >
+          <View style={tw`flex-1 gap-1`}>
+            <Marked kind="heading" color={muted ? 'soft' : 'ink'}>
+              {notion.title}
+            </Marked>
+            {status}
+          </View>
+          <Icon name={chevron(expanded)} color="soft" size={20} />
+        </Tap>
+        {speaker ? <View style={tw`pr-3`}>{speaker}</View> : null}
+      </View>
       {children ? <View style={tw`gap-2 px-3 pb-3`}>{children}</View> : null}
     </View>
   );

@@ -3,14 +3,14 @@ import { SpeakerButton } from '@/components/play/SpeakerButton';
 import { LostScreen } from '@/components/shell/Mishaps';
 import { TopBar } from '@/components/shell/TopBar';
 import { Waiting } from '@/components/shell/Waiting';
-import { Button, Card, Screen, Txt, type Tone } from '@/components/ui';
-import { quotedText } from '@/domain/questions/markup';
+import { Button, Card, Marked, Screen, Txt, type Tone } from '@/components/ui';
 import { inTurn, spoken } from '@/domain/questions/spoken';
 import { useBank } from '@/hooks/useLoaded';
 import { useWording } from '@/hooks/useWording';
-import { GRADES, type Grade, type Marked, type Notion } from '@/types/content';
-import { ConjugationTables } from './ConjugationTables';
+import { GRADES, type Grade, type Notion } from '@/types/content';
+import { ConjugationTable } from './ConjugationTable';
 import { LessonText } from './LessonText';
+import { WorkedExample } from './WorkedExample';
 
 interface RuleScreenProps {
   /** The notion's id. */
@@ -32,7 +32,7 @@ const spokenLesson = ({ title, worked, ruleText, check, examples }: Notion): str
     ),
   );
 
-function Part({ title, tone, text }: { title: string; tone?: Tone; text: Marked }): ReactElement {
+function Part({ title, tone, text }: { title: string; tone?: Tone; text: string }): ReactElement {
   return (
     <Card tone={tone}>
       <Txt kind="heading" role="heading" color={tone}>
@@ -81,14 +81,14 @@ function Lesson({
         )
       }
     >
-      <Txt kind="title" role="heading" color="good" french>
-        {quotedText(notion.title)}
-      </Txt>
+      <Marked kind="title" role="heading" color="good">
+        {notion.title}
+      </Marked>
       {children}
-      <Card tone="info">
-        <LessonText>{[notion.worked.example, ...notion.worked.steps].join('\n\n')}</LessonText>
-      </Card>
-      {notion.tables.length > 0 && <ConjugationTables tables={notion.tables} />}
+      <WorkedExample worked={notion.worked} />
+      {notion.tables.map((table, i) => (
+        <ConjugationTable key={i} {...table} />
+      ))}
       <Part title={t('year.lessons.rule')} text={notion.ruleText} />
       <Part title={t('explore.check')} tone="warm" text={notion.check} />
       <Part title={t('explore.examples')} tone="info" text={notion.examples.join('\n\n')} />

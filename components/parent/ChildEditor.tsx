@@ -5,10 +5,11 @@ import { Redirect } from '@/components/shell/Redirect';
 import { tell } from '@/components/shell/toast';
 import { Notice } from '@/components/ui';
 import { MOST_CHILDREN, type Profile } from '@/domain/family/child';
-import { useVoice } from '@/hooks/useSpeech';
 import { useWording } from '@/hooks/useWording';
 import { backToParentHome } from '@/lib/navigation';
 import { addChild, editProfile, findChild } from '@/store/family';
+import { useVoice } from '@/store/voice';
+import { VoiceNotice } from './VoiceNotice';
 
 /** Creates a child, at the id `new`, or edits one. */
 export function ChildEditor({ id }: { id: string }): ReactElement {
@@ -31,9 +32,7 @@ export function ChildEditor({ id }: { id: string }): ReactElement {
       submitLabel={t('common.save')}
       onSubmit={save}
     >
-      <Notice tone={voice ? 'good' : 'warm'}>
-        {t(voice ? 'parent.hasVoice' : 'parent.noVoice')}
-      </Notice>
+      {voice ? <Notice tone="good">{t('parent.hasVoice')}</Notice> : <VoiceNotice />}
       {child && <DeleteChild child={child} onDeleted={backToParentHome} />}
     </ProfileForm>
   );

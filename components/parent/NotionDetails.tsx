@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button, Span, Txt } from '@/components/ui';
+import { Button, Marked, Span, Txt } from '@/components/ui';
 import { closureOf } from '@/domain/learner/openNotions';
 import { pastMistakes, type PastMistake } from '@/domain/learner/pastMistakes';
 import type { Bank } from '@/domain/questions/bank';
-import { plainText, quotedText } from '@/domain/questions/markup';
+import { plainText } from '@/domain/questions/markup';
 import type { Child, Mastery } from '@/domain/saves';
 import { isKeptByAGame } from '@/domain/selection/eligible';
 import { useChildName } from '@/hooks/useChildName';
@@ -56,9 +56,9 @@ function Mistake({ question, shown, given, expected }: PastMistake): ReactElemen
   const t = useWording();
   return (
     <View testID="past-mistake" style={tw`rounded-xl bg-page px-3 py-2`}>
-      <Txt kind="small" color="soft" french>
-        {quotedText(question.prompt)}
-      </Txt>
+      <Marked kind="small" color="soft">
+        {question.prompt}
+      </Marked>
       {shown ? <Txt french>{shown}</Txt> : null}
       <Txt color="soft">
         {t('year.report.given')}{' '}
@@ -107,7 +107,7 @@ export function NotionDetails({
       {closure !== 'later' && (
         <Button
           key={closure}
-          look="plain"
+          look="outlined"
           label={t(isAside ? 'year.report.bringBack' : 'year.putAside')}
           onPress={() => (isAside ? bringBack : putAside)(child.id, notion.id)}
         />

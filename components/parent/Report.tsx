@@ -6,6 +6,7 @@ import { adviceFor } from '@/domain/learner/advice';
 import { WEAK_BELOW } from '@/domain/learner/learner';
 import { masteryBySubject, type SubjectMastery } from '@/domain/learner/report';
 import { plainText } from '@/domain/questions/markup';
+import { needsReadingAloud } from '@/domain/questions/reading';
 import type { Child } from '@/domain/saves';
 import { useChildName } from '@/hooks/useChildName';
 import { useToday } from '@/hooks/useClock';
@@ -16,6 +17,7 @@ import type { Grade, Notion } from '@/types/content';
 import { ActivityCard } from './ActivityCard';
 import { PracticeButton } from './NotionDetails';
 import { AllNotions, WeakPoints } from './NotionReports';
+import { VoiceNotice } from './VoiceNotice';
 import { LevelNotice } from './YearNotices';
 
 function SubjectBar({ subject, mastery, grade }: SubjectMastery & { grade: Grade }): ReactElement {
@@ -76,6 +78,7 @@ export function Report({ child }: { child: Child }): ReactElement {
       ) : (
         <Notice>{t('parent.noData', { name })}</Notice>
       )}
+      {needsReadingAloud(child) && <VoiceNotice />}
       <LevelNotice child={child} />
       <AdviceCard child={child} notions={bank.notions} />
       <Section title={t('parent.mastery')}>

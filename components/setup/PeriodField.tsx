@@ -1,9 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button, Card, Options, Txt } from '@/components/ui';
+import { Button, Card, Marked, Options, Txt } from '@/components/ui';
 import { openNotions } from '@/domain/learner/openNotions';
 import { periodOf } from '@/domain/learner/schoolYear';
-import { quotedText } from '@/domain/questions/markup';
 import type { Learner } from '@/domain/saves';
 import { useBank } from '@/hooks/useLoaded';
 import { useWording } from '@/hooks/useWording';
@@ -37,6 +36,7 @@ export function PeriodField({ grade, learner, today, onChange }: PeriodFieldProp
       {changing ? (
         <>
           <Options
+            stacked
             label={t('year.form.period')}
             options={PERIODS.map((value) => ({ value, label: t(`year.form.periods.${value}`) }))}
             value={period}
@@ -47,12 +47,14 @@ export function PeriodField({ grade, learner, today, onChange }: PeriodFieldProp
             {notions
               .filter((notion) => notion.period === period)
               .map((notion) => {
-                const title = quotedText(notion.title);
+                const { title } = notion;
                 const isOpen = open.includes(notion);
                 return (
-                  <Txt key={notion.id} role="listitem" color={isOpen ? 'ink' : 'soft'}>
-                    • {isOpen ? title : t('year.form.soon', { notion: title })}
-                  </Txt>
+                  <Marked
+                    key={notion.id}
+                    role="listitem"
+                    color={isOpen ? 'ink' : 'soft'}
+                  >{`• ${isOpen ? title : t('year.form.soon', { notion: title })}`}</Marked>
                 );
               })}
           </View>

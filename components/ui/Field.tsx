@@ -47,6 +47,8 @@ interface OptionsProps<T> {
   label: string;
   /** The label is for screen readers only. */
   bare?: boolean;
+  /** One option a line. */
+  stacked?: boolean;
   options: { value: T; label: string }[];
   value: T | undefined;
   onChange: (value: T) => void;
@@ -57,6 +59,7 @@ interface OptionsProps<T> {
 export function Options<T extends string | number>({
   label,
   bare,
+  stacked,
   options,
   value,
   onChange,
@@ -66,7 +69,11 @@ export function Options<T extends string | number>({
   return (
     <View style={tw`gap-1`}>
       {!bare && <Txt kind="strong">{label}</Txt>}
-      <View role="radiogroup" aria-label={label} style={tw`flex-row flex-wrap gap-2`}>
+      <View
+        role="radiogroup"
+        aria-label={label}
+        style={tw.style('gap-2', !stacked && 'flex-row flex-wrap')}
+      >
         {options.map((option) => {
           const chosen = option.value === value;
           return (

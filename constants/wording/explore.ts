@@ -1,7 +1,6 @@
 const fr = {
   lessons: 'Leçons',
   lessonsOf: 'Leçons du %{grade}',
-  weak: 'À revoir',
   unpractised: 'Pas encore travaillé',
   check: 'Pour vérifier',
   examples: 'Exemples',
@@ -90,7 +89,6 @@ const fr = {
 const en: typeof fr = {
   lessons: 'Lessons',
   lessonsOf: '%{grade} lessons',
-  weak: 'To review',
   unpractised: 'Not practised yet',
   check: 'How to check',
   examples: 'Examples',

@@ -24,7 +24,7 @@ function inWords(question: Question, answer: Given): Omit<PastMistake, 'question
       return { shown, given: parts[0], expected: question.answer[0] };
     case 'findError':
       return {
-        shown: question.choices.join(' '),
+        shown: shown || question.choices.join(' '),
         given: parts[0],
         expected: `${question.answer} → ${question.repair}`,
       };

@@ -66,5 +66,3 @@ export const spokenAnswer = ({ saidAnswer, solution }: QuestionBody): string =>
 /** The card: the right form, then the reason. The child's own spelling is never said. */
 export const spokenCard = (question: Question, verdict: Verdict): string =>
   inTurn([spokenAnswer(question), spoken(verdict.explanation)]);
-
-export { speakable } from './spoken';
