@@ -21,6 +21,7 @@ export const ADDRESSES: LinkingOptions<Routes> = {
           ChildEditor: 'child/:id',
           ParentLesson: 'lesson/:id',
           Plans: 'plans',
+          ShownAds: 'ads',
           Classes: 'classes',
           ChangeCode: 'code',
           RenewKey: 'key',

@@ -10,6 +10,8 @@ export const KEYS = {
   history: 'royaume.history.',
   receipts: 'royaume.receipts',
   lastAd: 'royaume.lastAd',
+  adLog: 'royaume.adLog',
+  reportedPosters: 'royaume.reportedPosters',
 };
 
 /** A stored record that cannot be opened. It stays as it is until the parent discards it. */

@@ -10,10 +10,13 @@ i18n.pluralization.register('fr', (_, count) => [count < 2 ? 'one' : 'other']);
 i18n.interpolate = (_, message, values) =>
   message.replace(/%\{(\w+)\}/g, (__, name: string) => String(values[name]));
 
+/** Keeps French punctuation on the line of its word. */
+export const withNoBreaks = (text: string): string => text.replace(/ (?=[?!:;»])|(?<=«) /g, NBSP);
+
 const translator =
   (locale: Language): Translate =>
   (key, values) =>
-    i18n.t(key, { ...values, locale }).replace(/ (?=[?!:;»])|(?<=«) /g, NBSP);
+    withNoBreaks(i18n.t(key, { ...values, locale }));
 
 export const TRANSLATORS: Record<Language, Translate> = {
   fr: translator('fr'),
@@ -29,3 +32,9 @@ export const spellDate = (
   date
     .toLocaleDateString(language, { day: 'numeric', month: 'long', ...options })
     .replace(/^1(?=\s)/, '1er');
+
+/** A time of day. French writes « 9 h 05 ». */
+export function spellTime(date: Date, language: Language): string {
+  const time = date.toLocaleTimeString(language, { hour: 'numeric', minute: '2-digit' });
+  return time.replace(':', language === 'fr' ? `${NBSP}h${NBSP}` : ':');
+}

@@ -1,15 +1,23 @@
-import '@/testing/world';
+import { phone, wait } from '@/testing/world';
 import { child, device } from '@/e2e/saves';
+import { KEYS } from '@/lib/storage';
 import { billing } from '@/services/billing';
-import { install } from '@/testing/app';
+import { install, restart } from '@/testing/app';
 import { updateDevice, useFamily } from './family';
-import { buyPlan, refreshSubscription, restorePlan } from './plans';
+import { buyPlan, followStore, restorePlan } from './plans';
 
 const NOW = Date.parse('2027-01-31T12:00:00Z');
 const entitlement = () => useFamily.getState().device.entitlement;
 
+async function refresh() {
+  const stop = followStore();
+  await wait(0);
+  stop();
+}
+
 beforeEach(async () => {
   jest.useFakeTimers({ now: NOW });
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
   await install(device({ now: NOW, age: 30 }), [child()]);
 });
 afterEach(() => jest.restoreAllMocks());
@@ -58,6 +66,33 @@ test('a renewal is picked up from the store', async () => {
   await buyPlan('monthly');
   const renewed = { plan: 'monthly', expiresAt: '2027-03-31T12:00:00.000Z' };
   jest.spyOn(billing, 'getEntitlement').mockResolvedValueOnce(renewed);
-  await refreshSubscription();
+  await refresh();
   expect(entitlement()).toEqual(renewed);
+});
+
+test('buying early loses no day of the trial, nor of the plan before', async () => {
+  await install(device({ now: NOW, age: 2 }), [child()]);
+  await buyPlan('monthly');
+  expect(entitlement().expiresAt.slice(0, 10)).toBe('2027-03-05');
+  await buyPlan('yearly');
+  expect(entitlement().expiresAt.slice(0, 10)).toBe('2028-03-05');
+});
+
+test('a plan lost with a damaged record comes back at launch, unasked', async () => {
+  await buyPlan('family');
+  await restart(() => {
+    const damaged = { ...JSON.parse(phone.disk.get(KEYS.device)), entitlement: 7 };
+    phone.disk.set(KEYS.device, JSON.stringify(damaged));
+    phone.disk.delete(KEYS.deviceCopy);
+  });
+  expect(entitlement().plan).toBe('none');
+  await refresh();
+  expect(entitlement().plan).toBe('family');
+});
+
+test('damaged receipts are not taken for a refund', async () => {
+  await buyPlan('family');
+  await restart(() => phone.disk.set(KEYS.receipts, '{"version'));
+  await refresh();
+  expect(entitlement().plan).toBe('family');
 });

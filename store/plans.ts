@@ -1,39 +1,93 @@
-import { longerOf, tierOf } from '@/domain/family/access';
-import type { Entitlement } from '@/domain/saves';
+import { lastsUntil, longerOf } from '@/domain/family/access';
+import { startOfNextPlan, withEntitlement } from '@/domain/family/plans';
+import type { Device, Entitlement } from '@/domain/saves';
+import { onForegroundChange } from '@/lib/foreground';
+import { logError } from '@/lib/log';
 import { billing } from '@/services/billing';
 import type { PaidPlan } from '@/types/play';
-import { updateDevice, useFamily } from './family';
+import { confirmDevice, updateDevice, useFamily } from './family';
 
-export type BillingResult = 'bought' | 'restored' | 'cancelled' | 'nothingToRestore' | 'failed';
+export type BillingResult =
+  'bought' | 'pending' | 'restored' | 'cancelled' | 'nothingToRestore' | 'failed';
 
-const adopt = (found: Entitlement): void =>
-  updateDevice(({ entitlement }) => ({ entitlement: longerOf(entitlement, found) }));
+const currentDevice = (): Device => useFamily.getState().device!;
+
+// Questions to the store are numbered, so that a slow answer never undoes a newer one.
+let lastAsked = 0;
+let lastAdopted = 0;
+
+/** A purchase is acknowledged only once it is saved. If either fails, the next refresh tries again. */
+async function acknowledgeOnceSaved(): Promise<void> {
+  try {
+    if (await confirmDevice()) await billing.acknowledge();
+  } catch (error) {
+    logError('billing.acknowledge', error);
+  }
+}
+
+function adopt(entitlement: Entitlement, question: number): void {
+  if (question < lastAdopted) return;
+  lastAdopted = question;
+  updateDevice((device) => withEntitlement(device, entitlement, Date.now()));
+  if (entitlement.plan !== 'none') void acknowledgeOnceSaved();
+}
 
 export async function buyPlan(plan: PaidPlan): Promise<BillingResult> {
   try {
-    const result = await billing.purchase(plan);
+    const result = await billing.purchase(plan, startOfNextPlan(currentDevice(), Date.now()));
     if (result === 'cancelled') return result;
-    adopt(result);
+    if (result === 'pending') {
+      updateDevice(() => ({ pendingPurchase: { plan, askedAt: new Date().toISOString() } }));
+      return result;
+    }
+    adopt(longerOf(currentDevice().entitlement, result), ++lastAsked);
     return 'bought';
-  } catch {
+  } catch (error) {
+    logError('billing.purchase', error);
     return 'failed';
   }
 }
 
 export async function restorePlan(): Promise<BillingResult> {
   try {
-    const entitlement = await billing.restore();
-    if (tierOf({ ...useFamily.getState().device!, entitlement }, Date.now()) !== entitlement.plan)
-      return 'nothingToRestore';
-    adopt(entitlement);
+    const found = await billing.restore();
+    if (found === 'unknown' || lastsUntil(found) <= Date.now()) return 'nothingToRestore';
+    adopt(longerOf(currentDevice().entitlement, found), ++lastAsked);
     return 'restored';
-  } catch {
+  } catch (error) {
+    logError('billing.restore', error);
     return 'failed';
   }
 }
 
-/** Picks up a subscription's renewal. A store that cannot be reached changes nothing. */
-export async function refreshSubscription(): Promise<void> {
-  if (useFamily.getState().device?.entitlement.expiresAt)
-    await billing.getEntitlement().then(adopt, () => undefined);
+/** Picks up a late purchase, a renewal, a refund, or a plan lost with a damaged record. */
+async function refreshPlan(): Promise<void> {
+  if (!useFamily.getState().device) return;
+  const question = ++lastAsked;
+  try {
+    const found = await billing.getEntitlement();
+    if (found !== 'unknown') adopt(found, question);
+  } catch (error) {
+    logError('billing.refresh', error);
+  }
+}
+
+/** Google Play announces no renewal, and a plan can reach its expiry while the app is open. */
+export function refreshPlanIfLapsed(): void {
+  const { entitlement } = currentDevice();
+  if (entitlement.plan !== 'none' && lastsUntil(entitlement) <= Date.now()) void refreshPlan();
+}
+
+/**
+ * Keeps the plan as the store has it: now, once the device is set up, on each return to the app and
+ * at the store's word. Gives the function that stops.
+ */
+export function followStore(): () => void {
+  const stops = [
+    billing.onChange(() => void refreshPlan()),
+    onForegroundChange((inForeground) => inForeground && void refreshPlan()),
+    useFamily.subscribe(({ device }, before) => device && !before.device && void refreshPlan()),
+  ];
+  void refreshPlan();
+  return () => stops.forEach((stop) => stop());
 }

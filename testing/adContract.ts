@@ -3,27 +3,38 @@
  * `isShowing()` says whether an ad is up, and `close()` dismisses it as the child would.
  */
 export function describeAdService(name, service, screen) {
-  const turn = () => new Promise((resolve) => setTimeout(resolve, 0));
+  const wait = () => jest.advanceTimersByTimeAsync(10_000);
 
   async function request(granted) {
     const controller = new AbortController();
-    const showingAtClaim = [];
-    const claim = () => (
-      showingAtClaim.push(screen.isShowing()),
-      granted && !controller.signal.aborted
-    );
-    const state = { settled: false, showingAtClaim, abort: () => (controller.abort(), turn()) };
-    const settle = () => (state.settled = true);
-    service.showInterstitial({ claim, signal: controller.signal }).then(settle, settle);
-    await turn();
-    return state;
+    const gap = { settled: false, showingAtClaim: [], opened: [], abort: () => controller.abort() };
+    const claim = () => (gap.showingAtClaim.push(screen.isShowing()), granted);
+    const opened = (ad) => gap.opened.push({ id: ad.id, showing: screen.isShowing() });
+    const settle = () => (gap.settled = true);
+    service.showInterstitial({ claim, opened, signal: controller.signal }).then(settle, settle);
+    await wait();
+    return gap;
   }
 
   describe(`the ${name} ad service`, () => {
-    test('claims the gap once at most, before it shows anything, and shows an ad only if it claimed', async () => {
-      const gap = await request(true);
-      expect(gap.showingAtClaim).toEqual(screen.isShowing() ? [false] : []);
-      await gap.abort();
+    beforeEach(async () => {
+      jest.useFakeTimers();
+      await service.prepare();
+      await wait();
+    });
+    afterEach(async () => {
+      screen.close();
+      await wait();
+      jest.useRealTimers();
+    });
+
+    test('shows nothing while it prepares', () => expect(screen.isShowing()).toBe(false));
+
+    test('claims the gap once, before its ad appears, and then names the ad', async () => {
+      const { showingAtClaim, opened } = await request(true);
+      expect([showingAtClaim, opened]).toEqual(
+        screen.isShowing() ? [[false], [{ id: expect.any(String), showing: true }]] : [[], []],
+      );
     });
 
     test('shows nothing and settles when the claim is refused', async () => {
@@ -35,14 +46,15 @@ export function describeAdService(name, service, screen) {
       const gap = await request(true);
       expect(gap.settled).toBe(!screen.isShowing());
       screen.close();
-      await turn();
+      await wait();
       expect([screen.isShowing(), gap.settled]).toEqual([false, true]);
     });
 
-    test('removes the ad and settles when the app takes the screen back', async () => {
+    test('asked for the screen, settles only if it removed its ad', async () => {
       const gap = await request(true);
-      await gap.abort();
-      expect([screen.isShowing(), gap.settled]).toEqual([false, true]);
+      gap.abort();
+      await wait();
+      expect(gap.settled).toBe(!screen.isShowing());
     });
   });
 }

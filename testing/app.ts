@@ -2,6 +2,8 @@ import { phone, settle } from './world';
 import { MODE_RULES } from '@/domain/round/modes';
 import { isRunning } from '@/domain/round/session';
 import { storageOf } from '@/e2e/saves';
+import { useAdBreak } from '@/store/adBreak';
+import { useAdLog } from '@/store/adLog';
 import { activeChildOf, loadFamily, useFamily, writer } from '@/store/family';
 import { loadForPlay, useLibrary } from '@/store/library';
 import { advance, requestRound, startRound, submitAnswer, usePlay } from '@/store/play';
@@ -19,7 +21,7 @@ export async function restart(change = () => {}) {
   jest.clearAllTimers();
   jest.setSystemTime(now);
   Object.assign(phone, { listeners: new Set(atLaunch), inForeground: true });
-  for (const store of [useFamily, useLibrary, usePlay])
+  for (const store of [useFamily, useLibrary, usePlay, useAdBreak, useAdLog])
     store.setState(store.getInitialState(), true);
   await loadFamily();
   await Promise.all(useFamily.getState().children.map(loadForPlay));

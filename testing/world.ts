@@ -10,7 +10,11 @@ export const phone = {
   utcOffsetHours: 1,
   listeners: new Set(),
   bank: madeUpBank({ subjects: ['spelling', 'vocabulary'], size: 2 }),
-  ads: { showInterstitial: async (_slot) => {} },
+  ads: {
+    prepare: async () => {},
+    showInterstitial: async (_slot) => {},
+    report: async (_id) => {},
+  },
 };
 const mockPhone = phone;
 
@@ -25,7 +29,9 @@ jest.mock('@/lib/speech', () => ({ findFrenchVoice: async () => undefined }));
 jest.mock('@/lib/network', () => ({ isOnline: async () => mockPhone.online }));
 jest.mock('@/lib/banks', () => ({ readBank: async () => mockPhone.bank }));
 jest.mock('@/services/ads', () => ({
-  ads: { showInterstitial: (slot) => mockPhone.ads.showInterstitial(slot) },
+  get ads() {
+    return mockPhone.ads;
+  },
 }));
 jest.mock('@/lib/foreground', () => ({
   isInForeground: () => mockPhone.inForeground,

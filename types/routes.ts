@@ -16,6 +16,7 @@ export type ParentRoutes = {
   ChildEditor: { id: string };
   ParentLesson: { id: string };
   Plans: undefined;
+  ShownAds: undefined;
   Classes: undefined;
   ChangeCode: undefined;
   RenewKey: undefined;

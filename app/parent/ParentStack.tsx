@@ -3,14 +3,15 @@ import {
   type NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { ShownAdsScreen } from '@/components/ads/ShownAdsScreen';
 import { ClassesScreen } from '@/components/classes/ClassesScreen';
 import { RuleScreen } from '@/components/lessons/RuleScreen';
 import { ChildEditor } from '@/components/parent/ChildEditor';
 import { ParentGate } from '@/components/parent/ParentGate';
 import { ParentHome } from '@/components/parent/ParentHome';
-import { PlansScreen } from '@/components/parent/PlansScreen';
 import { PrivacyScreen } from '@/components/parent/PrivacyScreen';
 import { ChangeCodeScreen, RenewKeyScreen } from '@/components/parent/SecretScreens';
+import { PlansScreen } from '@/components/plans/PlansScreen';
 import { backToParentHome } from '@/lib/navigation';
 import type { ParentRoutes } from '@/types/routes';
 import { screenLayout } from '../layouts';
@@ -35,6 +36,7 @@ export function ParentStack(): ReactElement {
         <Stack.Screen name="ChildEditor" component={ChildEditorRoute} />
         <Stack.Screen name="ParentLesson" component={ParentLessonRoute} />
         <Stack.Screen name="Plans" component={PlansScreen} />
+        <Stack.Screen name="ShownAds" component={ShownAdsScreen} />
         <Stack.Screen name="Classes" component={ClassesScreen} />
         <Stack.Screen name="ChangeCode" component={ChangeCodeScreen} />
         <Stack.Screen name="RenewKey" component={RenewKeyScreen} />

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { NextLessonCard } from '@/components/lessons/NextLessonCard';
 import { DuelsToPlay } from '@/components/duels/DuelsToPlay';
-import { Button, Card, IconTile, Pill, Row, Screen, Section, Txt } from '@/components/ui';
+import { IconTile, Pill, Row, Screen, Section } from '@/components/ui';
 import { MODE_BADGES } from '@/constants/modes';
-import { FREE_ROUNDS_A_DAY, roundsLeft } from '@/domain/family/access';
+import { roundsLeft } from '@/domain/family/access';
 import { currentStage, STAGES } from '@/domain/rewards/road';
 import { MODE_RULES } from '@/domain/round/modes';
 import { useChild, useDevice } from '@/hooks/useChild';
@@ -16,6 +16,7 @@ import { useTheme } from '@/lib/theme';
 import type { Mode } from '@/types/play';
 import { ChallengeCard } from './ChallengeCard';
 import { ChildBanner } from './ChildBanner';
+import { LimitCard } from './LimitCard';
 
 const GAMES: Exclude<Mode, 'daily'>[] = ['road', 'timed', 'puzzle', 'sort', 'hunt', 'quiz', 'duel'];
 const GAMES_IN_VIEW = 4;
@@ -47,22 +48,7 @@ export function HomeScreen(): ReactElement {
             <Pill tone="info" label={t('home.roundsLeft', { count: left })} />
           </View>
         )}
-        {left === 0 && (
-          <Card tone="warm">
-            <Txt kind="heading" color="warm">
-              {t('home.limitTitle')}
-            </Txt>
-            <Txt>{t('home.limitBody', { count: FREE_ROUNDS_A_DAY })}</Txt>
-            {child.classCode ? (
-              <Button
-                look="outlined"
-                icon="people"
-                label={t('home.duelsStayOpen')}
-                onPress={openClassmates}
-              />
-            ) : null}
-          </Card>
-        )}
+        {left === 0 && <LimitCard />}
         {GAMES.slice(0, firstFrame ? GAMES_IN_VIEW : undefined).map((mode) => (
           <Row
             key={mode}

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { Avatar } from '@/components/avatar/Avatar';
+import { PlanStatus } from '@/components/plans/PlanStatus';
 import { TopBar } from '@/components/shell/TopBar';
 import { tell } from '@/components/shell/toast';
 import { Button, Icon, Options, Row, Screen, Section, type IconName } from '@/components/ui';
@@ -21,7 +22,8 @@ import { Report } from './Report';
 import { NextGradeOffer } from './YearNotices';
 
 const PAGES: { title: WordingKey; icon: IconName; page: ParentPage }[] = [
-  { title: 'parent.plans', icon: 'card-outline', page: 'Plans' },
+  { title: 'plans.title', icon: 'card-outline', page: 'Plans' },
+  { title: 'ads.title', icon: 'megaphone-outline', page: 'ShownAds' },
   { title: 'duels.parentTitle', icon: 'people-outline', page: 'Classes' },
   { title: 'parent.changeCode', icon: 'keypad-outline', page: 'ChangeCode' },
   { title: 'parent.renewKey', icon: 'key-outline', page: 'RenewKey' },
@@ -46,6 +48,7 @@ export function ParentHome(): ReactElement {
       testID="parent-home"
       header={<TopBar title={t('parent.title')} back={backToProfiles} />}
     >
+      <PlanStatus />
       <LooseEnds />
       {children.map((child) => (
         <NextGradeOffer key={child.id} child={child} />

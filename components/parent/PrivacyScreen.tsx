@@ -5,10 +5,11 @@ import { KEPT_DAYS } from '@/domain/duels/retention';
 import { useWording } from '@/hooks/useWording';
 import { backToParentHome } from '@/lib/navigation';
 import { useTheme } from '@/lib/theme';
+import { billing } from '@/services/billing';
 
 const POINTS = [
   ['parent.privacyPoints.device', 'phone-portrait-outline'],
-  ['parent.privacyPoints.reinstall', 'trash-outline'],
+  [billing.takesPayment ? 'plans.reinstall.store' : 'plans.reinstall.local', 'trash-outline'],
   ['parent.privacyPoints.duels', 'people-outline'],
   ['safety.retention', 'time-outline'],
   ['parent.privacyPoints.ads', 'eye-off-outline'],

@@ -1,15 +1,13 @@
 import { useEffect, type ReactElement } from 'react';
 import { AdCurtain } from '@/components/ads/AdCurtain';
 import { useCatchUp } from '@/hooks/useCatchUp';
-import { refreshSubscription } from '@/store/plans';
+import { followStore } from '@/store/plans';
 import { Toasts } from './toast';
 
 /** What runs beside every screen, once the first one is painted. */
 export function Background(): ReactElement {
   useCatchUp();
-  useEffect(() => {
-    void refreshSubscription();
-  }, []);
+  useEffect(() => followStore(), []);
   return (
     <>
       <Toasts />

@@ -35,3 +35,5 @@ export function Toasts(): ReactElement {
 /** A short message over the screen. */
 export const tell = (type: keyof typeof LOOKS, text: string): void =>
   Toast.show({ type, text1: text, position: 'bottom', useModal: false, visibilityTime: SHOWN_MS });
+
+export const clearToast = (): void => Toast.hide();

@@ -1,9 +1,11 @@
+import { ads } from './ads';
 import { classes } from './classes';
 import { common } from './common';
 import { duels } from './duels';
 import { explore } from './explore';
 import { home } from './home';
 import { parent } from './parent';
+import { plans } from './plans';
 import { play } from './play';
 import { safety } from './safety';
 import { setup } from './setup';
@@ -23,6 +25,8 @@ export const wordingIn = (language: Language) => ({
   classes: classes[language],
   safety: safety[language],
   year: year[language],
+  plans: plans[language],
+  ads: ads[language],
 });
 
 type Paths<T> = {

@@ -53,40 +53,9 @@ const fr = {
   privacyPoints: {
     device:
       'Les progrès, les réponses et les points faibles de vos enfants restent sur cet appareil. Ils ne sont ni envoyés, ni vendus, ni partagés.',
-    reinstall:
-      'Ils ne sont pas conservés ailleurs : désinstaller l’application les efface. Seuls les achats peuvent être restaurés.',
     duels:
       'Si vous activez les duels, notre serveur reçoit votre adresse e-mail et votre mot de passe, puis le surnom, l’avatar, les questions et les scores des duels. Les enfants ne peuvent pas s’écrire.',
     ads: 'Les publicités de la version gratuite sont intégrées à l’application. Elles ne savent rien de votre enfant.',
-  },
-  plans: 'Formule et achats',
-  currentPlan: 'Formule actuelle',
-  tiers: {
-    free: 'Version gratuite',
-    trial: 'Essai gratuit',
-    monthly: 'Mensuelle',
-    yearly: 'Annuelle',
-    family: 'Famille à vie',
-  },
-  until: 'Jusqu’au %{date}',
-  freeTerms:
-    '%{count} parties par jour et par enfant, plus le défi du jour et les duels. Une publicité entre deux parties.',
-  paidTerms: 'Parties illimitées et aucune publicité, pour tous les enfants de cet appareil.',
-  prices: {
-    monthly: '%{price} par mois',
-    yearly: '%{price} par an',
-    family: '%{price} une seule fois, jusqu’à 3 enfants',
-  },
-  offers: 'Sans limite et sans publicité',
-  afterTrial: 'Après l’essai, sans formule :',
-  restore: 'Restaurer mes achats',
-  noPayment: 'Aucune boutique n’est connectée à cette version : aucun paiement n’est prélevé.',
-  billing: {
-    bought: 'Merci ! Votre formule est active.',
-    restored: 'Votre formule est restaurée.',
-    cancelled: 'Opération annulée. Votre formule n’a pas changé.',
-    nothingToRestore: 'Aucun achat en cours de validité n’a été trouvé.',
-    failed: 'L’opération a échoué. Votre formule n’a pas changé.',
   },
 };
 
@@ -137,40 +106,9 @@ const en: typeof fr = {
   privacyPoints: {
     device:
       'Your children’s progress, answers and weak points stay on this device. They are never sent, sold or shared.',
-    reinstall:
-      'They are kept nowhere else: uninstalling the app erases them. Only purchases can be restored.',
     duels:
       'If you turn duels on, our server receives your email and password, then the nickname, the avatar, and the duels’ questions and scores. Children cannot write to each other.',
     ads: 'The free version’s ads are built into the app. They know nothing about your child.',
-  },
-  plans: 'Plan and purchases',
-  currentPlan: 'Current plan',
-  tiers: {
-    free: 'Free version',
-    trial: 'Free trial',
-    monthly: 'Monthly',
-    yearly: 'Yearly',
-    family: 'Family for life',
-  },
-  until: 'Until %{date}',
-  freeTerms:
-    '%{count} rounds a day for each child, plus the daily challenge and duels. One ad between rounds.',
-  paidTerms: 'Unlimited rounds and no ads, for every child on this device.',
-  prices: {
-    monthly: '%{price} a month',
-    yearly: '%{price} a year',
-    family: '%{price} once, for up to 3 children',
-  },
-  offers: 'No limit and no ads',
-  afterTrial: 'After the trial, with no plan:',
-  restore: 'Restore purchases',
-  noPayment: 'No store is connected to this version: no payment is taken.',
-  billing: {
-    bought: 'Thank you! Your plan is active.',
-    restored: 'Your plan is restored.',
-    cancelled: 'Cancelled. Your plan has not changed.',
-    nothingToRestore: 'No valid purchase was found.',
-    failed: 'That failed. Your plan has not changed.',
   },
 };
 

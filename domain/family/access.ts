@@ -13,7 +13,7 @@ export type Tier = 'free' | 'trial' | PaidPlan;
 export type Barrier = 'limit' | 'challengeDone' | 'stageLocked' | 'noDuel';
 export type Terms = Trial & Pick<Device, 'entitlement'>;
 
-function lastsUntil({ plan, expiresAt }: Entitlement): number {
+export function lastsUntil({ plan, expiresAt }: Entitlement): number {
   if (plan === 'family') return Infinity;
   return plan !== 'none' && expiresAt ? Date.parse(expiresAt) : -Infinity;
 }
@@ -55,17 +55,11 @@ export function refusalOf(
 }
 
 export interface Exit {
-  /** False when the child quits a round, or leaves a start card. */
-  fromResults: boolean;
   online: boolean;
   inForeground: boolean;
 }
 
-/** Whether an ad is due at this exit. Every way out of Results asks this, once. */
-export function isAdDue(
-  { fromResults, online, inForeground }: Exit,
-  terms: Terms,
-  now: number,
-): boolean {
-  return fromResults && online && inForeground && tierOf(terms, now) === 'free';
+/** Whether an ad is due as the child leaves Results. */
+export function isAdDue({ online, inForeground }: Exit, terms: Terms, now: number): boolean {
+  return online && inForeground && tierOf(terms, now) === 'free';
 }

@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { entitlement } from './entitlement';
+import { entitlement, pendingPurchase } from './entitlement';
 import { count, instant } from './fields';
 import { saveFormat } from './format';
 
@@ -14,6 +14,7 @@ const device = z.object({
   /** When the trial really began, if the clock was wrong at the first launch. */
   trialRestartedAt: z.optional(instant),
   entitlement,
+  pendingPurchase: z.optional(pendingPurchase),
   lastAdAt: z.optional(instant),
   language: z.enum(['fr', 'en']),
   /** Silences the answer sounds, and never the voice. */

@@ -11,6 +11,9 @@ export const entitlement = z.object({
 
 export type Entitlement = z.infer<typeof entitlement>;
 
+/** A purchase for which the store awaits an approval or a payment. */
+export const pendingPurchase = z.object({ plan: z.enum(PAID_PLANS), askedAt: instant });
+
 export const receiptsSave = saveFormat(
   z.object({ version: count, receipts: z.array(entitlement) }),
   [],

@@ -1,3 +1,4 @@
+export * from './ads';
 export * from './child';
 export type * from './days';
 export * from './device';

@@ -1,33 +1,59 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
-import { BUNDLED_ADS, type BundledAd } from '@/constants/ads';
-import { KEYS } from '@/lib/storage';
+import { POSTERS, type Poster } from '@/constants/posters';
+import { reportedPostersSave } from '@/domain/saves';
+import { logError } from '@/lib/log';
+import { KEYS, openRecord } from '@/lib/storage';
 import type { AdService } from './contract';
 
-export interface ShownAd {
-  ad: BundledAd;
+export interface ShownPoster {
+  poster: Poster;
   close: () => void;
 }
 
-/** The ad on screen, which the root layout draws. */
-export const useShownAd = create<ShownAd | null>(() => null);
+/** The poster on screen, which `AdCurtain` draws. */
+export const useShownPoster = create<ShownPoster | null>(() => null);
 
-/** Shows the bundled ads in turn, carrying on after a restart. */
+/** The posters come in turn, carrying on after a restart. A reported one is passed over. */
+async function nextPoster(): Promise<Poster> {
+  const [lastId, reported] = await Promise.all([
+    AsyncStorage.getItem(KEYS.lastAd),
+    openRecord(KEYS.reportedPosters, reportedPostersSave),
+  ]);
+  const next = POSTERS.findIndex(({ id }) => id === lastId) + 1;
+  const inTurn = [...POSTERS.slice(next), ...POSTERS.slice(0, next)];
+  return inTurn.find(({ id }) => !reported.value?.ids.includes(id)) ?? inTurn[0];
+}
+
+function showUntilClosed(poster: Poster, signal: AbortSignal): Promise<void> {
+  return new Promise((resolve) => {
+    function close(): void {
+      signal.removeEventListener('abort', close);
+      useShownPoster.setState(null, true);
+      resolve();
+    }
+    signal.addEventListener('abort', close);
+    useShownPoster.setState({ poster, close }, true);
+  });
+}
+
+/** Shows the posters that ship in the app. */
 export const bundledAds: AdService = {
-  async showInterstitial({ claim, signal }) {
-    const lastId = await AsyncStorage.getItem(KEYS.lastAd);
-    const ad: BundledAd | undefined =
-      BUNDLED_ADS[(BUNDLED_ADS.findIndex(({ id }) => id === lastId) + 1) % BUNDLED_ADS.length];
-    if (!ad || !claim()) return;
-    const closed = new Promise<void>((resolve) => {
-      const close = (): void => {
-        signal.removeEventListener('abort', close);
-        useShownAd.setState(null, true);
-        resolve();
-      };
-      signal.addEventListener('abort', close);
-      useShownAd.setState({ ad, close }, true);
-    });
-    await Promise.allSettled([AsyncStorage.setItem(KEYS.lastAd, ad.id), closed]);
+  prepare: () => Promise.resolve(),
+
+  async showInterstitial({ claim, opened, signal }) {
+    const poster = await nextPoster();
+    if (!claim()) return;
+
+    const closed = showUntilClosed(poster, signal);
+    opened({ id: poster.id, title: poster.headline });
+    AsyncStorage.setItem(KEYS.lastAd, poster.id).catch((error) => logError('ads.turn', error));
+    await closed;
+  },
+
+  async report(adId) {
+    const { key, value } = await openRecord(KEYS.reportedPosters, reportedPostersSave);
+    const ids = [...new Set(value?.ids).add(adId)];
+    await AsyncStorage.setItem(key, JSON.stringify({ version: reportedPostersSave.version, ids }));
   },
 };

@@ -2,11 +2,12 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Circle, Path } from 'react-native-svg';
-import { Button, COLUMN, Emoji, Txt } from '@/components/ui';
-import type { BundledAd } from '@/constants/ads';
+import { Button, COLUMN, Emoji, SecondTapGuard, TapShield, Txt } from '@/components/ui';
+import type { Poster } from '@/constants/posters';
 import { useWording } from '@/hooks/useWording';
 import { useTheme } from '@/lib/theme';
-import type { ShownAd } from '@/services/ads/bundled';
+import { withNoBreaks } from '@/lib/wording';
+import type { ShownPoster } from '@/services/ads/bundled';
 
 const WAIT_SECONDS = 3;
 const SPARKLES = [
@@ -17,7 +18,7 @@ const SPARKLES = [
   [190, 8, 0.6],
 ];
 
-function Artwork({ picture, cards }: BundledAd): ReactElement {
+function Artwork({ picture, cards }: Poster): ReactElement {
   const { tw, colors } = useTheme();
   return (
     <View aria-hidden style={tw`items-center`}>
@@ -41,7 +42,7 @@ function Artwork({ picture, cards }: BundledAd): ReactElement {
       <View style={tw`-mt-6 flex-row gap-1`}>
         {cards.map((word, i) => (
           <View
-            key={word}
+            key={i}
             style={[
               tw`rounded-lg bg-gold px-3 py-1`,
               { transform: [{ rotate: `${(1 - i) * 9}deg` }, { translateY: i === 1 ? 8 : 0 }] },
@@ -57,7 +58,7 @@ function Artwork({ picture, cards }: BundledAd): ReactElement {
   );
 }
 
-export function Poster({ ad, close }: ShownAd): ReactElement {
+export function PosterScreen({ poster, close }: ShownPoster): ReactElement {
   const { tw } = useTheme();
   const t = useWording();
   const { top, bottom } = useSafeAreaInsets();
@@ -72,13 +73,13 @@ export function Poster({ ad, close }: ShownAd): ReactElement {
   return (
     <Modal
       statusBarTranslucent
-      aria-label={t('play.ad')}
+      aria-label={t('ads.label')}
       onRequestClose={() => wait === 0 && close()}
     >
       <View
         testID="ad"
         style={[
-          tw.style('flex-1', `bg-${ad.color}`),
+          tw.style('flex-1', `bg-${poster.color}`),
           { paddingTop: top + 16, paddingBottom: bottom + 16 },
         ]}
       >
@@ -88,15 +89,15 @@ export function Poster({ ad, close }: ShownAd): ReactElement {
           color="white"
           style={tw`self-center rounded-lg border-2 border-white px-4 py-1`}
         >
-          {t('play.ad')}
+          {t('ads.label')}
         </Txt>
         <ScrollView contentContainerStyle={[COLUMN, tw`grow justify-center gap-3 px-6 py-3`]}>
-          <Artwork {...ad} />
+          <Artwork {...poster} />
           <Txt kind="title" color="white" centered french style={tw`mt-4`}>
-            {ad.headline}
+            {withNoBreaks(poster.headline)}
           </Txt>
           <Txt kind="reading" color="white" centered french>
-            {ad.body}
+            {withNoBreaks(poster.body)}
           </Txt>
         </ScrollView>
         <View aria-live="polite" style={[COLUMN, tw`px-6`]}>
@@ -120,7 +121,9 @@ export function Poster({ ad, close }: ShownAd): ReactElement {
               style={tw`min-h-16`}
             />
           )}
+          {wait === 0 && <TapShield />}
         </View>
+        <SecondTapGuard />
       </View>
     </Modal>
   );
