@@ -6,7 +6,7 @@ test.each([
   [2, 'moto chat roi pomme loup mère sac dans avec mille table bébé'],
   [3, 'lapin mer sel gare quatre feu jaune lait ici terre ses zéro'],
   [4, 'jambe bateau chien hibou rose page rocher jouet lisent'],
-  [5, 'fille soleil taxi ligne photo œuf nez crayon potion kiwi femme'],
+  [5, 'fille soleil taxi ligne photo œuf nez crayon potion kiwi femme Chloé chorale'],
 ])('period %i reads %s', (period, words) => {
   expect(words.split(' ').filter((word) => periodOfWord(word) !== period)).toEqual([]);
 });

@@ -22,7 +22,7 @@ const SPELLINGS: [Period, string[]][] = [
       'w|[ëïü]|œ|gn|ph|tion|ez$|^x|x(?=.)',
       `${PLAIN_ILL}ill|${VOWEL}ils?$|${VOWEL}y|y${VOWEL}`,
       // Borrowed and irregular words.
-      'oo|ee|sh|ck|ums?$|^(?:femmes?|monsieur|second|sept|fils|[sd]ix|ao[uû]t|[fp]aon|lynx|index|box|max|alex|rex|félix)$',
+      'oo|ee|sh|ck|ch[lr]|^(?:chorale?|écho|orchestre)s?$|ums?$|^(?:femmes?|monsieur|second|sept|fils|[sd]ix|ao[uû]t|[fp]aon|lynx|index|box|max|alex|rex|félix)$',
     ],
   ],
   [
