@@ -78,7 +78,7 @@ async function playLongest(page, type, options, prepare = async () => {}) {
     await prepare();
     await expectNothingClipped(page);
     await expectLargeTargets(page);
-    if (type === 'type') await typeOnKeys(page, given);
+    if (type === 'type' && !question.letterTiles) await typeOnKeys(page, given);
     else await enter(page, question, given);
     if (!['mcq', 'findError'].includes(type)) {
       await prepare();
@@ -87,12 +87,12 @@ async function playLongest(page, type, options, prepare = async () => {}) {
       await byId(page, 'submit').tap();
     }
     if (!right) {
-      await expect(byId(page, 'explanation-card')).toBeVisible();
+      await expect(byId(page, 'solution').first()).toBeVisible();
       await prepare();
       await page.waitForTimeout(600);
       await readCard(page);
       await expect(byId(page, 'continue')).toBeInViewport({ ratio: 1 });
-      await expect(byId(page, 'solution')).toBeInViewport();
+      await expect(byId(page, 'lesson-link')).toBeInViewport();
       await expectNothingClipped(page);
       await page.screenshot({ path: test.info().outputPath(`card-${i}.png`) });
       await byId(page, 'continue').tap();
@@ -127,7 +127,7 @@ test.describe('with easy reading and 200% text', () => {
 test('easy reading widens letters, words and lines together', async ({ page }) => {
   await openQuestion(
     page,
-    everything.find(({ type, text }) => type === 'mcq' && text.length > 30),
+    banks.CE1.questions.find(({ type, text }) => type === 'mcq' && text.length > 30),
     { profile: { easyReading: true } },
   );
   await expect(byId(page, 'sentence')).toHaveCSS('letter-spacing', '2.4px');
@@ -166,7 +166,8 @@ test('the letter keys and a hardware keyboard, dead keys included, write in the 
   page,
 }) => {
   const question = everything.find(
-    ({ type, answer: spellings }) => type === 'type' && spellings[0] === 'êtes',
+    ({ type, answer: spellings, letterTiles }) =>
+      type === 'type' && spellings[0] === 'êtes' && !letterTiles,
   );
   await openQuestion(page, question);
   await typeOnKeys(page, '  ');
@@ -196,4 +197,53 @@ test('the verdict is announced, and Results has no confetti with reduced motion'
   await expect(byId(page, 'mistake')).toBeVisible();
   await expect(byId(page, 'confetti')).toHaveCount(0);
   await expectAccessible(page);
+});
+
+test('typed letters appear in the blank, and always go at the end', async ({ page }) => {
+  await openQuestion(
+    page,
+    banks.CM1.questions.find(({ type, text }) => type === 'type' && / ___ /.test(text)),
+  );
+  await page.keyboard.type('efa');
+  await page.keyboard.press('ArrowLeft');
+  await page.waitForTimeout(200);
+  await page.keyboard.type('i');
+  await typeOnKeys(page, 'tt');
+  await expect(byId(page, 'sentence')).toContainText(' efaitt ');
+});
+
+test('a puzzle is given with its spare tile left out', async ({ page }) => {
+  const question = banks.CM2.questions.find(({ spare }) => spare);
+  await openQuestion(page, question);
+  await expect(byId(page, 'prompt')).toContainText('en trop');
+  await answer(page, true);
+  await expect(byId(page, 'flash-right')).toBeVisible();
+});
+
+test('a finger that slides 20 points inside a choice still answers, once', async ({ page }) => {
+  await openQuestion(page, banks.CE2.questionById.get('0x88p'));
+  const tile = labelled(page, 'choice', 'à');
+  await tile.tap({ trial: true });
+  const { x, y } = await centre(tile);
+  const touch = await page.context().newCDPSession(page);
+  await touch.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x, y }] });
+  for (const slide of [10, 20])
+    await touch.send('Input.dispatchTouchEvent', {
+      type: 'touchMove',
+      touchPoints: [{ x, y: y + slide }],
+    });
+  await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await expect(byId(page, 'explanation-card')).toBeVisible();
+});
+
+test('a beginner types on a few large letters, in a typeface made for learning', async ({
+  page,
+}) => {
+  const question = banks.CP.questions.find(({ letterTiles }) => letterTiles);
+  await openQuestion(page, question);
+  expect(await byId(page, 'keys').getByRole('button').count()).toBeLessThanOrEqual(12);
+  await expect(byId(page, 'prompt')).toHaveCSS('font-family', /Andika/);
+  await typeOnKeys(page, question.answer[0]);
+  await byId(page, 'submit').tap();
+  await expect(byId(page, 'flash-right')).toBeVisible();
 });

@@ -88,7 +88,7 @@ export const doubleText = (page, within) =>
       .filter(
         (element) =>
           !element.closest('[data-testid=keys]') &&
-          /Nunito/.test(getComputedStyle(element).fontFamily) &&
+          /Nunito|Andika/.test(getComputedStyle(element).fontFamily) &&
           !element.dataset.doubled,
       );
     for (const element of texts) {
@@ -100,3 +100,9 @@ export const doubleText = (page, within) =>
       element.dataset.doubled = 'true';
     }
   });
+
+/** Gives the page a notch and a home bar. */
+export async function setSafeAreas(page, insets) {
+  const browser = await page.context().newCDPSession(page);
+  await browser.send('Emulation.setSafeAreaInsetsOverride', { insets });
+}

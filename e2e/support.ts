@@ -64,7 +64,10 @@ export const setVisible = (page, visible) =>
     visible ? 'visible' : 'hidden',
   );
 
+/** The question on screen, past the worked example of a notion that has just opened. */
 export async function questionOn(page) {
+  await byId(page, /^(question-.*|new-notion)$/).waitFor();
+  if (await byId(page, 'new-notion').isVisible()) await byId(page, 'my-turn').tap();
   const id = (await byId(page, /^question-/).getAttribute('data-testid')).slice('question-'.length);
   return Object.values(banks)
     .map((bank) => bank.questionById.get(id))
@@ -73,7 +76,6 @@ export async function questionOn(page) {
 
 export const labelled = (page, testId, label) =>
   byId(page, testId)
-    .filter({ has: page.getByText(label, { exact: true }) })
     .filter({
       hasText: new RegExp(
         `^${label.replace(/[.*+?^${}()|[\]\\]/g, '\\$&').replace(/\s/g, '\\s')}$`,
@@ -86,7 +88,9 @@ const KEY_NAMES = { ' ': 'espace', '’': 'apostrophe', '-': 'trait d’union' }
 export async function typeOnKeys(page, word) {
   const key = (name) => byId(page, 'keys').getByRole('button', { name, exact: true }).tap();
   for (const letter of word) {
-    if (letter !== letter.toLowerCase()) await key('Majuscule');
+    const needsCapitalKey =
+      letter !== letter.toLowerCase() && (await button(page, 'Majuscule').isVisible());
+    if (needsCapitalKey) await key('Majuscule');
     await key(KEY_NAMES[letter] ?? letter);
   }
 }
@@ -175,5 +179,5 @@ export async function openQuestion(page, question, { done = 0, profile = {}, ...
     ...options,
   });
   await byId(page, 'mode-daily').tap();
-  await expect(byId(page, `question-${question.id}`)).toBeVisible();
+  expect((await questionOn(page)).id).toBe(question.id);
 }

@@ -1,14 +1,17 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
+import { inTurn } from '@/domain/questions/spoken';
 import { onForegroundChange } from '@/lib/foreground';
-import { hush, speak } from '@/lib/speech';
-import { useVoice } from '@/store/voice';
+import { say, stopSaying, useLineSaid, useVoice } from '@/store/voice';
 
 /** Gives the function that says a text, or nothing without a French voice. */
 export function useSay(): ((text: string) => void) | undefined {
-  const voice = useVoice();
-  return voice ? (text) => speak(text, voice) : undefined;
+  return useVoice() ? say : undefined;
 }
+
+/** True while the voice says these words, as a line of their own. */
+export const useIsBeingSaid = (words: string | undefined): boolean =>
+  useLineSaid((line) => !!words && !!line && line === inTurn([words]));
 
 /**
  * Gives the function that reads `text` aloud, or nothing without a French voice, and says `unasked` at once.
@@ -19,13 +22,13 @@ export function useSpeech(text: string, unasked?: string): (() => void) | undefi
   useFocusEffect(
     useCallback(() => {
       if (!voice || !text) return undefined;
-      if (unasked) speak(unasked, voice);
-      const stopWatching = onForegroundChange(hush);
+      if (unasked) say(unasked);
+      const stopWatching = onForegroundChange(stopSaying);
       return () => {
         stopWatching();
-        hush();
+        stopSaying();
       };
     }, [voice, text, unasked]),
   );
-  return voice ? () => speak(text, voice) : undefined;
+  return voice ? () => say(text) : undefined;
 }

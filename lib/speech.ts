@@ -35,8 +35,18 @@ export function hush(): void {
   Speech.stop().catch(() => undefined);
 }
 
-export function speak(text: string, voice: string): void {
+/** Says each line of a text in turn, in place of whatever was being said. `onLine` gets nothing as a line ends. */
+export function speak(text: string, voice: string, onLine?: (line?: string) => void): void {
   hush();
-  // With its own audio session, speech is heard even when an iPhone's silent switch is on.
-  Speech.speak(text, { language: 'fr-FR', voice, rate: 0.9, useApplicationAudioSession: false });
+  for (const line of text.split('\n')) {
+    Speech.speak(line, {
+      language: 'fr-FR',
+      voice,
+      rate: 0.9,
+      // With its own audio session, speech is heard even when an iPhone's silent switch is on.
+      useApplicationAudioSession: false,
+      onStart: () => onLine?.(line),
+      onDone: () => onLine?.(),
+    });
+  }
 }

@@ -15,6 +15,8 @@ import type { Question } from '@/types/content';
 import { Explanation } from './Explanation';
 
 const ROOM_FOR_VERDICT = 58;
+/** On a small phone, a card of more characters than this is set a step smaller. */
+const LONG_CARD = 120;
 /** The sheet has no handle, so it must not be announced as a slider. */
 const NOT_A_SLIDER = { accessible: false, accessibilityRole: null, accessibilityLabel: null };
 
@@ -29,7 +31,8 @@ function Sheet({ question, answer, onNext }: SheetProps): ReactElement {
   const t = useWording();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const maxHeight = useWindowDimensions().height - top - ROOM_FOR_VERDICT;
-  const squeeze = useShortScreen() ? 1 : 0;
+  const isLong = (question.solution + answer.verdict.explanation).length > LONG_CARD;
+  const squeeze = useShortScreen() && isLong ? 1 : 0;
   const aloud = needsReadingAloud(useChild());
   const { scrollProps, readOn } = usePaging();
   useAnnouncement(plainText(answer.verdict.explanation));

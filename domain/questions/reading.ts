@@ -47,17 +47,15 @@ export function spokenChoices(question: QuestionBody): string[] {
 export const spokenBin = (bin: WordClass): string =>
   speakable(`${BINS[bin].name} : ${BINS[bin].question}`);
 
-/** All that the voice says before the answer. */
-export function spokenQuestion(question: Question): string {
+/** All that the voice says before the answer: the question, then each choice and each bin as a line of its own. */
+export function spokenLines(question: Question): string[] {
   const bins =
     question.type === 'sort' && isLearningToRead(question.grade) ? WORD_CLASSES.map(spokenBin) : [];
-  return inTurn([
-    spoken(question.prompt),
-    heardPart(question),
-    ...spokenChoices(question),
-    ...bins,
-  ]);
+  const items = [...spokenChoices(question), ...bins].map((item) => inTurn([item]));
+  return [inTurn([spoken(question.prompt), heardPart(question)]), ...items];
 }
+
+export const spokenQuestion = (question: Question): string => spokenLines(question).join(' ');
 
 /** The right sentence or word. */
 export const spokenAnswer = ({ saidAnswer, solution }: QuestionBody): string =>

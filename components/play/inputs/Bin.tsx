@@ -2,6 +2,8 @@ import { useContext, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Emoji, Squeeze, Tap, Txt } from '@/components/ui';
 import { BINS } from '@/constants/modes';
+import { spokenBin } from '@/domain/questions/reading';
+import { useIsBeingSaid } from '@/hooks/useSpeech';
 import { useWording } from '@/hooks/useWording';
 import { useTheme } from '@/lib/theme';
 import type { WordClass } from '@/types/content';
@@ -32,6 +34,7 @@ export function Bin({
   const t = useWording();
   const tight = useContext(Squeeze) > 1;
   const { picture, question, model, tone } = BINS[bin];
+  const isBeingSaid = useIsBeingSaid(spokenBin(bin));
   return (
     <View
       ref={ref}
@@ -39,6 +42,7 @@ export function Bin({
       style={tw.style(
         'grow flex-row flex-wrap content-center items-center gap-x-2 gap-y-1 rounded-2xl border-2 px-2',
         `bg-${tone}tint border-${tone}`,
+        isBeingSaid && '-m-0.5 border-4',
         !tight && 'py-1',
         inviting && 'border-dashed',
         raised ? 'z-10' : 'z-0',

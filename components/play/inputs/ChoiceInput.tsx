@@ -20,10 +20,17 @@ function Choices({ question, answer, onAnswer }: InputProps<'mcq'>): ReactElemen
   const gap = tight ? 'gap-1.5' : 'gap-3';
 
   return (
-    <View style={tw.style('grow', gap, sideBySide ? 'max-h-48 flex-row' : 'max-h-80')}>
+    <View
+      style={tw.style(
+        'grow',
+        gap,
+        sideBySide
+          ? ['flex-row', question.pictureNames ? 'max-h-72' : 'max-h-32'].join(' ')
+          : 'max-h-80',
+      )}
+    >
       {question.choices.map((choice) => {
-        // A beginner can hear each choice by itself, to know which is which.
-        const said = isLearningToRead(question.grade) && spokenChoice(question, choice);
+        const said = spokenChoice(question, choice);
         return (
           <View
             key={choice}
@@ -32,14 +39,15 @@ function Choices({ question, answer, onAnswer }: InputProps<'mcq'>): ReactElemen
             <Tile
               testID="choice"
               label={choice}
+              said={said}
               aria-label={question.pictureNames?.[choice]}
               kind={sideBySide ? 'letter' : 'tile'}
-              pictureSize={sideBySide ? 56 : 36}
+              pictureSize={sideBySide ? (question.choices.length > 2 ? 68 : 88) : 36}
               state={pickState(choice, question.answer, answer?.given)}
               onPress={() => onAnswer(choice)}
               style={tw.style('self-stretch', sideBySide ? 'min-h-18 grow px-1' : 'flex-1')}
             />
-            {said ? <ItemSpeaker text={said} /> : null}
+            {said && isLearningToRead(question.grade) ? <ItemSpeaker text={said} /> : null}
           </View>
         );
       })}
@@ -49,7 +57,10 @@ function Choices({ question, answer, onAnswer }: InputProps<'mcq'>): ReactElemen
 
 export function ChoiceInput(props: InputProps<'mcq'>): ReactElement {
   return (
-    <InputLayout statement={<Statement grows question={props.question} answer={props.answer} />}>
+    <InputLayout
+      question={props.question}
+      statement={<Statement grows question={props.question} answer={props.answer} />}
+    >
       <Choices {...props} />
     </InputLayout>
   );

@@ -7,7 +7,9 @@ import { Tile, type TileState } from './Tile';
 interface DraggableTileProps {
   label: string;
   /** The word, its bin and whether it is in hand, for a screen reader. */
-  spoken: string;
+  description: string;
+  /** What the voice calls it. */
+  said?: string;
   state: TileState;
   locked: boolean;
   onTap: () => void;
@@ -19,7 +21,8 @@ interface DraggableTileProps {
 /** Follows the finger on the UI thread, and goes back unless its parent moves it. */
 export function DraggableTile({
   label,
-  spoken,
+  description,
+  said,
   state,
   locked,
   onTap,
@@ -60,7 +63,8 @@ export function DraggableTile({
         <Tile
           testID="card"
           label={label}
-          aria-label={spoken}
+          aria-label={description}
+          said={said}
           state={state}
           onPress={() => !dragged && onTap()}
         />

@@ -12,7 +12,10 @@ import type { InputProps } from './types';
 export function HuntInput({ question, answer, onAnswer }: InputProps<'findError'>): ReactElement {
   const { tw } = useTheme();
   return (
-    <InputLayout statement={<Statement textless question={question} answer={answer} />}>
+    <InputLayout
+      question={question}
+      statement={<Statement textless question={question} answer={answer} />}
+    >
       <View
         style={tw`grow flex-row flex-wrap content-center items-center justify-center gap-2 rounded-2xl bg-muted p-2`}
       >

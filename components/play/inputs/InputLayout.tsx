@@ -4,6 +4,10 @@ import { COLUMN, KEYBOARD_SCROLLS, MOST_SQUEEZE, Squeeze } from '@/components/ui
 import { useShortScreen } from '@/hooks/useShortScreen';
 import { useWideScreen } from '@/hooks/useWideScreen';
 import { useTheme } from '@/lib/theme';
+import type { Question } from '@/types/content';
+
+/** On a small phone, a question of more characters than this starts a step smaller. */
+const LONG_QUESTION = 90;
 
 const SCROLLS: ScrollViewProps = {
   ...KEYBOARD_SCROLLS,
@@ -13,8 +17,12 @@ const SCROLLS: ScrollViewProps = {
 };
 
 /** Sets the question a step smaller for as long as it overflows. Once it is touched, nothing moves under the finger. */
-function useSqueezeToFit(): { squeeze: number; watching: ScrollViewProps } {
-  const [squeeze, setSqueeze] = useState(useShortScreen() ? 1 : 0);
+function useSqueezeToFit({ prompt, text, hint = '' }: Question): {
+  squeeze: number;
+  watching: ScrollViewProps;
+} {
+  const isLong = (prompt + text + hint).length > LONG_QUESTION;
+  const [squeeze, setSqueeze] = useState(useShortScreen() && isLong ? 1 : 0);
   const room = useRef({ visible: Infinity, needed: 0, touched: false });
 
   function measure(change: Partial<typeof room.current>): void {
@@ -33,6 +41,7 @@ function useSqueezeToFit(): { squeeze: number; watching: ScrollViewProps } {
 }
 
 interface InputLayoutProps {
+  question: Question;
   statement: ReactNode;
   /** The tiles, words or bins. */
   children?: ReactNode;
@@ -41,10 +50,15 @@ interface InputLayoutProps {
 }
 
 /** The question over its input, or beside it on a phone held sideways. */
-export function InputLayout({ statement, children, footer }: InputLayoutProps): ReactElement {
+export function InputLayout({
+  question,
+  statement,
+  children,
+  footer,
+}: InputLayoutProps): ReactElement {
   const { tw } = useTheme();
   const wide = useWideScreen();
-  const { squeeze, watching } = useSqueezeToFit();
+  const { squeeze, watching } = useSqueezeToFit(question);
   const content = [
     COLUMN,
     tw.style('grow px-4 pt-1', squeeze > 1 ? 'gap-1.5 pb-1.5' : 'gap-3 pb-3'),

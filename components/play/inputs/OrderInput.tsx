@@ -35,6 +35,7 @@ export function OrderInput({ question, answer, onAnswer }: InputProps<'order'>):
 
   return (
     <InputLayout
+      question={question}
       statement={<Statement question={question} answer={answer} />}
       footer={
         <Button
@@ -77,6 +78,7 @@ export function OrderInput({ question, answer, onAnswer }: InputProps<'order'>):
             <Tile
               key={tile}
               testID="tile"
+              said={spokenChoice(question, label)}
               kind={kind}
               label={label}
               disabled={isFull}

@@ -80,7 +80,8 @@ export function SortInput({ question, answer, onAnswer }: InputProps<'sort'>): R
           <DraggableTile
             key={face}
             label={face}
-            spoken={[
+            said={spokenChoice(question, face)}
+            description={[
               question.pictureNames?.[face] ?? face,
               bin && t('play.bin', { name: bin }),
               card === held && t('play.inHand'),
@@ -100,6 +101,7 @@ export function SortInput({ question, answer, onAnswer }: InputProps<'sort'>): R
 
   return (
     <InputLayout
+      question={question}
       statement={<Statement question={question} answer={answer} />}
       footer={
         isDone && (

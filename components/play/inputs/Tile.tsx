@@ -4,11 +4,13 @@ import { Emoji, Icon, Squeeze, Tap, Txt } from '@/components/ui';
 import type { TapProps } from '@/components/ui/Tap';
 import type { TextKind } from '@/constants/theme';
 import { splitPicture } from '@/domain/questions/pictures';
+import { useIsBeingSaid } from '@/hooks/useSpeech';
 import { useTheme } from '@/lib/theme';
 import type { Given } from '@/types/content';
 
 const STATES = {
   idle: { box: 'border-edge bg-card', ink: 'ink' },
+  said: { box: 'border-info bg-infotint', ink: 'info' },
   selected: { box: 'border-warm bg-warmtint', ink: 'ink' },
   right: { box: 'border-good bg-goodtint', ink: 'good' },
   wrong: { box: 'border-bad bg-badtint', ink: 'bad' },
@@ -28,6 +30,8 @@ interface TileProps extends Omit<TapProps, 'children'> {
   state?: TileState;
   kind?: TextKind;
   pictureSize?: number;
+  /** What the voice calls it. It lights up while that is said. */
+  said?: string;
 }
 
 /** A word or a choice to tap. Its verdict is a badge on the corner, so that nothing moves when it shows. */
@@ -36,18 +40,20 @@ export function Tile({
   state = 'idle',
   kind = 'tile',
   pictureSize = 30,
+  said,
   style,
   ...rest
 }: TileProps): ReactElement {
   const { tw } = useTheme();
   const tight = useContext(Squeeze) > 1;
-  const { box, ink } = STATES[state];
+  const isBeingSaid = useIsBeingSaid(said);
+  const { box, ink } = STATES[isBeingSaid && state === 'idle' ? 'said' : state];
   const { picture, words } = splitPicture(label);
   return (
     <Tap
       style={[
         tw.style(
-          'min-h-12 min-w-12 max-w-full flex-row items-center justify-center gap-1.5 rounded-2xl border-2 border-b-4',
+          'min-h-12 min-w-12 max-w-full flex-row items-center justify-center rounded-2xl border-2 border-b-4',
           tight ? 'px-2' : 'px-3 py-0.5',
           box,
         ),
@@ -62,7 +68,7 @@ export function Tile({
       ) : null}
       {words ? (
         <Txt french kind={kind} color={ink} centered style={tw`shrink`}>
-          {words}
+          {picture ? ` ${words}` : words}
         </Txt>
       ) : null}
       {(state === 'right' || state === 'wrong') && (

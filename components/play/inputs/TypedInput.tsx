@@ -83,6 +83,7 @@ export function TypedInput({ question, answer, onAnswer }: InputProps<'type'>): 
   );
   return (
     <InputLayout
+      question={question}
       statement={<Statement grows question={question} answer={answer} typed={typed} />}
       footer={footer}
     />
