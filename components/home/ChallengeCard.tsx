@@ -10,6 +10,7 @@ import { useToday } from '@/hooks/useClock';
 import { useWording } from '@/hooks/useWording';
 import { openRound } from '@/lib/navigation';
 import { useTheme } from '@/lib/theme';
+import { GameSpeaker } from './GameSpeaker';
 
 export function ChallengeCard(): ReactElement {
   const { tw, colors } = useTheme();
@@ -21,11 +22,14 @@ export function ChallengeCard(): ReactElement {
   const week = [6, 5, 4, 3, 2, 1, 0].map((ago) => dateOfDay(dayNumber(today) - ago));
   return (
     <LinearGradient colors={[colors.hero, colors.herodeep]} style={tw`gap-3 rounded-3xl p-5`}>
-      <View>
-        <Txt kind="title" role="heading" color="white">
-          {t('home.modes.daily.name')}
-        </Txt>
-        <Txt color="white">{t(done ? 'home.challengeDone' : 'home.modes.daily.about')}</Txt>
+      <View style={tw`flex-row items-center gap-3`}>
+        <View style={tw`flex-1`}>
+          <Txt kind="title" role="heading" color="white">
+            {t('home.modes.daily.name')}
+          </Txt>
+          <Txt color="white">{t(done ? 'home.challengeDone' : 'home.modes.daily.about')}</Txt>
+        </View>
+        <GameSpeaker mode="daily" />
       </View>
       <View aria-hidden style={tw`flex-row justify-between`}>
         {week.map((date) => {
