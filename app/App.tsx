@@ -14,6 +14,7 @@ import { navigation } from '@/lib/navigation';
 import { useTheme } from '@/lib/theme';
 import { useFamily } from '@/store/family';
 import { loadForPlay } from '@/store/library';
+import { watchForVoice } from '@/store/voice';
 import { ADDRESSES } from './addresses';
 import { loadScreens, useScreens } from './deferred';
 import { RootStack } from './RootStack';
@@ -46,6 +47,7 @@ function Shell(): ReactElement | null {
   const ready = status !== 'loading' && (fontsLoaded || !!fontError || Platform.OS === 'web');
 
   usePreload(ready);
+  useEffect(() => watchForVoice(), []);
   useEffect(() => {
     if (ready) SplashScreen.hide();
     if (Platform.OS === 'web') document.documentElement.lang = language;

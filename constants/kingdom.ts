@@ -2,12 +2,12 @@
 export const BOSSES = [
   { name: 'Bavouille l’escargot', picture: '🐌' },
   { name: 'Coasse la grenouille', picture: '🐸' },
-  { name: 'Picot le hérisson', picture: '🦔' },
+  { name: 'Picot le cactus', picture: '🌵' },
   { name: 'Filou le renard', picture: '🦊' },
   { name: 'Rature le rat', picture: '🐀' },
   { name: 'Virgule la chauve-souris', picture: '🦇' },
   { name: 'Grognon le sanglier', picture: '🐗' },
-  { name: 'Jacasse le perroquet', picture: '🦜' },
+  { name: 'Jacasse le dindon', picture: '🦃' },
   { name: 'Cédille la couleuvre', picture: '🐍' },
   { name: 'Hurlemots le loup', picture: '🐺' },
   { name: 'Pincette le crabe', picture: '🦀' },
@@ -18,7 +18,7 @@ export const BOSSES = [
   { name: 'Muet le fantôme', picture: '👻' },
   { name: 'Circonflexe l’aigle', picture: '🦅' },
   { name: 'Pluriel le lion', picture: '🦁' },
-  { name: 'Grimoire le sorcier', picture: '🧙' },
+  { name: 'Grimoire l’ogre', picture: '👹' },
   { name: 'Charabia le dragon', picture: '🐉' },
 ];
 

@@ -26,6 +26,8 @@ function lookForVoice(): void {
   );
 }
 
-lookForVoice();
-// A parent may have just installed one in the phone's settings.
-onForegroundChange((inForeground) => inForeground && lookForVoice());
+/** Looks now, and on each return to the app: a parent may have just installed one. Gives the function that stops. */
+export function watchForVoice(): () => void {
+  lookForVoice();
+  return onForegroundChange((inForeground) => inForeground && lookForVoice());
+}

@@ -16,6 +16,7 @@ import { useTheme } from '@/lib/theme';
 import type { Mode } from '@/types/play';
 import { ChallengeCard } from './ChallengeCard';
 import { ChildBanner } from './ChildBanner';
+import { GameSpeaker } from './GameSpeaker';
 import { LimitCard } from './LimitCard';
 
 const GAMES: Exclude<Mode, 'daily'>[] = ['road', 'timed', 'puzzle', 'sort', 'hunt', 'quiz', 'duel'];
@@ -50,25 +51,29 @@ export function HomeScreen(): ReactElement {
         )}
         {left === 0 && <LimitCard />}
         {GAMES.slice(0, firstFrame ? GAMES_IN_VIEW : undefined).map((mode) => (
-          <Row
-            key={mode}
-            testID={`mode-${mode}`}
-            title={t(`home.modes.${mode}.name`)}
-            detail={
-              MODE_RULES[mode].about === 'stage'
-                ? t('home.stage', { stage: currentStage(child.roadStars), total: STAGES })
-                : t(`home.modes.${mode}.about`)
-            }
-            picture={
-              <IconTile
-                icon={MODE_BADGES[mode].icon}
-                color={left === 0 ? 'muted' : MODE_BADGES[mode].color}
-                size={52}
+          <View key={mode} style={tw`flex-row items-center gap-2`}>
+            <View style={tw`flex-1`}>
+              <Row
+                testID={`mode-${mode}`}
+                title={t(`home.modes.${mode}.name`)}
+                detail={
+                  MODE_RULES[mode].about === 'stage'
+                    ? t('home.stage', { stage: currentStage(child.roadStars), total: STAGES })
+                    : t(`home.modes.${mode}.about`)
+                }
+                picture={
+                  <IconTile
+                    icon={MODE_BADGES[mode].icon}
+                    color={left === 0 ? 'muted' : MODE_BADGES[mode].color}
+                    size={52}
+                  />
+                }
+                disabled={left === 0}
+                onPress={() => openGame(mode)}
               />
-            }
-            disabled={left === 0}
-            onPress={() => openGame(mode)}
-          />
+            </View>
+            <GameSpeaker mode={mode} />
+          </View>
         ))}
       </Section>
     </Screen>

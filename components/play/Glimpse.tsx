@@ -19,13 +19,14 @@ export function Glimpse({ words, typed = '' }: GlimpseProps): ReactElement {
   const { tw } = useTheme();
   const t = useWording();
   const hasVoice = !!useSay();
-  /** What was written when the words were shown. */
-  const [shownAt, setShownAt] = useState(hasVoice ? undefined : '');
+  /** What was written when the child last asked, or null once the words are hidden. */
+  const [askedAt, setAskedAt] = useState<string | null>();
+  const shownAt = askedAt === undefined && !hasVoice ? '' : askedAt;
 
   useEffect(() => {
-    if (shownAt === undefined) return undefined;
+    if (typeof shownAt !== 'string') return undefined;
     const timer = setTimeout(
-      () => setShownAt(undefined),
+      () => setAskedAt(null),
       SHOWN_MS.start + SHOWN_MS.aCharacter * words.length,
     );
     return () => clearTimeout(timer);
@@ -45,7 +46,7 @@ export function Glimpse({ words, typed = '' }: GlimpseProps): ReactElement {
   return (
     <Tap
       testID="cannot-listen"
-      onPress={() => setShownAt(typed)}
+      onPress={() => setAskedAt(typed)}
       style={tw`min-h-12 flex-row items-center gap-2 self-center px-2`}
     >
       <Icon name="eye" color="info" />

@@ -10,7 +10,7 @@ import { Instruction } from './Instruction';
 
 const FEW_WORDS = 14;
 /** A picture's size at each squeeze. */
-const PICTURE_SIZES = [88, 64, 48, 36];
+const PICTURE_SIZES = [88, 72, 56, 44];
 
 interface StatementProps {
   question: Question;
@@ -102,8 +102,7 @@ export function Statement({
   // A word typed with no blank to fill gets a line of its own.
   const needsLine = typed !== undefined && (!text.includes(BLANK) || !!question.target);
   const hasCard = !!(text || picture || hint || needsLine);
-  const pictureSize =
-    PICTURE_SIZES[squeeze] * (grows && [...(picture ?? '')].length <= 2 ? 1 : 0.7);
+  const pictureSize = PICTURE_SIZES[squeeze] * ([...(picture ?? '')].length <= 2 ? 1 : 0.7);
 
   return (
     <>

@@ -1,4 +1,4 @@
-import { BLANK } from '@/domain/common/text';
+import { BLANK, wordsOf } from '@/domain/common/text';
 import { plainText } from '@/domain/questions/markup';
 import { splitPicture } from '@/domain/questions/pictures';
 import type { QuestionBody, Subject } from '@/types/content';
@@ -68,6 +68,12 @@ function glimpseOf(question: QuestionBody, heard: string | undefined, values: Va
   return plainText(heard).replace('{solution}', question.solution).replace('{text}', question.text);
 }
 
+/** A heard word that the picture names can be known without hearing it. */
+function isPictured({ picture }: QuestionBody, words: string): boolean {
+  const [last, ...before] = wordsOf(words.toLowerCase()).reverse();
+  return before.length <= 1 && last?.replace(/^l’/, '') === pictureName(picture);
+}
+
 /** Adds what the voice says of a question, from its `say:` and `then:` lines or by default. */
 export function voiced(question: QuestionBody, values: Values, context: Context): QuestionBody {
   const { flags } = context.exercise;
@@ -76,6 +82,8 @@ export function voiced(question: QuestionBody, values: Values, context: Context)
   const pictures = choicesOf(question).filter(isPicture);
   const dictation = flags.includes('dictation') || undefined;
   if (dictation && question.type !== 'type') refuse('only a typed word is a dictation');
+  const glimpse =
+    dictation || flags.includes('heard') ? glimpseOf(question, heard, values) : undefined;
 
   return {
     ...question,
@@ -85,7 +93,7 @@ export function voiced(question: QuestionBody, values: Values, context: Context)
       ? Object.fromEntries(pictures.map((picture) => [picture, nameOf(picture)]))
       : undefined,
     saidAnswer: saidAnswerOf(question, values, context),
-    glimpse: dictation || flags.includes('heard') ? glimpseOf(question, heard, values) : undefined,
+    glimpse: glimpse && (dictation || !isPictured(question, glimpse)) ? glimpse : undefined,
     dictation,
   };
 }

@@ -114,7 +114,7 @@ test.each([
   ['chêne', 'arbre', null],
   ['dabord', 'd’abord', 'Il manque l’apostrophe.'],
   ['parceque', 'parce que', 'Il faut séparer les mots.'],
-  ['iver', 'hiver', 'Il manque « h » au début.'],
+  ['iver', 'hiver', 'Il manque un « h » au début.'],
   ['lapin', 'voiture', null],
 ])('%s for %s: %s', (given, expected, remark) =>
   expect(plain(describeSlip(given, expected)?.remark ?? '')).toBe(remark ?? ''),

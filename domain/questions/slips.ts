@@ -22,6 +22,9 @@ export const spellingsOf = (word: string): string[] => word.match(SPELLING) ?? [
 const replace = (want: string, got: string): Marked =>
   `faut ${citeLetters(want)}, pas ${citeLetters(got)}.`;
 
+const some = (letters: string): Marked =>
+  `${letters.length > 1 ? 'les lettres' : 'un'} ${citeLetters(letters)}`;
+
 function accentSlip(given: string, expected: string): Slip {
   const wrong = [...expected].flatMap((want, i) =>
     want === given[i] ? [] : { want, got: given[i] },
@@ -60,8 +63,8 @@ function lettersRemark(given: string, expected: string): Marked | undefined {
   const place = end === 0 ? ' à la fin' : start === 0 ? ' au début' : '';
   if (want === got + got) return `Il faut deux ${citeLetters(got)}.`;
   if (got === want + want) return `Il faut un seul ${citeLetters(want)}.`;
-  if (got === '') return `Il manque ${citeLetters(want)}${place}.`;
-  if (want === '') return `Il y a ${citeLetters(got)} en trop${place}.`;
+  if (got === '') return `Il manque ${some(want)}${place}.`;
+  if (want === '') return `Il y a ${some(got)} en trop${place}.`;
   return end === 0 && start > 0 ? `À la fin, il ${replace(want, got)}` : `Il ${replace(want, got)}`;
 }
 

@@ -25,17 +25,26 @@ function useSqueezeToFit({ prompt, text, hint = '' }: Question): {
   const [squeeze, setSqueeze] = useState(useShortScreen() && isLong ? 1 : 0);
   const room = useRef({ visible: Infinity, needed: 0, touched: false });
 
-  function measure(change: Partial<typeof room.current>): void {
-    const { visible, needed, touched } = Object.assign(room.current, change);
-    if (!touched && needed > visible + 1) setSqueeze(Math.min(squeeze + 1, MOST_SQUEEZE));
+  function squeezeIf(overflows: boolean): void {
+    if (overflows && !room.current.touched) setSqueeze(Math.min(squeeze + 1, MOST_SQUEEZE));
   }
 
   return {
     squeeze,
     watching: {
-      onLayout: ({ nativeEvent }) => measure({ visible: nativeEvent.layout.height }),
-      onContentSizeChange: (_, needed) => measure({ needed }),
-      onTouchStart: () => measure({ touched: true }),
+      onLayout({ nativeEvent: { layout } }) {
+        const { visible, needed } = room.current;
+        room.current.visible = layout.height;
+        // Content that had only stretched to the old height is about to be measured again.
+        squeezeIf(needed > layout.height + 1 && Math.abs(needed - visible) > 1);
+      },
+      onContentSizeChange(_, needed) {
+        room.current.needed = needed;
+        squeezeIf(needed > room.current.visible + 1);
+      },
+      onTouchStart() {
+        room.current.touched = true;
+      },
     },
   };
 }
@@ -47,6 +56,8 @@ interface InputLayoutProps {
   children?: ReactNode;
   /** Stays in reach, whatever scrolls. */
   footer?: ReactNode;
+  /** The footer can't be used yet, and gives up its room to a question that needs it. */
+  footerIsIdle?: boolean;
 }
 
 /** The question over its input, or beside it on a phone held sideways. */
@@ -55,6 +66,7 @@ export function InputLayout({
   statement,
   children,
   footer,
+  footerIsIdle,
 }: InputLayoutProps): ReactElement {
   const { tw } = useTheme();
   const wide = useWideScreen();
@@ -63,7 +75,8 @@ export function InputLayout({
     COLUMN,
     tw.style('grow px-4 pt-1', squeeze > 1 ? 'gap-1.5 pb-1.5' : 'gap-3 pb-3'),
   ];
-  const controls = footer ? <View style={[COLUMN, tw`px-4 pb-2 pt-1`]}>{footer}</View> : null;
+  const showsFooter = !!footer && !(footerIsIdle && (squeeze > 1 || wide));
+  const controls = showsFooter ? <View style={[COLUMN, tw`px-4 pb-2 pt-1`]}>{footer}</View> : null;
 
   return (
     <Squeeze value={squeeze}>

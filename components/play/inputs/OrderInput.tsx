@@ -1,6 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import { useContext, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button, Txt } from '@/components/ui';
+import { Button, Squeeze, Txt } from '@/components/ui';
+import type { TextKind } from '@/constants/theme';
 import { spokenChoice } from '@/domain/questions/reading';
 import { useSay } from '@/hooks/useSpeech';
 import { useWording } from '@/hooks/useWording';
@@ -9,6 +10,17 @@ import { Statement } from '../Statement';
 import { InputLayout } from './InputLayout';
 import { Tile } from './Tile';
 import type { InputProps } from './types';
+
+/** A placed tile keeps its room, so that the others do not move under the finger, unless the screen has none to spare. */
+function Vacancy({ kind, label }: { kind: TextKind; label: string }): ReactElement | null {
+  const { tw } = useTheme();
+  if (useContext(Squeeze) > 1) return null;
+  return (
+    <View aria-hidden style={tw`max-w-full rounded-2xl bg-muted`}>
+      <Tile kind={kind} label={label} disabled style={tw`opacity-0`} />
+    </View>
+  );
+}
 
 export function OrderInput({ question, answer, onAnswer }: InputProps<'order'>): ReactElement {
   const { tw } = useTheme();
@@ -37,6 +49,7 @@ export function OrderInput({ question, answer, onAnswer }: InputProps<'order'>):
     <InputLayout
       question={question}
       statement={<Statement question={question} answer={answer} />}
+      footerIsIdle={!isFull}
       footer={
         <Button
           testID="submit"
@@ -69,11 +82,8 @@ export function OrderInput({ question, answer, onAnswer }: InputProps<'order'>):
       </View>
       <View style={tw`flex-row flex-wrap justify-center gap-2`}>
         {choices.map((label, tile) =>
-          // A placed tile keeps its room, so that the others do not move under the finger.
           placed.includes(tile) ? (
-            <View key={tile} aria-hidden style={tw`max-w-full rounded-2xl bg-muted`}>
-              <Tile kind={kind} label={label} disabled style={tw`opacity-0`} />
-            </View>
+            <Vacancy key={tile} kind={kind} label={label} />
           ) : (
             <Tile
               key={tile}
