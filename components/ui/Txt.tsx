@@ -60,6 +60,8 @@ export function useTextStyle(kind: TextKind, color: ColorName, french: boolean):
     fontSize: size,
     lineHeight: Math.round(size * (squeeze > 1 ? SPACING.normal.line : line)),
     color: colors[color],
+    // A child who is spelling must see f and i as two letters.
+    ...(french && { fontVariant: ['no-common-ligatures'] }),
     ...spacedOut,
   };
 }

@@ -1,26 +1,20 @@
-import { mistakesOf } from '@/content/checks/mistakes';
 import { secondsFor } from '@/content/checks/pace';
+import { reasonLengths } from '@/content/checks/reasons';
 import { compileBanks } from '@/content/pipeline/compile';
 import { openBank } from '@/domain/questions/bank';
-import { mark } from '@/domain/questions/marking';
 import { MODE_RULES } from '@/domain/round/modes';
 import { seededRandom, shuffled } from '@/domain/common/random';
-import { QUESTION_TYPES, type Question } from '@/types/content';
+import { PERIODS, QUESTION_TYPES, type Question } from '@/types/content';
 import type { Mode } from '@/types/play';
 
 /** Prints the bank's figures, as docs/content.md gives them. */
 const banks = compileBanks().map(openBank);
-const all = banks.flatMap((bank) => bank.questions);
 const percent = (part: number, whole: number): string => `${((100 * part) / whole).toFixed(1)}%`;
 const share = (questions: Question[], holds: (question: Question) => boolean): string =>
   percent(questions.filter(holds).length, questions.length);
 const row = (label: string, cell: (questions: Question[]) => string | number): void =>
   console.log(`| ${label} | ${banks.map((bank) => cell(bank.questions)).join(' | ')} |`);
 
-const uses = new Map<string, number>();
-for (const { explanation } of all) uses.set(explanation, (uses.get(explanation) ?? 0) + 1);
-const cards = (question: Question): string[] =>
-  mistakesOf(question).map((given) => mark(question, given).explanation);
 const unevenChoices = (questions: Question[]): Question[] =>
   questions.filter(
     (question) =>
@@ -49,14 +43,17 @@ row(
   (questions) => questions.filter((question) => question.subject === 'vocabulary').length,
 );
 row('At levels 3 to 5', (questions) => share(questions, (question) => question.difficulty >= 3));
-row('Explanation that no other question shares', (questions) =>
-  share(questions, (question) => uses.get(question.explanation) === 1),
+for (const period of PERIODS)
+  row(
+    `In period ${period}`,
+    (questions) => questions.filter((question) => question.period === period).length,
+  );
+row(
+  'Words to write whole',
+  (questions) => questions.filter((question) => question.dictation).length,
 );
-row('Several wrong choices, each explained differently', (questions) =>
-  share(
-    questions.filter((question) => question.type === 'mcq' && question.choices.length > 2),
-    (question) => new Set(cards(question)).size === cards(question).length,
-  ),
+row('Words in a reason: median, 95th percentile', (questions) =>
+  Object.values(reasonLengths(questions)).join(', '),
 );
 row('Score from picking the longest choice, less chance', (questions) =>
   percent(

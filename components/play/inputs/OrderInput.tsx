@@ -61,7 +61,7 @@ export function OrderInput({ question, answer, onAnswer }: InputProps<'order'>):
       }
     >
       <View
-        style={tw`min-h-16 grow flex-row flex-wrap content-center items-center justify-center gap-1.5 rounded-2xl border-2 border-dashed border-edge p-1.5`}
+        style={tw`min-h-13 grow flex-row flex-wrap content-center items-center justify-center gap-1.5 rounded-2xl border-2 border-dashed border-edge p-1.5`}
       >
         {placed.length === 0 && (
           <Txt color="soft" centered style={tw`shrink`}>
