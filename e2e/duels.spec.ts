@@ -15,14 +15,17 @@ import {
   reopenDuels,
 } from './duelsSupport';
 import {
+  answer,
   answerAndGoOn,
   button,
   byId,
   child,
+  enterCode,
   launch,
   parisDate,
   playRound,
   questionOn,
+  readCard,
   storedChild,
   text,
 } from './support';
@@ -37,6 +40,28 @@ async function playAndLeave(page, isRight?) {
   const asked = await playRound(page, isRight);
   await byId(page, 'leave').tap();
   return asked.map(({ id }) => id);
+}
+
+/** Plays a duel, looking for a text field on each question, on each card and on Results. */
+async function playWithNoTextField(page, rightAnswers) {
+  const asked = [];
+  for (let index = 0; index < 8; index++) {
+    const { id, type } = await questionOn(page);
+    asked.push(id);
+    expect(type).not.toBe('type');
+    await expectNoTextField(page);
+    await answer(page, index < rightAnswers);
+    if (index >= rightAnswers) {
+      await readCard(page);
+      await expectNoTextField(page);
+      await byId(page, 'continue').tap();
+    }
+    await expect(page.getByTestId(`question-${id}`)).toHaveCount(0);
+  }
+  await expect(byId(page, 'results')).toBeVisible();
+  await expectNoTextField(page);
+  await byId(page, 'leave').tap();
+  return asked;
 }
 
 test('acceptance 10: A challenges B, both play, and both see the scores and "done", with no text field', async ({
@@ -59,7 +84,7 @@ test('acceptance 10: A challenges B, both play, and both see the scores and "don
   await expect(byId(a, 'classmate')).toHaveText(['TomChallenge']);
   await expectNoTextField(a);
   await button(a, 'Challenge Tom').tap();
-  const askedOfA = await playAndLeave(a, (index) => index < 6);
+  const askedOfA = await playWithNoTextField(a, 6);
   await expect(byId(a, 'duel')).toContainText('Your score: 6 out of 8. Now it’s their turn.');
   await expect(button(a, 'Challenge Tom')).toHaveCount(0);
 
@@ -67,7 +92,7 @@ test('acceptance 10: A challenges B, both play, and both see the scores and "don
   await expect(byId(b, 'duel')).toHaveText('Léachallenges you!Play');
   await expectNoTextField(b);
   await button(b, 'Play against Léa').tap();
-  expect(await playAndLeave(b, (index) => index < 4)).toEqual(askedOfA);
+  expect(await playWithNoTextField(b, 4)).toEqual(askedOfA);
   expect(askedOfA).toHaveLength(8);
 
   await reopenDuels(a);
@@ -118,10 +143,7 @@ test('only credentials, ids, nickname, avatar, question ids and scores leave the
     );
   const calls = () => requests.filter((request) => !isOwnFile(request));
 
-  await launch(page, {
-    path: '/',
-    unsentRemovals: [{ classCode: code, memberId: child({ n: 9 }).id }],
-  });
+  await launch(page, { path: '/' });
   await byId(page, 'profile').tap();
   await byId(page, 'mode-daily').tap();
   await playAndLeave(page, (index) => index % 2 === 0);
@@ -138,8 +160,15 @@ test('only credentials, ids, nickname, avatar, question ids and scores leave the
   await button(page, 'Défier Tom').tap();
   const questionIds = await playAndLeave(page, (index) => index > 2);
   await expect(byId(page, 'duel')).toContainText('à son tour');
+  await duelsToPicker(page);
+  await pickerToClasses(page);
+  await button(page, 'Quitter la classe').tap();
+  const left = page.waitForResponse('**/leave');
+  await enterCode(page);
+  await left;
 
   const id = expect.stringMatching(/^[0-9a-f-]{36}$/);
+  const leaveToken = expect.stringMatching(/^[0-9a-f]{64}$/);
   const line = (request) =>
     `${request.method()} ${request
       .url()
@@ -148,11 +177,13 @@ test('only credentials, ids, nickname, avatar, question ids and scores leave the
       .replace(code, '{code}')}`;
   const allowed = {
     'POST /auth/signup': { email, password: PASSWORD },
-    'DELETE /classes/{code}/members/{id}': null,
+    'GET /auth/account': null,
+    'POST /classes/{code}/members/{id}/leave': { leaveToken },
     'POST /classes/{code}/join': {
       memberId: lea.id,
       nickname: 'Léa',
       avatarEquipped: lea.equipped,
+      leaveToken,
     },
     'GET /classes/{code}/members': null,
     'GET /duels?memberId={id}': null,
@@ -174,14 +205,17 @@ test('only credentials, ids, nickname, avatar, question ids and scores leave the
   ).toEqual([]);
   expect(sockets).toEqual([]);
 
-  const token = calls().at(-1).headers().authorization.replace('Bearer ', '');
+  const token = calls()
+    .map((request) => request.headers().authorization)
+    .find(Boolean)
+    .replace('Bearer ', '');
   const kept = await page.evaluate(() =>
     JSON.stringify([localStorage, sessionStorage, document.cookie]),
   );
   expect([token, email, PASSWORD].filter((secret) => kept.includes(secret))).toEqual([]);
 });
 
-test('a score that could not be sent survives a restart and goes when Duels opens', async ({
+test('a score that could not be sent survives a restart and goes without Duels being opened', async ({
   page,
   context,
 }) => {
@@ -203,8 +237,9 @@ test('a score that could not be sent survives a restart and goes when Duels open
   await context.setOffline(false);
   await page.goto('/');
   await pickerToClasses(page);
-  await fillAccount(page, email);
   expect((await accepted(tom.duels()))[0]).toMatchObject({ status: 'accepted', toScore: null });
+  await fillAccount(page, email);
+  await expect.poll(async () => (await accepted(tom.duels()))[0].toScore).toBe(8);
   await classesToDuels(page);
   await expect(byId(page, 'duel')).toContainText(/Égalité.*Terminé/);
   await expect.poll(async () => (await storedChild(page)).unsentScores).toEqual([]);
@@ -232,16 +267,95 @@ test('a duel is played at the daily limit, and resumes where it stopped', async 
     .toMatchObject({ counted: 10, rounds: 11 });
 });
 
-test('a challenge from another grade says why it cannot be played', async ({ page }) => {
+test('a score finished offline goes on reconnection, while a sibling is playing', async ({
+  page,
+  context,
+}) => {
+  const {
+    code,
+    rivals: [tom],
+  } = await classWith('Tom');
+  await enrolDevice(page, code, { children: [lea, child({ n: 2, nickname: 'Noé' })] });
+  await challengeFrom(tom, lea);
+  await classesToDuels(page);
+  await button(page, 'Jouer contre Tom').tap();
+  await expect(byId(page, 'round')).toBeVisible();
+  await context.setOffline(true);
+  await playAndLeave(page);
+  await duelsToPicker(page);
+  await byId(page, 'profile').last().tap();
+  await expect(byId(page, 'home')).toContainText('Noé');
+  await context.setOffline(false);
+  await expect.poll(async () => (await accepted(tom.duels()))[0].toScore).toBe(8);
+});
+
+test('Home shows that a challenge waits, until it is played', async ({ page }) => {
   const {
     code,
     rivals: [tom],
   } = await classWith('Tom');
   await enrolDevice(page, code);
+  await challengeFrom(tom, lea);
+  await classesToHome(page);
+  await expect(byId(page, 'duels-to-play')).toHaveText(/Un duel t’attend/);
+  await page.screenshot({ path: test.info().outputPath('home.png') });
+  await byId(page, 'duels-to-play').tap();
+  await button(page, 'Jouer contre Tom').tap();
+  await playAndLeave(page);
+  await expect(byId(page, 'duel')).toContainText('à son tour');
+  await back(page);
+  await expect(byId(page, 'home')).toBeVisible();
+  await expect(byId(page, 'duels-to-play')).toHaveCount(0);
+});
+
+test('a challenge from another grade, or with a removed question, is closed from Home and both are told', async ({
+  page,
+}) => {
+  const {
+    code,
+    rivals: [tom, zoe],
+  } = await classWith('Tom', 'Zoé');
+  await enrolDevice(page, code);
   await challengeFrom(tom, lea, 'CM2');
+  await accepted(zoe.challenge({ memberId: lea.id }));
+  await classesToHome(page);
+  for (const rival of [tom, zoe])
+    await expect
+      .poll(() => accepted(rival.duels()))
+      .toMatchObject([{ status: 'expired', reason: 'unplayable' }]);
+  await expect(byId(page, 'duels-to-play')).toHaveCount(0);
+  await byId(page, 'mode-duel').tap();
+  await expect(byId(page, 'duel')).toContainText([/pas du même niveau/, /pas du même niveau/]);
+  await expect(button(page, /Jouer contre/)).toHaveCount(0);
+});
+
+test('a challenger is told when the rival cannot play, and when the rival leaves', async ({
+  page,
+}) => {
+  const {
+    code,
+    rivals: [tom],
+  } = await classWith('Tom');
+  await enrolDevice(page, code);
   await classesToDuels(page);
-  await expect(byId(page, 'duel')).toContainText('ses questions viennent d’un autre niveau');
-  await expect(button(page, /Tom/)).toHaveCount(0);
+  async function challengeAndQuit() {
+    await button(page, 'Défier Tom').tap();
+    await answerAndGoOn(page, true);
+    await button(page, 'Quitter la partie').tap();
+    await button(page, 'J’arrête').tap();
+    await expect(button(page, 'Finir le duel contre Tom')).toBeVisible();
+  }
+
+  await challengeAndQuit();
+  await accepted(tom.close((await accepted(tom.duels()))[0]));
+  await reopenDuels(page);
+  await expect(byId(page, 'duel')).toContainText('pas du même niveau');
+
+  await challengeAndQuit();
+  await accepted(tom.parent.remove(code, tom.memberId));
+  await reopenDuels(page);
+  await expect(byId(page, 'duel')).toHaveText(/ton adversaire a quitté la classe/);
+  await expect.poll(async () => (await storedChild(page)).unfinished).toEqual([]);
 });
 
 test('a challenge that crosses the rival’s shows theirs instead', async ({ page }) => {

@@ -26,6 +26,7 @@ function SignedIn(): ReactElement {
   const children = useFamily((family) => family.children);
   const { account, upToDate, failure, refresh } = useAccount();
   const members = account?.members ?? [];
+  const ownClasses = account?.classes ?? [];
   const otherMembers = members.filter(
     (member) => !children.some((child) => standsFor(member, child)),
   );
@@ -50,8 +51,8 @@ function SignedIn(): ReactElement {
         </Section>
       )}
       {otherMembers.length > 0 && <OtherMembers members={otherMembers} />}
-      <NewClass />
-      {account && account.classes.length > 0 && <OwnClasses classes={account.classes} />}
+      <NewClass isGone={(code) => upToDate && !ownClasses.some((own) => own.code === code)} />
+      {ownClasses.length > 0 && <OwnClasses classes={ownClasses} />}
       <AccountActions email={account?.email} />
     </>
   );

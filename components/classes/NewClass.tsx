@@ -6,14 +6,15 @@ import { useWording } from '@/hooks/useWording';
 import { useTheme } from '@/lib/theme';
 import { failureText } from './failureText';
 
-export function NewClass(): ReactElement {
+/** `isGone` tells whether a class has since been deleted, so that its code is no longer offered. */
+export function NewClass({ isGone }: { isGone: (code: string) => boolean }): ReactElement {
   const { tw } = useTheme();
   const t = useWording();
   const { run, busy, result: code, failure } = useClassCreation();
   return (
     <Section title={t('classes.class.createTitle')}>
       <Txt color="soft">{t('classes.class.createBody', { size: CLASS_SIZE })}</Txt>
-      {code && (
+      {code && !isGone(code) && (
         <Card tone="good" role="status">
           <Txt
             testID="class-code"
