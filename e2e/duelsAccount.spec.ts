@@ -194,12 +194,14 @@ test('leaving a class that the server will not confirm says so, and finishes by 
   await enterCode(page);
   await expect(text(page, 'Léa peut encore apparaître')).toBeVisible();
   await page.screenshot({ path: test.info().outputPath('unconfirmed.png') });
+  await expect(byId(page, 'other-member')).toHaveCount(0);
   await page.unrouteAll();
   await setVisible(page, false);
   await setVisible(page, true);
   await enterCode(page);
   await expect.poll(() => nicknames(members)).toEqual(['Tom']);
   await expect(byId(page, 'classes')).not.toContainText('peut encore apparaître');
+  await expect(byId(page, 'other-member')).toHaveCount(0);
 });
 
 test('a member with no leave token, deleted while signed out, asks for the sign-in that removes it', async ({
@@ -249,7 +251,7 @@ test('a class’s creator closes it, then deletes it, and never sees a pupil', a
   await enrol(family, code, aCard({ nickname: 'Zéphyrine' }));
 
   await button(page, 'Fermer les inscriptions').tap();
-  await expect(byId(page, 'own-class')).toContainText('Fermée aux nouveaux inscrits');
+  await expect(byId(page, 'own-class')).toContainText('Inscriptions fermées');
   await page.screenshot({ path: test.info().outputPath('own-class.png') });
   await typeClassCode(page, code);
   await expect(page.getByRole('alert')).toContainText('n’accepte plus d’inscriptions');

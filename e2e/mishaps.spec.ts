@@ -46,7 +46,7 @@ const fillStorage = (page) =>
 test.describe('the gate', () => {
   for (const [what, path, control] of [
     ['a deletion', `/parent/child/${child().id}`, 'Supprimer ce profil'],
-    ['a purchase', '/parent/plans', /Famille à vie/],
+    ['a purchase', '/parent/plans', /famille à vie/],
   ]) {
     test(`drops the prompt of ${what} when it closes, so the code only opens it again`, async ({
       page,

@@ -188,7 +188,7 @@ test('deleting a child asks for the code, and removes all of their records and n
     .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
     .not.toContain(family[0].id);
   expect(await storedChild(page, family[1])).toEqual(family[1]);
-  expect(await page.evaluate(() => localStorage.length)).toBe(5);
+  expect(await page.evaluate(() => localStorage.length)).toBe(6);
 });
 
 test('a child is edited, a subject that the grade lacks is greyed, and the language switches', async ({

@@ -14,7 +14,7 @@ import {
 const raw = (page, key) => page.evaluate((name) => localStorage.getItem(name), key);
 
 const FAULTS = {
-  illisible: '{"version":1,"coins":',
+  'est illisible': '{"version":1,"coins":',
   'version plus récente': '{"version":2,"coins":12}',
 };
 

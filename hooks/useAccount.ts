@@ -1,4 +1,4 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { failureOf, type Failure } from '@/lib/http';
 import { logError } from '@/lib/log';
@@ -10,6 +10,12 @@ import { useFamily } from '@/store/family';
 import type { Account, Credentials } from '@/types/api';
 
 const ACCOUNT_QUERY = { queryKey: ['account'] };
+
+/** A first reading still on its way would be kept, though it may be from before the change. */
+async function rereadAccount(client: QueryClient): Promise<void> {
+  await client.cancelQueries(ACCOUNT_QUERY);
+  await client.invalidateQueries(ACCOUNT_QUERY);
+}
 
 /** `lapsed`: the parent did not sign out, but the token is gone. */
 export type AccountStatus = 'unknown' | 'signedOut' | 'lapsed' | 'signedIn';
@@ -34,6 +40,18 @@ export interface AccountReading {
 /** What the server holds for the signed-in parent. */
 export function useAccount(): AccountReading {
   const query = useQuery({ ...ACCOUNT_QUERY, queryFn: fetchAccount, gcTime: 0 });
+
+  // A removal that leaves the queue, at any time, has changed the account's members.
+  const client = useQueryClient();
+  useEffect(
+    () =>
+      useFamily.subscribe(({ device }, before) => {
+        if (device!.unsentRemovals.length < before.device!.unsentRemovals.length)
+          void rereadAccount(client);
+      }),
+    [client],
+  );
+
   return {
     account: query.data,
     upToDate: query.isSuccess && !query.isFetching,
@@ -60,7 +78,7 @@ export function useAction<Input = void, Result = void>(
     mutationFn: work,
     gcTime: 0,
     onError: (failure) => logError('account.action', failure),
-    onSettled: () => void client.invalidateQueries(ACCOUNT_QUERY),
+    onSettled: () => void rereadAccount(client),
   });
   return {
     run: (input) => isPending || mutate(input),
@@ -72,9 +90,8 @@ export function useAction<Input = void, Result = void>(
 }
 
 export function useSignIn(door: Door): Action<Credentials> {
-  const client = useQueryClient();
   return useAction(async (credentials) => {
     await signIn(door, credentials);
-    void catchUp().then(() => client.invalidateQueries(ACCOUNT_QUERY));
+    void catchUp();
   });
 }

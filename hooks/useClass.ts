@@ -1,6 +1,6 @@
 import type { Child } from '@/domain/saves';
 import type { Failure } from '@/lib/http';
-import { createClass, joinClass } from '@/store/accountClasses';
+import { joinClass } from '@/store/accountClasses';
 import { useFamily } from '@/store/family';
 import { useStuckRemovals, type StuckRemoval } from '@/store/outbox';
 import { isSame } from '@/store/removalQueue';
@@ -9,8 +9,6 @@ import { useAction, type Action } from './useAccount';
 /** The server knows the class no more, or not the child in it under this account. */
 export const isOutOfClass = (failure?: Failure): boolean =>
   failure === 'notYours' || failure === 'codeNotFound';
-
-export const useClassCreation = (): Action<void, string> => useAction(createClass);
 
 export const useClassJoin = (child: Child): Action<string> =>
   useAction((code) => joinClass(child, code));

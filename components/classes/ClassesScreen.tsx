@@ -5,14 +5,15 @@ import { Waiting } from '@/components/shell/Waiting';
 import { Button, Notice, Screen, Section } from '@/components/ui';
 import type { Child } from '@/domain/saves';
 import { useAccount, useAccountStatus } from '@/hooks/useAccount';
+import { useDevice } from '@/hooks/useChild';
 import { useWording } from '@/hooks/useWording';
 import { backToParentHome } from '@/lib/navigation';
 import { useFamily } from '@/store/family';
+import { isSame } from '@/store/removalQueue';
 import type { ClassMember } from '@/types/api';
 import { AccountActions } from './AccountActions';
 import { ChildClass } from './ChildClass';
 import { failureText } from './failureText';
-import { NewClass } from './NewClass';
 import { OtherMembers } from './OtherMembers';
 import { OwnClasses } from './OwnClasses';
 import { SignInForm } from './SignInForm';
@@ -26,9 +27,11 @@ function SignedIn(): ReactElement {
   const children = useFamily((family) => family.children);
   const { account, upToDate, failure, refresh } = useAccount();
   const members = account?.members ?? [];
-  const ownClasses = account?.classes ?? [];
+  const leaving = useDevice().unsentRemovals;
   const otherMembers = members.filter(
-    (member) => !children.some((child) => standsFor(member, child)),
+    (member) =>
+      !children.some((child) => standsFor(member, child)) &&
+      !leaving.some((removal) => isSame(removal, member)),
   );
 
   return (
@@ -51,8 +54,7 @@ function SignedIn(): ReactElement {
         </Section>
       )}
       {otherMembers.length > 0 && <OtherMembers members={otherMembers} />}
-      <NewClass isGone={(code) => upToDate && !ownClasses.some((own) => own.code === code)} />
-      {ownClasses.length > 0 && <OwnClasses classes={ownClasses} />}
+      <OwnClasses classes={account?.classes ?? []} />
       <AccountActions email={account?.email} />
     </>
   );

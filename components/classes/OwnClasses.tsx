@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { ConfirmedButton } from '@/components/parent/ConfirmedButton';
 import { Button, Card, LiveText, Notice, Section, Txt } from '@/components/ui';
+import { CLASS_SIZE } from '@/domain/duels/classCode';
 import { useAction } from '@/hooks/useAccount';
 import { useWording } from '@/hooks/useWording';
-import { deleteClass, setClassClosed } from '@/store/accountClasses';
+import { createClass, deleteClass, setClassClosed } from '@/store/accountClasses';
 import type { OwnClass } from '@/types/api';
 import { failureText } from './failureText';
 
@@ -14,7 +15,7 @@ function OwnClassCard({ code, closed }: OwnClass): ReactElement {
   const failure = deletion.failure ?? closing.failure;
   return (
     <Card testID="own-class" role="group" aria-label={code}>
-      <Txt kind="title" selectable>
+      <Txt testID="class-code" kind="title" selectable>
         {code}
       </Txt>
       <LiveText color={closed ? 'soft' : 'good'}>
@@ -39,14 +40,24 @@ function OwnClassCard({ code, closed }: OwnClass): ReactElement {
   );
 }
 
-/** The classes that the account created. Nothing here tells who is in them. */
+/** The classes that the account created, and the way to another. Nothing tells who is in them. */
 export function OwnClasses({ classes }: { classes: OwnClass[] }): ReactElement {
   const t = useWording();
+  const { run, busy, failure } = useAction(createClass);
   return (
-    <Section title={t('classes.ownClasses.title')}>
+    <Section title={t('classes.class.createTitle')}>
+      <Txt color="soft">{t('classes.class.createBody', { size: CLASS_SIZE })}</Txt>
       {classes.map((ownClass) => (
         <OwnClassCard key={ownClass.code} {...ownClass} />
       ))}
+      {failure && <Notice tone="bad">{failureText(t, failure)}</Notice>}
+      <Button
+        look="outlined"
+        icon="add"
+        label={t(classes.length > 0 ? 'classes.class.createAnother' : 'classes.class.create')}
+        busy={busy}
+        onPress={() => run()}
+      />
     </Section>
   );
 }

@@ -33,7 +33,7 @@ export function LostScreen(): ReactElement {
   const t = useWording();
   return (
     <Screen footer={<Button label={t('common.backHome')} icon="home" onPress={backToHome} />}>
-      <Message picture="🧭" title={t('common.lostTitle')} />
+      <Message picture="🗺️" title={t('common.lostTitle')} />
     </Screen>
   );
 }
