@@ -11,6 +11,7 @@ import {
   openParent,
   openQuestion,
   playRound,
+  questionOn,
   setVisible,
   stored,
   storedChild,
@@ -26,6 +27,8 @@ const FREE = { now: NOW, age: 30 };
 async function finishTimedRound(page) {
   await byId(page, 'start').tap();
   await answerAndGoOn(page, true);
+  // The clock waits while a worked example is up.
+  await questionOn(page);
   await page.clock.fastForward(60_000);
   await expect(byId(page, 'results')).toBeVisible();
 }
@@ -83,8 +86,10 @@ for (const [name, leave] of Object.entries(EXITS)) {
     await launch(page, FREE);
     await expectNoAd(page);
     await byId(page, 'mode-hunt').tap();
-    await playRound(page);
-    await byId(page, 'improved').tap();
+    await playRound(page, (index) => index > 0);
+    await byId(page, 'correct').tap();
+    await answerAndGoOn(page, true);
+    await byId(page, 'lesson-link').tap();
     await button(page, 'J’ai compris').tap();
     await expectNoAd(page);
     await leave(page);

@@ -12,7 +12,7 @@ async function openPlans(page, options) {
 for (const [terms, status] of [
   [{ age: 2 }, 'Essai gratuitEncore 5 jours, jusqu’au 15 mars à 10 h 00'],
   [{ age: 6.75 }, 'Dernier jour, jusqu’à 16 h 00'],
-  [{ age: 30 }, 'Version gratuiteEn 7 jours : aucune publicité, limite jamais atteinte'],
+  [{ age: 30 }, 'Version gratuiteCes 7 derniers jours : aucune publicité, limite jamais atteinte'],
   [{ age: 30, entitlement: { plan: 'family' } }, 'Formule famille à vie'],
   [
     { age: 30, pendingPurchase: { plan: 'yearly', askedAt: '2027-03-10T07:00:00.000Z' } },

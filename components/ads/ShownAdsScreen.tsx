@@ -59,7 +59,7 @@ function AdCard({ ad }: { ad: ShownAd }): ReactElement {
             aria-label={t('ads.reportOne', { title })}
             busy={step === 'sending'}
             onPress={() => setStep('asking')}
-            style={tw`min-h-11 px-2`}
+            style={tw`min-h-12 px-2`}
           />
         )}
       </View>

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { CodePrompt } from '@/components/parent/CodePrompt';
-import { useDroppedAtGate } from '@/components/parent/useDroppedAtGate';
 import { Button, Dialog, TapShield, Txt } from '@/components/ui';
 import { PLAN_TERMS } from '@/constants/plans';
 import { startOfNextPlan } from '@/domain/family/plans';
@@ -49,7 +48,6 @@ export function PurchaseDialog({ price, onBuy, onCancel }: PurchaseDialogProps):
   const language = useLanguage();
   const smallPrint = useSmallPrint(price.plan);
   const [codePassed, setCodePassed] = useState(false);
-  useDroppedAtGate(onCancel);
 
   return (
     <Dialog title={t(`plans.tiers.${price.plan}`)} onDismiss={onCancel}>

@@ -48,7 +48,7 @@ export const HABITS: Poster[] = [
     picture: '🐆',
     cards: ['prêts', 'feu', 'partez'],
     headline: 'Bouge tous les jours',
-    body: 'Le guépard court aussi vite qu’une voiture sur la route.',
+    body: 'Le léopard, lui, fait des bonds de six mètres !',
   },
   {
     id: 'carrot',

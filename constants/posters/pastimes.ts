@@ -96,7 +96,7 @@ export const PASTIMES: Poster[] = [
     picture: '🔎',
     cards: ['mot', 'sens', 'surprise'],
     headline: 'Ouvre le dictionnaire',
-    body: 'Tu y trouveras « hurluberlu », « tohu-bohu » et « saperlipopette » !',
+    body: 'Tu y trouveras « hurluberlu », « tintamarre » et « saperlipopette » !',
   },
   {
     id: 'swim',
@@ -110,7 +110,7 @@ export const PASTIMES: Poster[] = [
     id: 'paint',
     color: 'orange',
     picture: '🎨',
-    cards: ['bleu', 'jaune', 'vert'],
+    cards: ['bleu', 'jaune', 'rouge'],
     headline: 'Sors tes pinceaux',
     body: 'Avec du bleu, du jaune et du rouge, invente mille couleurs.',
   },
@@ -144,6 +144,6 @@ export const PASTIMES: Poster[] = [
     picture: '🐦',
     cards: ['hop', 'tourne', 'saute'],
     headline: 'Entre dans la danse',
-    body: 'Certains perroquets bougent la tête en rythme avec la musique.',
+    body: 'Certains oiseaux bougent la tête en rythme avec la musique.',
   },
 ];
