@@ -172,7 +172,7 @@ test('an ad is gone when the child comes back to the app', async ({ page }) => {
   await expectNoAd(page);
 });
 
-test('a round that is quit after an answer does not count', async ({ page }) => {
+test('a round left unfinished after an answer does not count', async ({ page }) => {
   await launch(page, { ...FREE, children: [played(9)] });
   await byId(page, 'mode-quiz').tap();
   await answerAndGoOn(page, true);
