@@ -12,7 +12,9 @@ const HIGHEST = 6.5;
 const SLOPE = 1.1;
 const SLIP = 0.03;
 /** Children learn and forget, so the estimate never settles. */
-const DOUBT_PER_ANSWER = 0.02;
+const DOUBT_PER_ANSWER = 0.015;
+/** Levels learnt from a question that the child had an even chance of knowing. Easier and harder ones teach less. */
+const LESSON_OF_A_QUESTION = 0.05;
 
 /** Where `value` lies between `from` (0) and `to` (1). */
 const ramp = (value: number, from: number, to: number): number =>
@@ -40,8 +42,10 @@ export function reviseAbility(
   const expected = guess + (1 - guess - SLIP) * known;
   const sensitivity = (1 - guess - SLIP) * SLOPE * known * (1 - known);
   const gain = (doubt * sensitivity) / (doubt * sensitivity ** 2 + expected * (1 - expected));
+  const learnt = LESSON_OF_A_QUESTION * 4 * known * (1 - known);
+  const revised = level + gain * (Number(correct) - expected) + learnt;
   return {
-    level: Math.min(HIGHEST, Math.max(LOWEST, level + gain * (Number(correct) - expected))),
+    level: Math.min(HIGHEST, Math.max(LOWEST, revised)),
     doubt: Math.min(UNKNOWN_ABILITY.doubt, doubt * (1 - gain * sensitivity) + DOUBT_PER_ANSWER),
   };
 }

@@ -1,14 +1,14 @@
 import type { QuestionType, Subject } from '@/types/content';
 import { abilityOf, confidence, suspicion } from '../learner/ability';
 import { daysDue, isStuck, isWeak, wouldFallOnMiss } from '../learner/learner';
-import type { Pool } from './pools';
 import type { Learner, Mastery } from '../saves';
+import type { Pool } from './pools';
 
 /** What the choice of a notion and of an input depends on. */
 export interface RoundContext {
   learner: Learner;
   today: number;
-  /** True in the modes that can ask any question of the grade. */
+  /** The round spreads over subjects and input types. */
   mixed: boolean;
   /** Those of this round's questions so far. */
   subjects: Subject[];
@@ -18,49 +18,38 @@ export interface RoundContext {
 /** Set with the simulator. docs/adaptation.md says what each is for. */
 const POINTS = {
   untried: 44,
-  /** For each place down the teaching order. A CP child must meet the first sounds before the rest. */
-  laterInCP: -0.35,
-  later: -0.03,
-  waitedLog: 2.5,
-  waitedEach: 0.05,
-  justAsked: -8,
+  /** For each place down the teaching order, while untried. */
+  later: -0.35,
+  /** Times the square root of the answers given since it was last asked. */
+  waited: 1.7,
   /** For each level of ability above `COMFORTABLE`. */
-  known: -8,
-  /** For each level between the child's level and their ability in the notion. */
-  mismatch: -4.5,
+  known: -20,
   missed: 10,
   /** For each day that a review has been due, up to `LONGEST_OVERDUE`. */
   review: 2,
   suspect: 14,
-  /** Both for each level of the child's above `MIDDLE_LEVEL`. */
-  suspectWhenHard: 3,
+  /** For each level of the child's above `MIDDLE_LEVEL`. */
   unfairFlag: -5,
   justFlagged: -40,
-  /** For each level of ability, while the child is stuck. */
+  /** For each level of ability. Nothing else counts while the child is stuck. */
   relief: 11,
-  subjectJustAsked: -1.5,
-  subjectInRound: -0.3,
+  /** For each question of its subject in this round. */
+  sameSubject: -1,
 };
 
-const COMFORTABLE = 3;
+const COMFORTABLE = 3.5;
 const MIDDLE_LEVEL = 3;
 const LONGEST_OVERDUE = 5;
-/** Other questions before a notion should come back. */
-const SHORTEST_GAP = 2;
 
 export const countOf = <T>(items: T[], item: T): number =>
   items.reduce((total, other) => total + Number(other === item), 0);
 
-/** Every notion comes back in the end, the well known ones later, and each when the child's level suits it. */
+/** Every notion comes back in the end, the well known ones later and a missed one sooner. */
 function practice(mastery: Mastery, { learner, today }: RoundContext): number {
   const waited = Math.max(0, learner.answered - mastery.askedAt);
-  const { level } = abilityOf(mastery);
   return (
-    POINTS.waitedLog * Math.log1p(waited) +
-    POINTS.waitedEach * waited +
-    (waited < SHORTEST_GAP ? POINTS.justAsked : 0) +
-    POINTS.known * Math.max(0, level - COMFORTABLE) +
-    POINTS.mismatch * Math.abs(level - learner.level) * (1 - suspicion(mastery)) +
+    POINTS.waited * Math.sqrt(waited) +
+    POINTS.known * Math.max(0, abilityOf(mastery).level - COMFORTABLE) +
     POINTS.review * Math.min(LONGEST_OVERDUE, daysDue(mastery, today))
   );
 }
@@ -75,11 +64,11 @@ const isFirstFlaggedInRound = (
 function diagnosis(mastery: Mastery, context: RoundContext): number {
   const { learner } = context;
   if (isWeak(mastery)) return isFirstFlaggedInRound(mastery, context) ? POINTS.justFlagged : 0;
-  if (isStuck(learner)) return 0;
+
   const hardness = learner.level - MIDDLE_LEVEL;
   return (
     (mastery.run === 0 ? POINTS.missed : 0) +
-    suspicion(mastery) * (POINTS.suspect + POINTS.suspectWhenHard * hardness) +
+    POINTS.suspect * suspicion(mastery) +
     (wouldFallOnMiss(mastery) ? POINTS.unfairFlag * confidence(mastery) * hardness : 0)
   );
 }
@@ -88,13 +77,10 @@ function diagnosis(mastery: Mastery, context: RoundContext): number {
 export function urgency({ notion, position }: Pool, context: RoundContext): number {
   const { learner, subjects } = context;
   const mastery: Mastery | undefined = learner.mastery[notion.id];
+  if (isStuck(learner)) return POINTS.relief * abilityOf(mastery).level;
+
   const need = mastery
     ? practice(mastery, context) + diagnosis(mastery, context)
-    : POINTS.untried + position * (notion.grade === 'CP' ? POINTS.laterInCP : POINTS.later);
-  return (
-    need +
-    (isStuck(learner) ? POINTS.relief * abilityOf(mastery).level : 0) +
-    (subjects[subjects.length - 1] === notion.subject ? POINTS.subjectJustAsked : 0) +
-    POINTS.subjectInRound * countOf(subjects, notion.subject)
-  );
+    : POINTS.untried + POINTS.later * position;
+  return need + POINTS.sameSubject * countOf(subjects, notion.subject);
 }
