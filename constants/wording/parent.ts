@@ -36,8 +36,6 @@ const fr = {
   editChild: 'Modifier le profil',
   tooMany:
     'Il y a déjà %{count} profils, et c’est le maximum. Supprimez-en un pour en créer un autre.',
-  noVoice:
-    'Aucune voix française n’a été trouvée : la lecture à voix haute est désactivée. Sur iPhone : Réglages, Accessibilité, Contenu énoncé, Voix. Sur Android : Paramètres, Accessibilité, Synthèse vocale. Rouvrez ensuite l’application.',
   hasVoice:
     'Une voix française est installée : le haut-parleur lit les consignes et les explications.',
   deleteChild: 'Supprimer ce profil',
@@ -90,8 +88,6 @@ const en: typeof fr = {
   addChild: 'Add a child',
   editChild: 'Edit the profile',
   tooMany: 'There are already %{count} profiles, which is the most. Delete one to create another.',
-  noVoice:
-    'No French voice was found, so reading aloud is off. On iPhone: Settings, Accessibility, Spoken Content, Voices. On Android: Settings, Accessibility, Text-to-speech. Then reopen the app.',
   hasVoice: 'A French voice is installed: the speaker button reads instructions and explanations.',
   deleteChild: 'Delete this profile',
   deleteTitle: 'Delete %{name}’s profile?',

@@ -85,6 +85,7 @@ describe('a child who follows the date', () => {
     expect(periodOf(child.learner, '2026-11-01')).toBe(2);
     expect(nextGradeToOffer(child, '2026-11-01')).toBeUndefined();
     expect(periodOf(answered(child, '2026-11-01').learner, '2027-09-01')).toBe(5);
+    expect(nextGradeToOffer(answered(child, '2026-11-01'), '2027-09-01')).toBe('CM1');
   });
 });
 

@@ -52,11 +52,12 @@ export const inSamePeriod = (date: string, other: string): boolean =>
   schoolYearOf(date) === schoolYearOf(other) &&
   pointOfDate(date).period === pointOfDate(other).period;
 
+const isBelievable = (year: number | undefined, date: string): year is number =>
+  year !== undefined && Math.abs(schoolYearOf(date) - year) <= MOST_YEARS_IN_A_GRADE;
+
 /** True when a September has passed since that school year began, on a clock that can be believed. */
-function hasEnded(year: number, date: string): boolean {
-  const years = schoolYearOf(date) - year;
-  return years > 0 && years <= MOST_YEARS_IN_A_GRADE;
-}
+const hasEnded = (year: number | undefined, date: string): boolean =>
+  isBelievable(year, date) && year < schoolYearOf(date);
 
 /** Where the child is. Nothing here is stored as time passes, so correcting the clock corrects it. */
 export function pointOf({ year, chosen }: Schooling = {}, date: string): YearPoint {
@@ -64,7 +65,7 @@ export function pointOf({ year, chosen }: Schooling = {}, date: string): YearPoi
     const point = pointOfDate(date, chosen.period - stretchOf(chosen.on));
     return point.period === chosen.period ? { ...point, elapsed: 1 } : point;
   }
-  return year !== undefined && hasEnded(year, date) ? END_OF_YEAR : pointOfDate(date);
+  return hasEnded(year, date) ? END_OF_YEAR : pointOfDate(date);
 }
 
 export const periodOf = (learner: Learner, date: string): Period =>
@@ -78,9 +79,9 @@ export const startSchooling = ({ date, period }: Placement): Schooling => ({
 
 /** Gives a school year to a child who has none, as in format 1, or one that only a wrong clock explains. */
 export function anchored(schooling: Schooling | undefined, date: string): Schooling {
-  const year = schoolYearOf(date);
-  const isBelievable = Math.abs(year - (schooling?.year ?? Infinity)) <= MOST_YEARS_IN_A_GRADE;
-  return schooling && isBelievable ? schooling : { ...schooling, year };
+  return schooling && isBelievable(schooling.year, date)
+    ? schooling
+    : { ...schooling, year: schoolYearOf(date) };
 }
 
 export const withSchooling = (learner: Learner, change: Schooling): Learner => ({
@@ -107,7 +108,10 @@ export const startDateOf = ({ learner, createdAt }: Child): string =>
 
 /** The grade to offer the parent, from 1 September until they answer. */
 export function nextGradeToOffer(child: Child, date: string): Grade | undefined {
-  const lastAnswered = child.learner.schooling?.staysIn ?? schoolYearOf(startDateOf(child));
+  const { staysIn, year } = child.learner.schooling ?? {};
+  const lastAnswered = [staysIn, schoolYearOf(startDateOf(child)), year].find((known) =>
+    isBelievable(known, date),
+  );
   return hasEnded(lastAnswered, date) ? GRADES[GRADES.indexOf(child.grade) + 1] : undefined;
 }
 
