@@ -123,6 +123,7 @@ test('the gate holds against links, reload, back, forward and backgrounding', as
   await expectClosed();
   for (const path of [
     'plans',
+    'ads',
     'classes',
     'code',
     'key',

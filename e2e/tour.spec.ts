@@ -184,7 +184,15 @@ for (const { name, viewport, colorScheme, language, grade } of LOOKS) {
       await look(page, 'report-mastery');
       await text(page, 'English').scrollIntoViewIfNeeded();
       await look(page, 'report-settings');
-      for (const path of [`child/${child().id}`, 'privacy', 'code', 'key', 'classes', 'plans']) {
+      for (const path of [
+        `child/${child().id}`,
+        'privacy',
+        'code',
+        'key',
+        'classes',
+        'ads',
+        'plans',
+      ]) {
         await openParent(page, `/parent/${path}`);
         await look(page, `parent-${path.split('/')[0]}`);
       }
