@@ -99,7 +99,6 @@ const fr = {
       'Pour en installer une : Paramètres, cherchez « Synthèse vocale », puis installez les données vocales en français.',
     web: 'Pour en installer une : ajoutez le français dans les réglages de synthèse vocale de votre système, puis relancez le navigateur.',
   },
-  ad: 'Publicité',
   adWait: {
     one: 'Tu pourras fermer dans %{count} seconde',
     other: 'Tu pourras fermer dans %{count} secondes',
@@ -205,7 +204,6 @@ const en: typeof fr = {
       'To install one: Settings, search for “Text-to-speech”, then install the French voice data.',
     web: 'To install one: add French in your system’s speech settings, then restart the browser.',
   },
-  ad: 'Publicité',
   adWait: {
     one: 'You can close this in %{count} second',
     other: 'You can close this in %{count} seconds',

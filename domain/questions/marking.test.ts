@@ -217,3 +217,16 @@ describe('a puzzle with a spare tile', () => {
     );
   });
 });
+
+test.each([
+  ['ven<t>', 'ven', 'Il manque un « t » à la fin. Explication.'],
+  ['ven<t>', 'vant', 'Il faut « en », pas « an ». Ce son a plusieurs écritures'],
+  ['sa<l>on', 'sallon', 'Il faut un seul « l ». Explication.'],
+  ['sal<on>', 'sallon', 'Il faut un seul « l ». Simple ou double'],
+  ['<en>core', 'encor', 'Il manque un « e » à la fin. L’oreille ne suffit pas'],
+  ['cham<p>', 'chanp', 'Devant « m », « b » ou « p »'],
+  ['<j>ournal', 'jounal', 'Il manque un « r ». Relis ton mot'],
+  ['<j>ournal', 'revue', 'Explication.'],
+])('for %s written %s, the reason speaks to that mistake', (word, given, reason) =>
+  expect(plain(mark(typed(word), given).explanation)).toContain(reason),
+);

@@ -2,6 +2,7 @@ import type { Given, Grade, Marked, Question, QuestionOf, Replies } from '@/type
 import { BLANK, foldTyping, sharedEnds, wordAround, wordMeant } from '../common/text';
 import { citeLetters } from './markup';
 import { describeSlip } from './slips';
+import { tipOutside } from './spellingTips';
 
 export interface Verdict {
   correct: boolean;
@@ -105,7 +106,13 @@ function markTyped(question: QuestionOf<'type'>, given: string): Verdict {
     return wrong(replyTo(question, foreseen), written, nearest);
 
   const remark = missingPlural(question, typed, fold(nearest)) ?? slip?.remark;
-  return wrong(sentences(remark, question.explanation), written, nearest);
+  const { hardSpot, answer } = question;
+  const tip =
+    slip &&
+    slip.kind !== 'joining' &&
+    hardSpot &&
+    tipOutside(hardSpot, typed, answer[0].toLowerCase());
+  return wrong(sentences(remark, tip || question.explanation), written, nearest);
 }
 
 function markHunt(question: QuestionOf<'findError'>, given: string): Verdict {

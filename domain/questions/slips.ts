@@ -51,21 +51,41 @@ function joiningRemark(given: string, expected: string): Marked | undefined {
   return got in JOINER_NAMES ? `Enlève ${JOINER_NAMES[got]}.` : undefined;
 }
 
-function lettersRemark(given: string, expected: string): Marked | undefined {
+/** Where two forms of a word part, cut between spellings. */
+export interface Difference {
+  /** What they share before and after. */
+  lead: string;
+  rest: string;
+  got: string;
+  want: string;
+  /** Too much differs for one to be a misspelling of the other. */
+  isAnotherWord: boolean;
+}
+
+export function differenceOf(given: string, expected: string): Difference {
   const [gots, wants] = [spellingsOf(given), spellingsOf(expected)];
   const { start, end } = sharedEnds(gots, wants);
   const [got, want] = [gots, wants].map((all) => all.slice(start, all.length - end).join(''));
-
   const differing = Math.max(gots.length, wants.length) - start - end;
-  const isAnotherWord = differing > MOST_SPELLINGS_CITED || differing > Math.max(1, start + end);
+  return {
+    lead: wants.slice(0, start).join(''),
+    rest: wants.slice(wants.length - end).join(''),
+    got,
+    want,
+    isAnotherWord: differing > MOST_SPELLINGS_CITED || differing > Math.max(1, start + end),
+  };
+}
+
+function lettersRemark(given: string, expected: string): Marked | undefined {
+  const { lead, rest, got, want, isAnotherWord } = differenceOf(given, expected);
   if (isAnotherWord || /[’ -]/.test(want + got)) return undefined;
 
-  const place = end === 0 ? ' à la fin' : start === 0 ? ' au début' : '';
+  const place = !rest ? ' à la fin' : !lead ? ' au début' : '';
   if (want === got + got) return `Il faut deux ${citeLetters(got)}.`;
   if (got === want + want) return `Il faut un seul ${citeLetters(want)}.`;
   if (got === '') return `Il manque ${some(want)}${place}.`;
   if (want === '') return `Il y a ${some(got)} en trop${place}.`;
-  return end === 0 && start > 0 ? `À la fin, il ${replace(want, got)}` : `Il ${replace(want, got)}`;
+  return lead && !rest ? `À la fin, il ${replace(want, got)}` : `Il ${replace(want, got)}`;
 }
 
 /** Names, for a child, what separates a misspelling from the right word. Nothing when they are two different words. */

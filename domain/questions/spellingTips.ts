@@ -1,0 +1,65 @@
+import type { Marked, Span } from '@/types/content';
+import { stripAccents } from '../common/text';
+import { differenceOf, type Difference } from './slips';
+
+/** Each set holds the spellings of one sound. */
+const SAME_SOUNDS = [
+  'an en am em',
+  'in ain ein im un',
+  'on om',
+  'o au eau ô',
+  'è ê ai ei é',
+  'eu œu',
+  'i y',
+  'f ph',
+  's ss c ç',
+  's z',
+  'c qu k',
+  'g j',
+].map((spellings) => spellings.split(' '));
+
+const isVowel = (letter = ''): boolean => /[aeiouy]/.test(stripAccents(letter));
+
+/** The first that fits is given. */
+const TIPS: [fits: (difference: Difference) => boolean, tip: Marked][] = [
+  [
+    ({ got, want, rest }) => want === got.replace(/n$/, 'm') && /^[mbp]/.test(rest),
+    'Devant _m_, _b_ ou _p_, le _n_ devient _m_.',
+  ],
+  [
+    ({ got, want }) => want === 'ç' && got === 'c',
+    'Devant _a_, _o_ ou _u_, elle garde le son /s/.',
+  ],
+  [
+    ({ got, want }) => stripAccents(got) === stripAccents(want),
+    'Un accent s’apprend avec son mot : nomme-le en épelant.',
+  ],
+  [
+    ({ lead, got, want, rest }) => got + want === 'sss' && isVowel(lead.at(-1)) && isVowel(rest[0]),
+    'Entre deux voyelles, un seul _s_ fait le son /z/.',
+  ],
+  [
+    ({ got, want }) => got === want + want || want === got + got,
+    'Simple ou double, ça ne s’entend pas : épelle le mot pour le retenir.',
+  ],
+  [
+    ({ got, want }) => SAME_SOUNDS.some((sound) => sound.includes(got) && sound.includes(want)),
+    'Ce son a plusieurs écritures : épelle le mot pour retenir la sienne.',
+  ],
+  [
+    ({ got, want, rest }) => rest === '' && /^[edpstx]$/.test(got + want),
+    'L’oreille ne suffit pas : regarde bien la dernière lettre, puis épelle le mot.',
+  ],
+];
+
+const REREAD = 'Relis ton mot syllabe par syllabe : chaque son doit être à sa place.';
+
+/** A tip for a slip that lies outside a word's hard spot, to which the word's own reason would not speak. */
+export function tipOutside([from, to]: Span, given: string, expected: string): Marked | undefined {
+  const difference = differenceOf(given, expected);
+  const start = difference.lead.length;
+  const end = start + difference.want.length;
+  const isOnSpot = start === end ? from <= start && start <= to : start < to && from < end;
+  if (isOnSpot) return undefined;
+  return TIPS.find(([fits]) => fits(difference))?.[1] ?? REREAD;
+}
