@@ -47,7 +47,7 @@ test('the timed round’s clock stops while the app is away', async () => {
   expect(secondsLeft()).toBeGreaterThanOrEqual(before - 1);
 });
 
-test('the gate closes over a form and its dialog, and keeps their native views', async () => {
+test('the gate closes over a form, keeps its native views and drops its dialog', async () => {
   await launch();
   await openParentArea();
   await tap('edit-child');
@@ -67,7 +67,7 @@ test('the gate closes over a form and its dialog, and keeps their native views',
   expect(styles).not.toContainEqual(expect.objectContaining({ display: 'none' }));
 
   await enterCode();
-  await press(t('setup.keepEditing'));
+  expect(dialogs()).toHaveLength(0);
   expect(screen().getByLabelText(t('setup.nickname')).props.value).toBe('Léonie');
 });
 

@@ -30,9 +30,9 @@ async function signUp() {
   device.answers['POST /auth/signup'] = PARENT;
   await launch(IN_CLASS);
   await openClasses();
-  await type(t('duels.account.email'), 'parent@example.org');
-  await type(t('duels.account.password'), 'un long mot de passe');
-  await press(t('duels.account.submit.signup'));
+  await type(t('classes.account.email'), 'parent@example.org');
+  await type(t('classes.account.password'), 'un long mot de passe');
+  await press(t('classes.account.submit.signup'));
 }
 
 describe('the network', () => {
@@ -80,7 +80,7 @@ describe('the token', () => {
   test('is erased by signing out, even offline', async () => {
     await signUp();
     await setOnline(false);
-    await press(t('duels.account.signOut'));
+    await press(t('classes.account.signOut'));
     expect(device.keychain.size).toBe(0);
   });
 
