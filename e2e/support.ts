@@ -1,12 +1,17 @@
 import { readFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
 import { mistakesOf } from '@/content/checks/mistakes';
+import { seededRandom } from '@/domain/common/random';
 import { openBank } from '@/domain/questions/bank';
 import { keyOf } from '@/domain/questions/marking';
 import { GRADES } from '@/types/content';
 import { child, CODE, device, storageOf } from './saves';
 
 export * from './saves';
+
+const SEED = 20270106;
+/** When a test is set, unless it says otherwise: a school day of period 3. */
+export const USUAL_NOW = '2027-01-06T10:00:00+01:00';
 
 export const banks = Object.fromEntries(
   GRADES.map((grade) => [
@@ -15,15 +20,24 @@ export const banks = Object.fromEntries(
   ]),
 );
 
-/**
- * Opens the app on a device that is already set up. `now` starts the browser's clock there, and it then runs.
- * `storage` adds raw entries; any other option goes to `device()`.
- */
+/** Makes the page's date and draws the same on every run. Its clock starts at `now`, and then runs. */
+async function pinDown(page, now) {
+  await page.clock.install({ time: new Date(now) });
+  await page.addInitScript(`Math.random = (${seededRandom})(${SEED})`);
+}
+
+/** Opens the app on a device that has never run it. */
+export async function launchFresh(page, { path = '/', now = USUAL_NOW } = {}) {
+  await pinDown(page, now);
+  await page.goto(path);
+}
+
+/** Opens the app on a device that is already set up. `storage` adds raw entries; any other option goes to `device()`. */
 export async function launch(
   page,
-  { children = [child()], path = '/home', now = undefined, storage = {}, ...settings } = {},
+  { children = [child()], path = '/home', now = USUAL_NOW, storage = {}, ...settings } = {},
 ) {
-  if (now) await page.clock.install({ time: new Date(now) });
+  await pinDown(page, now);
   await page.goto('/metadata.json');
   const entries = { ...storageOf(device({ now, ...settings }), children), ...storage };
   await page.evaluate(
@@ -163,7 +177,7 @@ export function challengeAt(question, date, done = 0) {
   };
 }
 
-export const parisDate = (when = Date.now()) =>
+export const parisDate = (when = USUAL_NOW) =>
   new Date(when).toLocaleDateString('sv', { timeZone: 'Europe/Paris' });
 
 /** Opens a round on one chosen question. */

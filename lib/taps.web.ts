@@ -1,12 +1,15 @@
 import type { ViewProps } from 'react-native';
-import type { Point } from './taps';
+import type { Point, TapWatcher } from './taps';
 
 /** A browser takes a touch that moved further than this for a swipe, and sends no click. */
 const BROWSER_SLOP = 8;
 const LONGEST_SLIDE = 48;
 const CONTROL = '[role=button], [role=radio], [role=link]';
+/** A browser's own bars are lower than this. */
+const LOWEST_KEYBOARD = 150;
 
 export const TAPS_REPEAT = { dataSet: { tapsRepeat: '' } } as ViewProps;
+export const SWALLOWS_TAPS = { dataSet: { swallowsTaps: '' } } as ViewProps;
 
 /** Makes a finger that slides inside a control press it, as it does on a phone. */
 function forgiveSlides(): void {
@@ -45,15 +48,47 @@ function forgiveSlides(): void {
   );
 }
 
-/** A browser presses on the click that follows a touch, so that is the tap to report. */
-export function watchTaps(listener: (at: Point) => void): ViewProps {
+/** All that a page sees of the keyboard's leaving is that its visible part grows downwards. */
+function watchKeyboard(onGone: TapWatcher['onKeyboardGone']): void {
+  const viewport = window.visualViewport!;
+  let before = { width: viewport.width, height: viewport.height };
+  viewport.addEventListener('resize', () => {
+    const { width, height } = viewport;
+    const uncovered = height - before.height;
+    if (width === before.width && uncovered >= LOWEST_KEYBOARD)
+      onGone({ left: 0, top: before.height, width, height: uncovered });
+    before = { width, height };
+  });
+}
+
+/** A browser presses by a click on whatever is there when the finger lifts, wherever the touch began. */
+export function watchTaps({ onTap, onKeyboardGone, isGuarded }: TapWatcher): ViewProps {
+  let began = { guarded: false, swallowed: false };
   forgiveSlides();
+  watchKeyboard(onKeyboardGone);
+
+  document.addEventListener(
+    'pointerdown',
+    ({ target, clientX, clientY }) => {
+      began = {
+        guarded: isGuarded({ x: clientX, y: clientY }),
+        swallowed: !!(target as Element).closest('[data-swallows-taps]'),
+      };
+    },
+    { capture: true },
+  );
+
   document.addEventListener(
     'click',
-    ({ target, detail, clientX, clientY }) => {
-      const byKeyboard = detail === 0;
-      if (byKeyboard || (target as Element).closest('[data-taps-repeat]')) return;
-      listener({ x: clientX, y: clientY });
+    (event) => {
+      const byKeyboard = event.detail === 0;
+      if (byKeyboard) return;
+      if (began.guarded || began.swallowed) {
+        event.stopPropagation();
+        event.preventDefault();
+      }
+      if (began.guarded || (event.target as Element).closest('[data-taps-repeat]')) return;
+      onTap({ x: event.clientX, y: event.clientY });
     },
     { capture: true },
   );

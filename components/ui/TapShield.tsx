@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { SWALLOWS_TAPS } from '@/lib/taps';
 
 /** About the time that a child needs to see that the screen has changed. */
 const NOTICE_MS = 250;
@@ -18,11 +19,5 @@ export function TapShield({ held, ms = NOTICE_MS }: TapShieldProps): ReactElemen
   }, [ms]);
 
   if (!fresh && !held) return null;
-  return (
-    <View
-      testID="tap-shield"
-      style={StyleSheet.absoluteFill}
-      onStartShouldSetResponder={() => true}
-    />
-  );
+  return <View {...SWALLOWS_TAPS} testID="tap-shield" style={StyleSheet.absoluteFill} />;
 }

@@ -13,6 +13,7 @@ let testing;
 let native;
 
 export const screen = () => testing.screen;
+export const act = (event) => testing.act(async () => event());
 export const shows = (testId) => screen().queryAllByTestId(testId).length > 0;
 export const says = (text) => screen().queryAllByText(text).length > 0;
 
@@ -152,7 +153,7 @@ export async function startTimedRound() {
   await tap('start');
 }
 
-const bank = openBank(jest.requireActual('@/content/bundled/ce2.json'));
+export const bank = openBank(jest.requireActual('@/content/bundled/ce2.json'));
 
 /** Taps the right choice of the CE2 question on screen. No time passes. */
 export function chooseRight() {
