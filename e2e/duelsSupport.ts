@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from '@playwright/test';
+import { seededRandom } from '@/domain/common/random';
 import { MEMBERS_PER_ACCOUNT } from '@/domain/duels/classCode';
 import { pickDuelQuestions } from '@/domain/duels/duelQuestions';
 import { accepted, aCard, enrol, PASSWORD, signUp } from '@/server/testing/client';
@@ -41,7 +42,7 @@ export const challengeFrom = (rival, { id }, grade = 'CE2') =>
   accepted(
     rival.challenge(
       { memberId: id },
-      { questionIds: pickDuelQuestions(banks[grade], parisDate(), Math.random) },
+      { questionIds: pickDuelQuestions(banks[grade], parisDate(), seededRandom('challenge')) },
     ),
   );
 

@@ -41,7 +41,7 @@ test.describe('at 360×568, with safe areas, easy reading and the speaker', () =
         await expect(page.getByRole('button', { name: 'Écouter', exact: true })).toBeVisible();
         await page.evaluate(() => document.fonts.ready);
         await expect.soft
-          .poll(() => overflow(page), { message: question.id, timeout: 4000 })
+          .poll(() => overflow(page), { message: question.id })
           .toBeLessThanOrEqual(1);
         expect((await byId(page, 'board').boundingBox()).y).toBeGreaterThan(24 + 48);
         await expectNothingClipped(page);

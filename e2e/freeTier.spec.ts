@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { POSTERS } from '@/constants/posters';
+import { pauseClock } from './clock';
 import {
   answerAndGoOn,
   banks,
@@ -193,7 +194,7 @@ test('« Fermer » takes no tap that was on its way when it appeared', async ({ 
   await reachResults(page, FREE);
   await byId(page, 'leave').tap();
   const { x, y, width, height } = await page.getByRole('timer').boundingBox();
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 500);
+  await pauseClock(page);
   while (!(await button(page, 'Fermer').isVisible())) await page.clock.runFor(100);
   await page.touchscreen.tap(x + width / 2, y + height / 2);
   await page.clock.runFor(1000);

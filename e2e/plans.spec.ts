@@ -42,7 +42,7 @@ test('a purchase names its price and period, waits for « Acheter », and keeps 
   await expect(text(page, 'Opération annulée')).toBeVisible();
   expect(await storedPlan(page)).toBe('none');
   for (const plan of ['monthly', 'yearly', 'family'])
-    await byId(page, `plan-${plan}`).tap({ trial: true, timeout: 2000 });
+    await byId(page, `plan-${plan}`).tap({ trial: true });
 
   await byId(page, 'plan-monthly').tap();
   await enterCode(page);

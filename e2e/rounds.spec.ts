@@ -3,6 +3,7 @@ import { mistakesOf } from '@/content/checks/mistakes';
 import { mark } from '@/domain/questions/marking';
 import { plainText } from '@/domain/questions/markup';
 import { GRADES, QUESTION_TYPES } from '@/types/content';
+import { classesToDuels, classWith, enrolDevice } from './duelsSupport';
 import {
   answer,
   answerAndGoOn,
@@ -15,6 +16,7 @@ import {
   openQuestion,
   playRound,
   questionOn,
+  readCard,
   setVisible,
   storedChild,
   text,
@@ -45,6 +47,16 @@ for (const type of QUESTION_TYPES) {
   });
 }
 
+async function expectMistakeLeadsToLesson(page) {
+  const { notionId } = await answer(page, false);
+  await expect(byId(page, 'flash-wrong')).toBeVisible();
+  await readCard(page);
+  await byId(page, 'lesson-link').tap();
+  await expect(byId(page, 'lesson')).toContainText(
+    plainText(banks.CE2.notionById.get(notionId).title),
+  );
+}
+
 for (const mode of [
   'timed',
   'puzzle',
@@ -59,15 +71,19 @@ for (const mode of [
   }) => {
     await launch(page, { path: `/play/${mode}` });
     await byId(page, 'start').tap();
-    const { notionId } = await answer(page, false);
-    await expect(byId(page, 'flash-wrong')).toBeVisible();
-    await readCard(page);
-    await byId(page, 'lesson-link').tap();
-    await expect(byId(page, 'lesson')).toContainText(
-      plainText(banks.CE2.notionById.get(notionId).title),
-    );
+    await expectMistakeLeadsToLesson(page);
   });
 }
+
+test('acceptance 5: in a duel, a wrong answer flashes red and its card links to its lesson', async ({
+  page,
+}) => {
+  const { code } = await classWith('Tom');
+  await enrolDevice(page, code);
+  await classesToDuels(page);
+  await button(page, 'Défier Tom').tap();
+  await expectMistakeLeadsToLesson(page);
+});
 
 test('acceptance 7: 6 out of 8 the day after a streak of 4 makes it 5', async ({ page }) => {
   await launch(page, {

@@ -9,6 +9,7 @@ import {
   childId,
   enterCode,
   launch,
+  launchFresh,
   openParent,
   playRound,
   storedChild,
@@ -22,8 +23,7 @@ const countUpTo = (period, grade = 'CE2') =>
   banks[grade].notions.filter((notion) => notion.period <= period).length;
 
 async function reachFirstForm(page, now) {
-  await page.clock.install({ time: new Date(now) });
-  await page.goto('/');
+  await launchFresh(page, { now });
   await enterCode(page);
   await expect(text(page, 'Saisissez le code à nouveau')).toBeVisible();
   await enterCode(page);

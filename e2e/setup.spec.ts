@@ -7,6 +7,7 @@ import {
   CODE,
   enterCode,
   launch,
+  launchFresh,
   stored,
   text,
 } from './support';
@@ -14,7 +15,7 @@ import {
 test('acceptance 1: a fresh install asks for the code, shows no ad, creates the first child and opens Home', async ({
   page,
 }) => {
-  await page.goto('/');
+  await launchFresh(page);
   await expect(text(page, 'Choisissez un code parent')).toBeVisible();
   await enterCode(page, '1111');
   await enterCode(page, '2222');

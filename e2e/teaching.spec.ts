@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { plainText } from '@/domain/questions/markup';
+import { pauseClock } from './clock';
 import {
   answer,
   answerAndGoOn,
@@ -193,7 +194,7 @@ test('timed mode keeps a personal best, and a tap as it ends does not leave Resu
   await byId(page, 'start').tap();
   await answerAndGoOn(page, true);
   await answerAndGoOn(page, true);
-  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 1000));
+  await pauseClock(page);
   await page.clock.fastForward(60_000);
 
   const { x, y } = await byId(page, 'leave').boundingBox();
