@@ -17,6 +17,8 @@ const reactNative = {
 
 /** @type {import('jest').Config} */
 module.exports = {
+  // Only there to end a test that hangs: no result depends on the machine's speed.
+  testTimeout: 120_000,
   projects: [
     {
       ...shared,

@@ -2,7 +2,7 @@ const { execFileSync } = require('node:child_process');
 const { getDefaultConfig } = require('expo/metro-config');
 
 // Every bundler reads this file first, be it Expo's, Xcode's or Gradle's, so none meets a missing or stale bank.
-execFileSync(process.execPath, [require.resolve('tsx/cli'), 'scripts/content/build.ts'], {
+execFileSync(process.execPath, ['scripts/task.mjs', 'content'], {
   cwd: __dirname,
   stdio: ['ignore', 2, 2],
 });

@@ -2,19 +2,23 @@
 import path from 'node:path';
 import { provideBrowser } from './lib/browser.mjs';
 import { isPacking, ROOT, run } from './lib/run.mjs';
+import { runSideBySide } from './lib/sideBySide.mjs';
 import { buildContent, buildWeb, exportPhoneBundles, install } from './lib/steps.mjs';
+import { SWEEPS, TESTS } from './lib/suites.mjs';
 
 const [name, ...args] = process.argv.slice(2);
 
-function browserTests() {
-  provideBrowser();
-  buildWeb();
-  run('playwright', ['test', ...args]);
+/** @param {import('./lib/suites.mjs').Suite} suite */
+async function runSuite(suite) {
+  buildContent();
+  process.exitCode = await runSideBySide(suite, args);
 }
 
-/** @type {Record<string, () => void>} */
+/** @type {Record<string, () => void | Promise<void>>} */
 const TASKS = {
   build: buildWeb,
+  content: buildContent,
+  phoneBundles: exportPhoneBundles,
   /** Puts the web build in an archive or a git install. Installing the clone's own dependencies needs none. */
   prepare() {
     if (isPacking) install();
@@ -34,20 +38,14 @@ const TASKS = {
   },
   e2e() {
     buildContent();
-    browserTests();
+    provideBrowser();
+    buildWeb();
+    run('playwright', ['test', ...args]);
   },
-  test() {
-    buildContent();
-    run('prettier', ['--check', '--log-level=warn', '.']);
-    run('npm', ['run', '-s', 'lint']);
-    run('tsc', ['--noEmit']);
-    run('npm', ['run', '-s', 'content:check']);
-    run('jest', []);
-    run('npm', ['run', '-s', 'test:server']);
-    browserTests();
-    exportPhoneBundles();
-  },
+  test: () => runSuite(TESTS),
+  sweeps: () => runSuite(SWEEPS),
 };
 
-if (name !== 'prepare') install();
-TASKS[name]();
+// These two are called by npm and by Metro, which must not have their own modules replaced.
+if (!['prepare', 'content'].includes(name)) install();
+await TASKS[name]();

@@ -1,4 +1,4 @@
-import { spawnSync } from 'node:child_process';
+import { spawn, spawnSync } from 'node:child_process';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
@@ -14,6 +14,26 @@ const ENV = {
 };
 
 /**
+ * @param {string} command
+ * @param {Record<string, string>} [env]
+ */
+const optionsFor = (command, env) => ({
+  cwd: ROOT,
+  env: { ...process.env, ...ENV, ...env },
+  // On Windows, an installed tool is a batch file.
+  shell: process.platform === 'win32' && !path.isAbsolute(command),
+});
+
+/**
+ * Starts a command from the project's root.
+ * @param {string} command
+ * @param {string[]} args
+ * @param {'pipe' | 'inherit'} output
+ */
+export const start = (command, args, output) =>
+  spawn(command, args, { ...optionsFor(command), stdio: ['ignore', output, output] });
+
+/**
  * Runs a command from the project's root, and ends this process if it fails.
  * @param {string} command
  * @param {string[]} args
@@ -21,10 +41,8 @@ const ENV = {
  */
 export function run(command, args, env) {
   const { status } = spawnSync(command, args, {
-    cwd: ROOT,
+    ...optionsFor(command, env),
     stdio: [0, isPacking ? 2 : 1, 2],
-    env: { ...process.env, ...ENV, ...env },
-    shell: process.platform === 'win32',
   });
   if (status !== 0) process.exit(status ?? 1);
 }

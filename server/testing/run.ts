@@ -8,6 +8,9 @@ const FILES = readdirSync(FOLDER)
   .filter((name) => name.endsWith('.test.ts'))
   .map((name) => join(FOLDER, name));
 
+/** `pglite` or `postgres`. With neither, the suite runs on both. */
+const [only] = process.argv.slice(2);
+
 function runSuite(title: string, clusterUrl = ''): void {
   console.log(`\nThe API suite on ${title}\n`);
   const { status } = spawnSync(
@@ -18,8 +21,7 @@ function runSuite(title: string, clusterUrl = ''): void {
   if (status !== 0) process.exitCode = 1;
 }
 
-async function main(): Promise<void> {
-  runSuite('PGlite');
+async function runOnPostgres(): Promise<void> {
   const bin = findPostgres();
   if (bin) {
     const cluster = await startPostgres(bin);
@@ -30,7 +32,8 @@ async function main(): Promise<void> {
   console.error(
     '\nThe suite did not run on PostgreSQL. Install it with: apt-get install postgresql',
   );
-  if (process.env.CI === 'true') process.exitCode = 1;
+  if (only === 'postgres') process.exitCode = 1;
 }
 
-void main();
+if (only !== 'postgres') runSuite('PGlite');
+if (only !== 'pglite') void runOnPostgres();

@@ -1,0 +1,24 @@
+/** @typedef {Record<string, import('./sideBySide.mjs').Step>} Suite */
+
+const TASK = [process.execPath, 'scripts/task.mjs'];
+/** A browser test whose title holds this word runs in `npm test`, and any other in the sweeps. */
+const ACCEPTANCE = 'acceptance';
+
+/** `npm test`. The longest steps come first, so that the cores finish together. @type {Suite} */
+export const TESTS = {
+  acceptance: { command: [...TASK, 'e2e', '--grep', ACCEPTANCE], tally: /\d+ passed/ },
+  unit: { command: ['jest', '--maxWorkers=50%'], tally: /(?<=Tests: +)\d.*/ },
+  phones: { command: [...TASK, 'phoneBundles'] },
+  lint: { command: ['npm', 'run', '-s', 'lint'] },
+  api: { command: ['tsx', 'server/testing/run.ts', 'pglite'], tally: /pass \d+/ },
+  bank: { command: ['tsx', 'scripts/content/check.ts'], tally: /\d+ questions/ },
+  types: { command: ['tsc', '--noEmit'] },
+  format: { command: ['prettier', '--check', '--log-level=warn', '.'] },
+};
+
+/** `npm run test:sweeps`: whatever is slow, or needs more than Node. @type {Suite} */
+export const SWEEPS = {
+  browser: { command: [...TASK, 'e2e', '--grep-invert', ACCEPTANCE], live: true },
+  postgres: { command: ['tsx', 'server/testing/run.ts', 'postgres'], tally: /pass \d+/ },
+  voice: { command: ['tsx', 'scripts/content/voice.ts'], tally: /\d+ spoken options/ },
+};
