@@ -4,11 +4,11 @@ import { Purse } from '@/components/home/Purse';
 import { TopBar } from '@/components/shell/TopBar';
 import { Button, Dialog, Options, Pill, Screen, Tap, Txt } from '@/components/ui';
 import { SLOTS, type Item, type Slot } from '@/constants/wardrobe';
-import { itemsOf, lookOf, owns, priceOf, wear } from '@/domain/rewards/avatar';
+import { itemsOf, lookOf, owns, priceOf } from '@/domain/rewards/avatar';
 import { useChild } from '@/hooks/useChild';
 import { useWording } from '@/hooks/useWording';
 import { useTheme } from '@/lib/theme';
-import { updateChild } from '@/store/family';
+import { wearItem } from '@/store/family';
 import { Avatar } from './Avatar';
 
 function ItemCard({
@@ -64,7 +64,7 @@ export function AvatarShop(): ReactElement {
   const affordable = price <= child.coins;
 
   function putOn(item: Item): void {
-    updateChild(child.id, (latest) => wear(latest, slot, item));
+    wearItem(child.id, slot, item);
     setCoveted(undefined);
   }
 
