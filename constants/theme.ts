@@ -81,6 +81,7 @@ export const TYPE_SCALE = {
   title: { size: 24, bold: true },
   question: { size: 24, bold: false },
   letter: { size: 32, bold: false },
+  giant: { size: 80, bold: false },
   score: { size: 48, bold: true },
 };
 export type TextKind = keyof typeof TYPE_SCALE;

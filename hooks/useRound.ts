@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useLayoutEffect } from 'react';
 import {
   holdsBack,
   isFinished,
+  isRunning,
   isSameRequest,
   targetOf,
   type Session,
@@ -39,6 +40,15 @@ function useAddress(request: RoundRequest, session: Session): void {
   useEffect(() => follow(), [session]);
 }
 
+/** Buttons, the system's back and the browser's all leave by this event. A round under way asks first. */
+function leaveOrStay(removal: { preventDefault: () => void }): void {
+  const { session } = usePlay.getState();
+  const wasAsked = isRunning(session) && !!session.quitting;
+  if (!holdsBack(session) || wasAsked) return leaveRound();
+  removal.preventDefault();
+  stepBack();
+}
+
 /** Joins the play screen to the round's reducer. */
 export function useRound(request: RoundRequest): Session {
   const child = useChild();
@@ -52,8 +62,7 @@ export function useRound(request: RoundRequest): Session {
   useRequest(request, ready);
   useAddress(request, session);
   useGuardedBack(holdsBack(session) ? stepBack : undefined);
-  // Buttons, the system's back and the browser's all leave by this event.
-  useEffect(() => navigation.addListener('beforeRemove', () => leaveRound()), [navigation]);
+  useEffect(() => navigation.addListener('beforeRemove', leaveOrStay), [navigation]);
 
   return session;
 }

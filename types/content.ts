@@ -125,6 +125,8 @@ interface Puzzle extends Replies {
   separator: string;
   /** The spare tiles, and the tile whose wrong forms they are. */
   spare?: { tiles: string[]; rightTile: string };
+  /** The rule of word order, for a child who left the spare tiles out and misplaced another. */
+  orderReason?: Marked;
 }
 
 interface Sort {

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { inFrench, ItemSpeaker } from '@/components/play/SpeakerButton';
 import { TopBar } from '@/components/shell/TopBar';
 import { Waiting } from '@/components/shell/Waiting';
-import { Button, IconTile, Meter, Options, Screen, Txt } from '@/components/ui';
+import { IconTile, Meter, Options, Screen, Txt } from '@/components/ui';
 import { SUBJECT_BADGES } from '@/constants/modes';
 import { closureOf } from '@/domain/learner/openNotions';
 import { countInState, notionState } from '@/domain/learner/progress';
@@ -21,6 +21,7 @@ import { GRADES, SUBJECTS, type Grade, type Notion } from '@/types/content';
 import { NextLessonCard } from './NextLessonCard';
 import { NotionStatus } from './NotionBadge';
 import { NotionCard } from './NotionCard';
+import { PractiseButton } from './PractiseButton';
 
 function BySubject({
   bank,
@@ -76,9 +77,7 @@ function OwnLessons({ bank }: { bank: Bank }): ReactElement {
         onPress={() => openLesson(notion.id)}
       >
         {state === 'toReview' && (
-          <Button
-            icon="barbell"
-            label={t('year.lessons.practise')}
+          <PractiseButton
             aria-label={t('year.lessons.practiseOn', { notion: plainText(notion.title) })}
             onPress={() => openPractice(notion.id)}
           />

@@ -10,6 +10,7 @@ import { useWording } from '@/hooks/useWording';
 import { GRADES, type Grade, type Notion } from '@/types/content';
 import { ConjugationTable } from './ConjugationTable';
 import { LessonText } from './LessonText';
+import { PractiseButton } from './PractiseButton';
 import { WorkedExample } from './WorkedExample';
 
 interface RuleScreenProps {
@@ -73,13 +74,7 @@ function Lesson({
           <SpeakerButton text={speech} unasked={readsAloud ? speech : undefined} />
         </TopBar>
       }
-      footer={
-        onPractise ? (
-          <Button icon="barbell" label={t('year.lessons.practise')} onPress={onPractise} />
-        ) : (
-          understood
-        )
-      }
+      footer={onPractise ? <PractiseButton onPress={onPractise} /> : understood}
     >
       <Marked kind="title" role="heading" color="good">
         {notion.title}

@@ -116,11 +116,11 @@ export function MisplacedCards({ question, card }: CorrectionProps): ReactElemen
                 {nameOf(bin)}
               </Txt>
             </View>
-            {givenBin && (
+            {givenBin && !plain && (
               <View style={tw`max-w-full flex-row items-center gap-1`}>
                 <Icon name="close-circle" color="bad" size={20} />
                 <Txt french color="bad">
-                  {plain ? BINS[givenBin].picture : givenBin}
+                  {givenBin}
                 </Txt>
               </View>
             )}

@@ -1,6 +1,8 @@
 import { useContext, type ReactElement } from 'react';
 import { Card, Emoji, Span, Squeeze, Txt } from '@/components/ui';
+import type { TextKind } from '@/constants/theme';
 import { BLANK, BLANK_WORD } from '@/domain/common/text';
+import { wordMeant } from '@/domain/questions/wordMeant';
 import type { Answer } from '@/domain/round/session';
 import { useWording } from '@/hooks/useWording';
 import { useTheme } from '@/lib/theme';
@@ -8,6 +10,7 @@ import type { Question } from '@/types/content';
 import { Glimpse } from './Glimpse';
 import { Instruction } from './Instruction';
 
+const ONE_SYLLABLE = 3;
 const FEW_WORDS = 14;
 /** A picture's size at each squeeze. */
 const PICTURE_SIZES = [88, 72, 56, 44];
@@ -45,27 +48,28 @@ function Filling({ answer, typed }: Pick<StatementProps, 'answer' | 'typed'>): R
 }
 
 /** A child may write the whole word where only some letters are missing: the blank then takes its place. */
-function aroundBlank(text: string, typed = ''): string[] {
-  const [start, end] = text.match(BLANK_WORD)?.[0].toLowerCase().split(BLANK) ?? [];
-  const written = typed.toLowerCase();
+function aroundBlank(question: Question, typed = ''): string[] {
+  const { text } = question;
   const isWholeWord =
-    start?.length > 1
-      ? written.startsWith(start)
-      : end?.length > 1 && written.startsWith(start) && written.endsWith(end);
+    question.type === 'type' &&
+    typed !== '' &&
+    wordMeant(text, typed, question.answer[0]) === typed;
   return text.split(isWholeWord ? BLANK_WORD : BLANK);
 }
 
-function Sentence({
-  question: { text, target, hint },
-  answer,
-  typed,
-}: StatementProps): ReactElement {
+function kindFor(characters: number): TextKind {
+  if (characters <= ONE_SYLLABLE) return 'giant';
+  return characters <= FEW_WORDS ? 'letter' : 'question';
+}
+
+function Sentence({ question, answer, typed }: StatementProps): ReactElement {
+  const { text, target, hint } = question;
   const t = useWording();
   const hasBlank = text.includes(BLANK);
   const [before, after] = target
     ? [text.slice(0, target[0]), text.slice(target[1])]
-    : aroundBlank(text, answer ? '' : typed);
-  const kind = text.length + (hint?.length ?? 0) <= FEW_WORDS ? 'letter' : 'question';
+    : aroundBlank(question, answer ? '' : typed);
+  const kind = kindFor(text.length + (hint?.length ?? 0));
   return (
     <Txt
       french

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button, Notice } from '@/components/ui';
-import { FREE_ROUNDS_A_DAY, roundsLeft } from '@/domain/family/access';
+import { FREE_ROUNDS_A_DAY } from '@/domain/family/access';
 import { isStageOpen } from '@/domain/rewards/road';
 import { MODE_RULES, type ModeRules } from '@/domain/round/modes';
 import { requestOf, type SessionIn } from '@/domain/round/session';
-import { useChild, useDevice } from '@/hooks/useChild';
-import { useClock } from '@/hooks/useClock';
+import { useAtLimit } from '@/hooks/useAtLimit';
+import { useChild } from '@/hooks/useChild';
 import { useWording } from '@/hooks/useWording';
 import { backToClassmates, backToHome, backToRoad } from '@/lib/navigation';
 import { useTheme } from '@/lib/theme';
@@ -27,9 +27,8 @@ export function Exits({
   const { tw } = useTheme();
   const t = useWording();
   const child = useChild();
-  const device = useDevice();
   const { limited, replayable, about } = MODE_RULES[round.mode];
-  const atLimit = useClock((moment) => limited && roundsLeft(child, device, moment) === 0);
+  const atLimit = useAtLimit() && limited;
 
   const canReplay = replayable && !atLimit;
   const nextStage =

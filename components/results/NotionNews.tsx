@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button, IconTile, Row } from '@/components/ui';
+import { PractiseButton } from '@/components/lessons/PractiseButton';
+import { IconTile, Row } from '@/components/ui';
 import { plainText } from '@/domain/questions/markup';
 import type { Outcome } from '@/domain/round/outcome';
 import { useChild } from '@/hooks/useChild';
@@ -50,11 +51,9 @@ export function NotionNews({
             picture={<IconTile icon="flag" color="orange" />}
             onPress={() => openLesson(toReview)}
           />
-          <Button
+          <PractiseButton
             testID="practise"
             look="outlined"
-            icon="barbell"
-            label={t('play.practise')}
             onPress={() => openPractice(toReview)}
           />
         </View>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
+import { ScreenVoice } from '@/components/play/SpeakerButton';
 import { TopBar } from '@/components/shell/TopBar';
 import { Emoji, Icon, Screen, Stars, Tap, Txt } from '@/components/ui';
 import { bossOf, clearedStages, currentStage, isStageOpen, STAGES } from '@/domain/rewards/road';
@@ -92,7 +93,9 @@ export function RoadScreen(): ReactElement {
       testID="road"
       header={
         <>
-          <TopBar title={t('home.modes.road.name')} back={goBack} />
+          <TopBar title={t('home.modes.road.name')} back={goBack}>
+            <ScreenVoice lines={(say) => [say('home.modes.road.name'), say('play.saidRoad')]} />
+          </TopBar>
           <Txt color="soft">{t('explore.roadRule')}</Txt>
         </>
       }

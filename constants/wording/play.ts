@@ -89,6 +89,8 @@ const fr = {
     one: 'Une bonne réponse sur %{total}',
     other: '%{count} bonnes réponses sur %{total}',
   },
+  saidRoad: 'Touche l’étape jaune pour jouer',
+  practiseTomorrow: 'Entraînement : à demain !',
   saidCoins: 'Tu gagnes %{count} pièces',
   saidCorrect: 'Touche le crayon pour corriger tes erreurs',
   voiceMissing:
@@ -194,6 +196,8 @@ const en: typeof fr = {
     one: 'One right answer out of %{total}',
     other: '%{count} right answers out of %{total}',
   },
+  saidRoad: 'Tap the yellow stage to play',
+  practiseTomorrow: 'Practice: see you tomorrow!',
   saidCoins: 'You win %{count} coins',
   saidCorrect: 'Tap the pencil to correct your mistakes',
   voiceMissing:

@@ -5,7 +5,7 @@ import type { QuestionBody } from '@/types/content';
 import { refuse } from './fault';
 import { fillBlank, readQuestionLine, unmark } from './line';
 import { optionsOf, present, repliesTo, valuesOf, withValues, type Context } from './present';
-import type { Values } from './template';
+import { render, type Values } from './template';
 import { typeset } from './typography';
 import { voiced } from './voice';
 
@@ -73,6 +73,7 @@ export function readOrder(body: string, context: Context): QuestionBody {
     answer,
     otherOrders,
     separator,
+    orderReason: right && context.wording.misordered && render(context.wording.misordered, values),
     spare: right && { tiles: spareTiles, rightTile: asTile(right.text) },
   };
   return voiced(question, values, context);

@@ -8,7 +8,7 @@ export interface Rule {
   template: string;
 }
 
-const SETTINGS = ['prompt', 'say', 'then', 'needs'] as const;
+const SETTINGS = ['prompt', 'say', 'then', 'needs', 'misordered'] as const;
 const RULES = ['why', 'if', 'instead'] as const;
 const LESSON_FIELDS = [
   'title',

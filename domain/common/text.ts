@@ -51,19 +51,6 @@ export function tokenize(sentence: string): Token[] {
 export const wordsOf = (sentence: string): string[] =>
   tokenize(sentence).map((token) => token.word);
 
-/** The word that a child meant in a blank: they may have typed the missing letters, or the whole word. */
-export function wordMeant(text: string, typed: string, filling: string): string {
-  const right = wordAround(text, filling).toLowerCase();
-  const lettersApart = (word: string): number => {
-    const { start, end } = sharedEnds(word.toLowerCase(), right);
-    return word.length + right.length - 2 * (start + end);
-  };
-  const inPlace = wordAround(text, typed);
-  return typed.length > filling.length && lettersApart(typed) < lettersApart(inPlace)
-    ? typed
-    : inPlace;
-}
-
 /** Lengths of the start and of the end that two strings or lists share, without overlap. */
 export function sharedEnds(
   a: ArrayLike<string>,

@@ -1,9 +1,10 @@
 import { diffArrays } from 'diff';
 import type { Given, Marked, Question, QuestionOf, Span, WordClass } from '@/types/content';
-import { BLANK, BLANK_WORD, wordAround, wordMeant } from '../common/text';
+import { BLANK, BLANK_WORD, wordAround } from '../common/text';
 import { misplacedCards, type Verdict } from './marking';
 import { citationsOf } from './markup';
 import { describeSlip, spellingsOf } from './slips';
+import { wordMeant } from './wordMeant';
 
 /** A run of characters that the card sets alike. */
 export interface Stretch {
@@ -55,30 +56,46 @@ function stretchesOf(text: string, { answer = [], cited = [], spots = [] }: Mark
   });
 }
 
-/** Where whole words stand in a text, whatever their case. */
-function findWords(text: string, words: string): Span | undefined {
+/** Every place where whole words stand in a text, whatever their case. */
+function findWords(text: string, words: string): Span[] {
   const [haystack, needle] = [text.toLowerCase(), words.toLowerCase()];
   const isLetter = (at: number): boolean => /\p{L}/u.test(haystack[at] ?? '');
+  const found: Span[] = [];
   for (
     let at = haystack.indexOf(needle);
     needle && at >= 0;
     at = haystack.indexOf(needle, at + 1)
   ) {
     const end = at + needle.length;
-    if (!isLetter(at - 1) && !(isLetter(end) && isLetter(end - 1))) return [at, end];
+    if (!isLetter(at - 1) && !(isLetter(end) && isLetter(end - 1))) found.push([at, end]);
   }
-  return undefined;
+  return found;
 }
 
-/** Where the reason's citations stand in the text. « Léa avait » tries a stand-in, so only « Léa » is there. */
-function citedIn(text: string, reason: Marked): Span[] {
+const gapBetween = (a: Span, b: Span): number => Math.max(0, a[0] - b[1], b[0] - a[1]);
+
+/** « Léa avait un » tries a stand-in in the answer's place: only the words on each side of it are in the text. */
+function aroundStandIn(text: string, cited: string, answer: Span): Span[] {
+  const words = cited.split(' ');
+  const beside = (kept: string[], touches: (span: Span) => boolean): Span[] =>
+    findWords(text, kept.join(' ')).filter(touches);
+  const before = words.map((_, i) => beside(words.slice(0, i), ([, end]) => end === answer[0] - 1));
+  const after = words.map((_, i) =>
+    beside(words.slice(i + 1), ([start]) => start === answer[1] + 1),
+  );
+  return [...before, ...after].flat();
+}
+
+/** Where the reason's citations stand in the text. A word that comes twice is the one nearest to `focus`. */
+function citedIn(text: string, reason: Marked, focus?: Span): Span[] {
   return citationsOf(reason)
     .filter(({ kind }) => kind === 'words')
     .flatMap(({ text: cited }) => {
-      const words = cited.split(' ');
-      const tries = [words, words.slice(0, -1), words.slice(1)];
-      const found = tries.map((kept) => findWords(text, kept.join(' '))).find(Boolean);
-      return found ? [found] : [];
+      const found = findWords(text, cited);
+      // With nothing to tell two places apart, colouring one could teach the wrong word.
+      if (!focus) return found.length === 1 ? found : [];
+      if (found.length === 0) return aroundStandIn(text, cited, focus);
+      return found.sort((a, b) => gapBetween(a, focus) - gapBetween(b, focus)).slice(0, 1);
     });
 }
 
@@ -100,7 +117,9 @@ function differingSpots(word: string, other: string, exactCase: boolean): Span[]
 const NOTHING: Card = { asked: [], solution: [], given: [], misplaced: [] };
 
 function askedText({ text, target }: Question, reason: Marked): Stretch[] {
-  return stretchesOf(text, { cited: [...(target ? [target] : []), ...citedIn(text, reason)] });
+  return stretchesOf(text, {
+    cited: [...(target ? [target] : []), ...citedIn(text, reason, target)],
+  });
 }
 
 /** A card on which `right` stands in `sentence` from `start`, and the child gave `wrong`. */
@@ -122,7 +141,7 @@ function wordCard(
     ...NOTHING,
     solution: stretchesOf(sentence, {
       answer: shifted([whole(right)], start),
-      cited: citedIn(sentence, reason),
+      cited: citedIn(sentence, reason, [start, start + right.length]),
       spots: shifted(spots, start),
     }),
     given: stretchesOf(wrong, {
@@ -156,7 +175,7 @@ function blankCard(
 
 function huntCard(question: QuestionOf<'findError'>, { explanation }: Verdict): Card {
   const { text, solution, answer, repair } = question;
-  const start = findWords(text, answer)?.[0] ?? solution.indexOf(repair);
+  const start = findWords(text, answer).at(0)?.[0] ?? solution.indexOf(repair);
   return wordCard(question, explanation, solution, start, [repair, answer]);
 }
 
@@ -178,12 +197,13 @@ function puzzleCard(
   const { answer, otherOrders, separator } = question;
   const right = otherOrders.find((order) => order.join(separator) === expected) ?? answer;
   const misplaced = tilesAstray(tiles, right, separator);
+  const corrected = tilesAstray(right, tiles, separator);
   return {
     ...NOTHING,
     asked: askedText(question, ''),
     solution: stretchesOf(expected, {
-      answer: tilesAstray(right, tiles, separator),
-      cited: citedIn(expected, explanation),
+      answer: corrected,
+      cited: citedIn(expected, explanation, corrected[0]),
     }),
     given: stretchesOf(given, { answer: misplaced }),
   };

@@ -39,7 +39,7 @@ describe('a typed word', () => {
 
   test('the card says that only the accent is missing, and shows sœur', () => {
     expect(plain(mark(typed('école'), 'ecole').explanation)).toBe(
-      'Il manque seulement l’accent sur « é ». Explication.',
+      'Il manque seulement l’accent : « é ». Explication.',
     );
     expect(mark(typed('sœur'), 'soeur').expected).toBe('sœur');
   });
@@ -112,6 +112,9 @@ test.each([
   ['mondarine', 'mandarine', 'Il faut « an », pas « on ».'],
   ['bato', 'bateau', 'À la fin, il faut « eau », pas « o ».'],
   ['chêne', 'arbre', null],
+  ['veil', 'veille', 'À la fin, il faut « eille », pas « eil ».'],
+  ['jetterer', 'jetterez', 'À la fin, il faut « ez », pas « er ».'],
+  ['enmène', 'emmène', 'Il faut « emm », pas « enm ».'],
   ['dabord', 'd’abord', 'Il manque l’apostrophe.'],
   ['parceque', 'parce que', 'Il faut séparer les mots.'],
   ['iver', 'hiver', 'Il manque un « h » au début.'],
@@ -213,7 +216,7 @@ describe('a puzzle with a spare tile', () => {
       'Sans accord. Pas tout vendues.',
     );
     expect(mark(question, ['ont', 'Elles', 'tout vendu.']).explanation).toContain(
-      'bonnes étiquettes',
+      'commence par une majuscule',
     );
   });
 });
@@ -230,3 +233,22 @@ test.each([
 ])('for %s written %s, the reason speaks to that mistake', (word, given, reason) =>
   expect(plain(mark(typed(word), given).explanation)).toContain(reason),
 );
+
+test('the word before the blank may be written too, and a slip is still found after it', () => {
+  const question = questionFrom('type 1', 'Tu [donnes] la main.');
+  expect(mark(question, 'tu donnes').correct).toBe(true);
+  expect(mark(question, 'il donnes').correct).toBe(false);
+  expect(plain(mark(question, 'Tu donne').explanation)).toContain('Il manque un « s » à la fin.');
+  expect(mark(questionFrom('type 1', 'Nous [nous levons].'), 'nous levons').correct).toBe(true);
+});
+
+test.each([
+  ['Je pas ne suis malade.', 'Après « Je » vient « ne ». Ils entourent le verbe.'],
+  ['Je ne suis malade. pas', 'Le point ferme la phrase : l’étiquette « malade » vient en dernier.'],
+])('the right tiles in the order %s are told what is out of place', (built, reason) => {
+  const question = questionFrom(
+    'order 1',
+    'misordered: Ils entourent le verbe.\nJe [ne|n’] suis pas malade.',
+  );
+  expect(plain(mark(question, built.split(' ')).explanation)).toBe(reason);
+});

@@ -1,7 +1,9 @@
 import type { Given, Grade, Marked, Question, QuestionOf, Replies } from '@/types/content';
-import { BLANK, foldTyping, sharedEnds, wordAround, wordMeant } from '../common/text';
+import { BLANK, foldTyping, sharedEnds, wordAround } from '../common/text';
 import { citeLetters } from './markup';
+import { orderHelp } from './orderHelp';
 import { describeSlip } from './slips';
+import { wordMeant } from './wordMeant';
 import { tipOutside } from './spellingTips';
 
 export interface Verdict {
@@ -15,14 +17,6 @@ export interface Verdict {
 
 /** Characters in a reason, at most. A sort has one reason for each misplaced word. */
 export const explanationLimit = (grade: Grade): number => (grade === 'CP' ? 120 : 220);
-
-/** For a puzzle whose spare tiles were rightly left out: the notion's reason would be beside the point. */
-const ONLY_THE_ORDER = {
-  words:
-    'Tu as pris les bonnes étiquettes. Relis-les dans l’ordre, de la majuscule jusqu’au point.',
-  syllables:
-    'Tu as pris les bonnes étiquettes. Dis le mot lentement : pose d’abord ce que tu entends en premier.',
-};
 
 const sentences = (...parts: (Marked | undefined)[]): Marked => parts.filter(Boolean).join(' ');
 
@@ -72,18 +66,28 @@ function missingPlural(
   return isPlural ? `Il manque le ${citeLetters(mark)} du pluriel.` : undefined;
 }
 
-/** A child may write just what is missing, or its whole word, with or without the « l’ » before it. */
+/** A child may write just what is missing, its whole word, or that word with those hyphenated to it. */
 function waysToWrite(text: string, filling: string): string[] {
-  const withElision = text.match(/[\p{L}’-]*___[\p{L}’-]*/u)?.[0].replace(BLANK, () => filling);
-  return [filling, wordAround(text, filling), withElision ?? filling];
+  const compound = text.match(/[\p{L}’-]*___[\p{L}’-]*/u)?.[0].replace(BLANK, () => filling);
+  return [filling, wordAround(text, filling), compound ?? filling];
+}
+
+/** Drops the pronoun or article that a child copied from just before the blank: « tu donnes », « l’oiseau ». */
+function withoutLeadingWord(text: string, written: string): string {
+  const leading = text.match(/\p{L}+[ ’](?=\p{L}*___)/u)?.[0].toLowerCase() ?? '';
+  const folded = foldTyping(written);
+  return leading && folded.toLowerCase().startsWith(leading)
+    ? folded.slice(leading.length)
+    : written;
 }
 
 function markTyped(question: QuestionOf<'type'>, given: string): Verdict {
   const fold = (text: string): string =>
     question.exactCase ? foldTyping(text) : foldTyping(text).toLowerCase();
-  const typed = fold(given);
+  const written = withoutLeadingWord(question.text, given.normalize('NFC').trim());
+  const typed = fold(written);
   const match = question.answer.find((spelling) =>
-    waysToWrite(question.text, spelling).some((way) => fold(way) === typed),
+    waysToWrite(question.text, spelling).some((way) => [typed, fold(given)].includes(fold(way))),
   );
   if (match) return right(question, match);
 
@@ -94,7 +98,6 @@ function markTyped(question: QuestionOf<'type'>, given: string): Verdict {
   const nearest = question.answer.reduce((best, spelling) =>
     likeness(spelling) > likeness(best) + 1 ? spelling : best,
   );
-  const written = given.normalize('NFC').trim();
   const slip = describeSlip(
     fold(wordMeant(question.text, typed, nearest)),
     fold(wordAround(question.text, nearest)),
@@ -120,14 +123,6 @@ function markHunt(question: QuestionOf<'findError'>, given: string): Verdict {
   return wrong(question.explanation, question.answer, question.repair);
 }
 
-function puzzleReason(question: QuestionOf<'order'>, given: string[]): Marked {
-  if (!question.spare) return question.explanation;
-  const placed = given.map(foldTyping);
-  const spare = question.spare.tiles.find((tile) => placed.includes(foldTyping(tile)));
-  if (spare) return replyTo(question, spare);
-  return question.separator ? ONLY_THE_ORDER.words : ONLY_THE_ORDER.syllables;
-}
-
 function markOrder(question: QuestionOf<'order'>, given: string[]): Verdict {
   const tilesInPlace = (order: string[]): number => {
     const astray = order.findIndex((tile, i) => foldTyping(tile) !== foldTyping(given[i] ?? ''));
@@ -140,7 +135,16 @@ function markOrder(question: QuestionOf<'order'>, given: string[]): Verdict {
   const expected = nearest.join(question.separator);
   if (tilesInPlace(nearest) === nearest.length && given.length === nearest.length)
     return right(question, expected);
-  return wrong(puzzleReason(question, given), given.join(question.separator), expected);
+
+  const placed = given.map(foldTyping);
+  const spare = question.spare?.tiles.find((tile) => placed.includes(foldTyping(tile)));
+  const built = given.join(question.separator);
+  if (spare) return wrong(replyTo(question, spare), built, expected);
+  // The explanation of a puzzle with a spare tile is about that tile.
+  const reason = question.spare
+    ? orderHelp(question, nearest, given, tilesInPlace(nearest))
+    : question.explanation;
+  return wrong(reason, built, expected);
 }
 
 /** The places, in a sort's cards, of those that are not in their bin. */

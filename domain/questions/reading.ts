@@ -62,5 +62,14 @@ export const spokenAnswer = ({ saidAnswer, solution }: QuestionBody): string =>
   saidAnswer === undefined ? speakable(named(solution)) : spoken(saidAnswer);
 
 /** The card: the right form, then the reason. The child's own spelling is never said. */
-export const spokenCard = (question: Question, verdict: Verdict): string =>
-  inTurn([spokenAnswer(question), spoken(verdict.explanation)]);
+export function spokenCard(question: Question, verdict: Verdict): string {
+  if (question.type !== 'sort' || !isLearningToRead(question.grade) || verdict.correct)
+    return inTurn([spokenAnswer(question), spoken(verdict.explanation)]);
+
+  // A beginner knows a bin by its colour.
+  return inTurn(
+    question.reasons.flatMap((reason, i) =>
+      verdict.explanation.includes(reason) ? [spoken(reason), BINS[question.answer[i]].name] : [],
+    ),
+  );
+}

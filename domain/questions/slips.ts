@@ -14,7 +14,7 @@ const MOST_SPELLINGS_CITED = 2;
 
 /** Letters that make one sound together, or else any one character. */
 const SPELLING =
-  /eau|œu|(?:oi|ai|ei|[aeiouy])[nm](?![aeiouyéèêâîônmh])|[ao]u|[aeo][iî]|eu|ch|ph|gn|qu|gu(?=[eiéèêy])|([bcdflmnprst])\1|./gu;
+  /eau|œu|(?:[ae]|eu|ou)(?:ill(?:e$)?|il$)|e[rz](?=s?$)|^e[nm]m|(?:oi|ai|ei|[aeiouy])[nm](?![aeiouyéèêâîônmh])|[ao]u|[aeo][iî]|eu|ch|ph|gn|qu|gu(?=[eiéèêy])|([bcdflmnprst])\1|./gu;
 
 /** Cuts a word into its spellings, so that no remark or mark splits one. */
 export const spellingsOf = (word: string): string[] => word.match(SPELLING) ?? [];
@@ -38,7 +38,7 @@ function accentSlip(given: string, expected: string): Slip {
   if (lacksCedilla) return { kind: 'marks', remark: 'Il manque seulement la cédille.' };
   if (wrong.length > 1) return { kind: 'marks', remark: 'Il manque seulement les accents.' };
   const mark = /[ëïü]/.test(want) ? 'le tréma' : 'l’accent';
-  return { kind: 'marks', remark: `Il manque seulement ${mark} sur ${citeLetters(want)}.` };
+  return { kind: 'marks', remark: `Il manque seulement ${mark} : ${citeLetters(want)}.` };
 }
 
 function joiningRemark(given: string, expected: string): Marked | undefined {
