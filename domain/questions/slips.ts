@@ -12,9 +12,22 @@ const JOINERS = /[’ -]/g;
 const JOINER_NAMES: Record<string, string> = { '’': 'l’apostrophe', '-': 'le trait d’union' };
 const MOST_SPELLINGS_CITED = 2;
 
-/** Letters that make one sound together, or else any one character. */
-const SPELLING =
-  /eau|œu|(?:[ae]|eu|ou)(?:ill(?:e$)?|il$)|e[rz](?=s?$)|^e[nm]m|(?:oi|ai|ei|[aeiouy])[nm](?![aeiouyéèêâîônmh])|[ao]u|[aeo][iî]|eu|ch|ph|gn|qu|gu(?=[eiéèêy])|([bcdflmnprst])\1|./gu;
+/** Letters that make one sound or one ending together, or else any one character. */
+const SPELLING = new RegExp(
+  [
+    'eau|œu',
+    '(?:[ae]|eu|ou)(?:ill(?:e$)?|il$)',
+    'e[rz](?=[cdfst]*$)',
+    // Nasal vowels: emmener, loin, chanter, but not année.
+    '^e[nm]m|(?:oi|ai|ei|[aeiouy])[nm](?![aeiouyéèêâîônmh])',
+    '[ao]u|[aeo][iî]|eu',
+    'ch|ph|gn|qu|gu(?=[eiéèêy])',
+    // A doubled consonant.
+    '([bcdflmnprst])\\1',
+    '.',
+  ].join('|'),
+  'gu',
+);
 
 /** Cuts a word into its spellings, so that no remark or mark splits one. */
 export const spellingsOf = (word: string): string[] => word.match(SPELLING) ?? [];
