@@ -1,4 +1,4 @@
-import { exported } from '@/content/pipeline/exported';
+import { exported, type ExportedQuestion } from '@/content/pipeline/exported';
 import type { Bank } from '@/domain/questions/bank';
 import { dateOfDay, dayNumber } from '@/domain/common/calendar';
 import { newChild } from '@/domain/family/child';
@@ -51,6 +51,15 @@ function wrongAnswer(question: Question): Given {
   return question.choices.find((choice) => choice !== question.answer)!;
 }
 
+const exportedForms = new WeakMap<Question, ExportedQuestion>();
+
+/** Working out what the voice says costs as much as picking the question. */
+function exportedOnce(question: Question): ExportedQuestion {
+  const form = exportedForms.get(question) ?? exported(question);
+  exportedForms.set(question, form);
+  return form;
+}
+
 function momentOf({ start }: Course, day: number): Moment {
   const date = dateOfDay(dayNumber(start) + day);
   return { date, now: Date.parse(`${date}T17:00:00Z`) };
@@ -66,7 +75,7 @@ function playRound(child: Child, slot: Slot, pupil: Pupil, world: World): Play {
     const next = askNext(play, world);
     if (!next) break;
     const { question } = next;
-    const right = pupil.answer({ ...slot, question: exported(question) });
+    const right = pupil.answer({ ...slot, question: exportedOnce(question) });
     play = answerQuestion(
       next,
       question,
