@@ -46,6 +46,7 @@ export function measure(
   course: Iterable<Played>,
   notionIds: string[],
   truth?: Pick<ModelPupil, 'knows' | 'isTaught'>,
+  untilMastered: boolean = false,
 ): Tally {
   const knows = truth?.knows;
   const hidden = new Set(notionIds.filter((id) => knows && knows(id, 0) < TRULY_WEAK_BELOW));
@@ -97,6 +98,7 @@ export function measure(
       }
       if (flagged.includes(id) || knows(id, slot.day) >= TRULY_WEAK_BELOW) hidden.delete(id);
     }
+    if (untilMastered && tally.masteredAt) break;
   }
   return tally;
 }

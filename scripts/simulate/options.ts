@@ -13,7 +13,7 @@ export interface Options {
   modes: Mode[];
   /** The first day, on which the child is created. */
   start: string;
-  /** Every notion is open and has been taught. */
+  /** Every notion is open and has been taught, and a pupil stops on mastering the grade. */
   wholeGrade: boolean;
   /** The first pupil's seed. The others count up from it. */
   seed: number;

@@ -51,7 +51,8 @@ export function simulate(bank: Bank, options: Options, guests: Guests = {}): Run
     const traits = traitsOf(index, options.family, options.kinds);
     const syllabus = options.wholeGrade ? undefined : classSyllabus(seed, bank.notions, calendar);
     const pupil = modelPupil(seed, notionIds, traits, syllabus);
-    return { traits, tally: measure(playCourse(course, pupil, seed, pick), notionIds, pupil) };
+    const rounds = playCourse(course, pupil, seed, pick);
+    return { traits, tally: measure(rounds, notionIds, pupil, options.wholeGrade) };
   }
 
   const run = (name: string, pick?: Selector): Run => ({
