@@ -106,10 +106,12 @@ test('a lesson starts 8 questions of its notion, which count toward the limit an
   await byId(page, 'start').tap();
   await playRound(page, () => false);
 
-  await byId(page, 'practise').tap();
+  await expect(byId(page, 'practise')).toBeDisabled();
+  await byId(page, 'leave').tap();
   await closeAd(page);
-  await expect(byId(page, 'refusal')).toBeVisible();
   expect((await storedChild(page)).days[TODAY].counted).toBe(10);
+  await page.goto(`/play/practice?notion=${A_OR_A}`);
+  await expect(byId(page, 'refusal')).toBeVisible();
 });
 
 test('practising from a card’s lesson asks before it ends the round', async ({ page }) => {

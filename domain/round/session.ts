@@ -120,5 +120,9 @@ export function targetOf(session: Session): RoundRequest | undefined {
   return (isRunning(session) && session.quitting?.next) || requestOf(session.round);
 }
 
+/** A stage that an address misspells is NaN, and must still equal itself. */
 export const isSameRequest = (a: RoundRequest, b: RoundRequest | undefined): boolean =>
-  a.mode === b?.mode && a.stage === b.stage && a.duelId === b.duelId && a.notionId === b.notionId;
+  a.mode === b?.mode &&
+  Object.is(a.stage, b.stage) &&
+  a.duelId === b.duelId &&
+  a.notionId === b.notionId;
