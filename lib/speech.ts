@@ -1,4 +1,5 @@
 import * as Speech from 'expo-speech';
+import { logError } from './log';
 
 type Voice = Speech.Voice & { localService?: boolean; isDefault?: boolean };
 
@@ -32,7 +33,7 @@ export async function findFrenchVoice(): Promise<string | undefined> {
 }
 
 export function hush(): void {
-  Speech.stop().catch(() => undefined);
+  Speech.stop().catch((error) => logError('speech.stop', error));
 }
 
 /** Says each line of a text in turn, in place of whatever was being said. `onLine` gets nothing as a line ends. */

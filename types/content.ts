@@ -51,7 +51,7 @@ export interface Notion {
 }
 
 /** Start and end in a string. */
-export type Span = [number, number];
+export type TextRange = [number, number];
 
 interface Shown {
   id: string;
@@ -63,7 +63,7 @@ interface Shown {
   /** A cue shown in brackets after the text, such as the verb to conjugate. */
   hint?: string;
   /** The words of `text` that the prompt asks about. */
-  target?: Span;
+  target?: TextRange;
   /** Set when the question waits for a later period than its notion's. */
   period?: Period;
   explanation: Marked;
@@ -104,7 +104,7 @@ interface Typed extends Replies {
   answer: string[];
   exactCase?: true;
   /** The letters of the first answer that are easy to get wrong. */
-  hardSpot?: Span;
+  hardSpot?: TextRange;
   /** The few letters that a beginner gets in place of the keys. */
   letterTiles?: string[];
 }

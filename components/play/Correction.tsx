@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Emoji, Icon, Marked, Span, Txt } from '@/components/ui';
 import { BINS } from '@/constants/modes';
-import type { Card, Stretch } from '@/domain/questions/card';
+import type { CardContent, Stretch } from '@/domain/questions/card';
 import { splitPicture } from '@/domain/questions/pictures';
 import { usePlainBins } from '@/hooks/usePlainBins';
 import { useWording } from '@/hooks/useWording';
@@ -11,7 +11,7 @@ import type { Question, WordClass } from '@/types/content';
 
 interface CorrectionProps {
   question: Question;
-  card: Card;
+  card: CardContent;
 }
 
 /** The answer in its verdict's colour, cited words in the reason's, and a mark under the letters to look at. */

@@ -3,7 +3,7 @@ import { stageGoal } from '@/components/road/stageGoal';
 import { TopBar } from '@/components/shell/TopBar';
 import { Button, IconTile, Message, Pill, Screen } from '@/components/ui';
 import { MODE_BADGES } from '@/constants/modes';
-import { FREE_ROUNDS_A_DAY, refusalOf, type Barrier } from '@/domain/family/access';
+import { FREE_ROUNDS_A_DAY, barrierOf, type Barrier } from '@/domain/family/access';
 import { plainText } from '@/domain/questions/markup';
 import { bossOf } from '@/domain/rewards/road';
 import { MODE_RULES } from '@/domain/round/modes';
@@ -58,7 +58,7 @@ export function StartCard({ request }: { request: RoundRequest }): ReactElement 
   const child = useChild();
   const device = useDevice();
   const notion = useBank(child.grade)?.notionById.get(notionId ?? '');
-  const barrier = useClock((moment) => refusalOf(request, child, device, moment));
+  const barrier = useClock((moment) => barrierOf(request, child, device, moment));
   if (barrier) return <BarrierCard barrier={barrier} />;
   if (notionId && !notion) return <BarrierCard barrier="noLesson" />;
 

@@ -9,7 +9,7 @@ const MEDIAN_WORDS = 15;
 const LONG_WORDS = 25;
 const SHORTEST_SENTENCE = 3;
 
-const wordKey = (text: string): string => ` ${wordsOf(text).join(' ').toLowerCase()} `;
+const spacedWords = (text: string): string => ` ${wordsOf(text).join(' ').toLowerCase()} `;
 
 /** Each mistake gets a reason of its own that fits the card, and doesn't repeat the sentence above it. */
 export function* checkReasons(question: Question): Generator<string> {
@@ -26,7 +26,7 @@ export function* checkReasons(question: Question): Generator<string> {
     yield 'each wrong choice needs its own remark: add an "if" rule or a note';
 
   const sentence = rightText(question);
-  const repeating = reasons.find((reason) => wordKey(reason).includes(wordKey(sentence)));
+  const repeating = reasons.find((reason) => spacedWords(reason).includes(spacedWords(sentence)));
   if (repeating && wordsOf(sentence).length >= SHORTEST_SENTENCE)
     yield `a reason repeats the whole sentence: ${repeating}`;
 }

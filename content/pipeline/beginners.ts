@@ -12,22 +12,22 @@ const MOST_TILES = 10;
 const EXTRA_TILES = 2;
 const ALPHABET = [...'aeioéulmnrvsfjdtpbc'];
 
-export interface Reading {
+export interface UnaidedText {
   text: string;
   period: Period;
 }
 
 const splitWords = (text: string): string[] => text.match(/\p{L}+/gu) ?? [];
 
-const asWords = (text: string): Reading[] =>
+const asWords = (text: string): UnaidedText[] =>
   splitWords(text).map((word) => ({ text: word, period: periodOfWord(word) }));
 
 /** A syllable that spells a sight word, as in mou·ton, must still be sounded out. */
-const asLetters = (text: string): Reading[] =>
+const asLetters = (text: string): UnaidedText[] =>
   splitWords(text).map((letters) => ({ text: letters, period: periodOfLetters(letters) }));
 
-function inputReadings(question: QuestionBody): Reading[] {
-  const asFilling = (filling: string): Reading[] =>
+function inputReadings(question: QuestionBody): UnaidedText[] {
+  const asFilling = (filling: string): UnaidedText[] =>
     wordAround(question.text, filling) === filling ? asWords(filling) : asLetters(filling);
 
   switch (question.type) {
@@ -48,7 +48,7 @@ function inputReadings(question: QuestionBody): Reading[] {
 }
 
 /** What the child must read or write with no help from the voice, hardest first. */
-export function readUnaided(question: QuestionBody): Reading[] {
+export function readUnaided(question: QuestionBody): UnaidedText[] {
   const heard = new Set(splitWords(heardPart(question).toLowerCase()));
   const sentence = question.text.includes(BLANK) ? question.solution : question.text;
   const unheard = asWords(`${sentence} ${question.hint ?? ''}`).filter(

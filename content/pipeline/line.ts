@@ -1,6 +1,6 @@
 import { BLANK } from '@/domain/common/text';
 import { splitPicture } from '@/domain/questions/pictures';
-import type { Span } from '@/types/content';
+import type { TextRange } from '@/types/content';
 import { refuse } from './fault';
 import { typeset } from './typography';
 
@@ -68,17 +68,17 @@ export const fillBlank = (marked: string, word: string): string =>
 export const fragmentOf = (marked: string): string =>
   (marked.match(/<([^<>]+)>/)?.[1] ?? marked).replace(/(?<=\S)\.$/, '');
 
-function spanOf(parts: string[], fault: string): Span | undefined {
+function spanOf(parts: string[], fault: string): TextRange | undefined {
   if (parts.length === 1) return undefined;
   if (parts.length !== 3) refuse(fault);
   return [parts[0].length, parts[0].length + parts[1].length];
 }
 
-export const targetOf = (marked: string): Span | undefined =>
+export const targetOf = (marked: string): TextRange | undefined =>
   spanOf(
     marked.replace(/[<>]/g, '').split('*'),
     'a line has one *target* at most, between two stars',
   );
 
-export const hardSpotOf = (answer: string): Span | undefined =>
+export const hardSpotOf = (answer: string): TextRange | undefined =>
   spanOf(answer.split(/[<>]/), 'an answer has one <hard spot> at most');

@@ -10,7 +10,7 @@ import { findRule, render } from './template';
 import { typeset } from './typography';
 import { voiced } from './voice';
 
-interface Card {
+interface SortCard {
   /** The word, after its picture if it has one. */
   face: string;
   word: string;
@@ -18,7 +18,7 @@ interface Card {
   reason: Marked;
 }
 
-function readCard(entry: string, bin: WordClass, wording: Wording): Card {
+function readCard(entry: string, bin: WordClass, wording: Wording): SortCard {
   const [, face] =
     entry.match(/^[^[\]]*\[([^[\]]+)\][^[\]]*$/) ??
     refuse(`"${entry.trim()}" needs one [card] in square brackets`);
@@ -28,7 +28,7 @@ function readCard(entry: string, bin: WordClass, wording: Wording): Card {
   return { face, word, bin, reason: render(why.template, { named: { word, proof } }) };
 }
 
-function solutionOf(cards: Card[]): string {
+function solutionOf(cards: SortCard[]): string {
   const bins = WORD_CLASSES.flatMap((bin) => {
     const words = cards.filter((card) => card.bin === bin).map((card) => card.word);
     return words.length ? `${bin} : ${words.join(', ')}` : [];

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { aChild, at } from '@/testing/fixtures';
 import { MODES } from '@/types/play';
-import { refusalOf, roundsLeft, tierOf } from './access';
+import { barrierOf, roundsLeft, tierOf } from './access';
 import { withProfile } from './child';
 import { afterTry, foldSecret, lockSecondsLeft, spellRecoveryKey } from './gate';
 import { cleanNickname, nicknameFault } from './nickname';
@@ -41,7 +41,7 @@ test('at the limit, only the challenge and duels start', () => {
   });
   expect(
     MODES.filter(
-      (mode) => refusalOf({ mode, stage: 1, duelId: 'd' }, child, terms(), moment) === null,
+      (mode) => barrierOf({ mode, stage: 1, duelId: 'd' }, child, terms(), moment) === null,
     ),
   ).toEqual(['daily', 'duel']);
   expect([

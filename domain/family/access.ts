@@ -39,7 +39,7 @@ export function roundsLeft(child: Child, terms: Terms, { now, date }: Moment): n
 }
 
 /** Why a round may not start, or null if it may. Every way into a round asks this. */
-export function refusalOf(
+export function barrierOf(
   request: RoundRequest,
   child: Child,
   terms: Terms,

@@ -1,5 +1,5 @@
 import { diffArrays } from 'diff';
-import type { Given, Marked, Question, QuestionOf, Span, WordClass } from '@/types/content';
+import type { Given, Marked, Question, QuestionOf, TextRange, WordClass } from '@/types/content';
 import { BLANK, BLANK_WORD, wordAround } from '../common/text';
 import { misplacedCards, type Verdict } from './marking';
 import { citationsOf } from './markup';
@@ -23,7 +23,7 @@ export interface MisplacedCard {
 }
 
 /** What the card shows above its reason. */
-export interface Card {
+export interface CardContent {
   /** The question's own text, where the answer is no part of it. */
   asked: Stretch[];
   /** The corrected sentence, or the right answer alone. */
@@ -35,13 +35,13 @@ export interface Card {
 }
 
 interface Marks {
-  answer?: Span[];
-  cited?: Span[];
-  spots?: Span[];
+  answer?: TextRange[];
+  cited?: TextRange[];
+  spots?: TextRange[];
 }
 
-const whole = (text: string): Span => [0, text.length];
-const shifted = (spans: Span[], by: number): Span[] =>
+const whole = (text: string): TextRange => [0, text.length];
+const shifted = (spans: TextRange[], by: number): TextRange[] =>
   spans.map(([start, end]) => [start + by, end + by]);
 
 function stretchesOf(text: string, { answer = [], cited = [], spots = [] }: Marks): Stretch[] {
@@ -49,7 +49,7 @@ function stretchesOf(text: string, { answer = [], cited = [], spots = [] }: Mark
     (a, b) => a - b,
   );
   return cuts.slice(1).map((end, i) => {
-    const within = (spans: Span[]): boolean =>
+    const within = (spans: TextRange[]): boolean =>
       spans.some(([from, to]) => from <= cuts[i] && end <= to);
     const role = within(answer) ? 'answer' : within(cited) ? 'cited' : undefined;
     return { text: text.slice(cuts[i], end), role, spot: within(spots) };
@@ -57,10 +57,10 @@ function stretchesOf(text: string, { answer = [], cited = [], spots = [] }: Mark
 }
 
 /** Every place where whole words stand in a text, whatever their case. */
-function findWords(text: string, words: string): Span[] {
+function findWords(text: string, words: string): TextRange[] {
   const [haystack, needle] = [text.toLowerCase(), words.toLowerCase()];
   const isLetter = (at: number): boolean => /\p{L}/u.test(haystack[at] ?? '');
-  const found: Span[] = [];
+  const found: TextRange[] = [];
   for (
     let at = haystack.indexOf(needle);
     needle && at >= 0;
@@ -72,12 +72,12 @@ function findWords(text: string, words: string): Span[] {
   return found;
 }
 
-const gapBetween = (a: Span, b: Span): number => Math.max(0, a[0] - b[1], b[0] - a[1]);
+const gapBetween = (a: TextRange, b: TextRange): number => Math.max(0, a[0] - b[1], b[0] - a[1]);
 
 /** « Léa avait un » tries a stand-in in the answer's place: only the words on each side of it are in the text. */
-function aroundStandIn(text: string, cited: string, answer: Span): Span[] {
+function aroundStandIn(text: string, cited: string, answer: TextRange): TextRange[] {
   const words = cited.split(' ');
-  const beside = (kept: string[], touches: (span: Span) => boolean): Span[] =>
+  const beside = (kept: string[], touches: (span: TextRange) => boolean): TextRange[] =>
     findWords(text, kept.join(' ')).filter(touches);
   const before = words.map((_, i) => beside(words.slice(0, i), ([, end]) => end === answer[0] - 1));
   const after = words.map((_, i) =>
@@ -87,7 +87,7 @@ function aroundStandIn(text: string, cited: string, answer: Span): Span[] {
 }
 
 /** Where the reason's citations stand in the text. A word that comes twice is the one nearest to `focus`. */
-function citedIn(text: string, reason: Marked, focus?: Span): Span[] {
+function citedIn(text: string, reason: Marked, focus?: TextRange): TextRange[] {
   return citationsOf(reason)
     .filter(({ kind }) => kind === 'words')
     .flatMap(({ text: cited }) => {
@@ -100,10 +100,10 @@ function citedIn(text: string, reason: Marked, focus?: Span): Span[] {
 }
 
 /** The spellings of `word` that `other` lacks. Two different words have none worth marking. */
-function differingSpots(word: string, other: string, exactCase: boolean): Span[] {
+function differingSpots(word: string, other: string, exactCase: boolean): TextRange[] {
   if (!describeSlip(other, word)) return [];
   const cut = (text: string): string[] => spellingsOf(exactCase ? text : text.toLowerCase());
-  const spots: Span[] = [];
+  const spots: TextRange[] = [];
   let at = 0;
   for (const { value, added, removed } of diffArrays(cut(other), cut(word))) {
     if (removed) continue;
@@ -114,7 +114,7 @@ function differingSpots(word: string, other: string, exactCase: boolean): Span[]
   return spots;
 }
 
-const NOTHING: Card = { asked: [], solution: [], given: [], misplaced: [] };
+const NOTHING: CardContent = { asked: [], solution: [], given: [], misplaced: [] };
 
 function askedText({ text, target }: Question, reason: Marked): Stretch[] {
   return stretchesOf(text, {
@@ -129,7 +129,7 @@ function wordCard(
   sentence: string,
   start: number,
   [right, wrong]: [string, string],
-): Card {
+): CardContent {
   const exactCase = question.type !== 'type' || !!question.exactCase;
   const isFirstSpelling = question.type === 'type' && right.includes(question.answer[0]);
   const hardSpot =
@@ -154,7 +154,7 @@ function wordCard(
 function blankCard(
   question: QuestionOf<'mcq' | 'type'>,
   { given, expected, explanation }: Verdict,
-): Card {
+): CardContent {
   const { text } = question;
   const wrong =
     question.type === 'type' ? wordMeant(text, given, expected) : wordAround(text, given);
@@ -173,17 +173,17 @@ function blankCard(
   return wordCard(question, explanation, sentence, start, [wordAround(text, expected), wrong]);
 }
 
-function huntCard(question: QuestionOf<'findError'>, { explanation }: Verdict): Card {
+function huntCard(question: QuestionOf<'findError'>, { explanation }: Verdict): CardContent {
   const { text, solution, answer, repair } = question;
   const start = findWords(text, answer).at(0)?.[0] ?? solution.indexOf(repair);
   return wordCard(question, explanation, solution, start, [repair, answer]);
 }
 
 /** Where the tiles stand that are not in the same place in the other order. */
-function tilesAstray(tiles: string[], others: string[], separator: string): Span[] {
+function tilesAstray(tiles: string[], others: string[], separator: string): TextRange[] {
   let start = 0;
-  return tiles.flatMap((tile, i): Span[] => {
-    const span: Span = [start, start + tile.length];
+  return tiles.flatMap((tile, i): TextRange[] => {
+    const span: TextRange = [start, start + tile.length];
     start = span[1] + separator.length;
     return tile === others[i] ? [] : [span];
   });
@@ -193,7 +193,7 @@ function puzzleCard(
   question: QuestionOf<'order'>,
   tiles: string[],
   { given, expected, explanation }: Verdict,
-): Card {
+): CardContent {
   const { answer, otherOrders, separator } = question;
   const right = otherOrders.find((order) => order.join(separator) === expected) ?? answer;
   const misplaced = tilesAstray(tiles, right, separator);
@@ -209,7 +209,11 @@ function puzzleCard(
   };
 }
 
-function sortCard(question: QuestionOf<'sort'>, bins: string[], { explanation }: Verdict): Card {
+function sortCard(
+  question: QuestionOf<'sort'>,
+  bins: string[],
+  { explanation }: Verdict,
+): CardContent {
   const misplaced = misplacedCards(question, bins).map((i) => ({
     face: question.choices[i],
     bin: question.answer[i],
@@ -220,7 +224,7 @@ function sortCard(question: QuestionOf<'sort'>, bins: string[], { explanation }:
 }
 
 /** The corrected sentence with its right form and the reason's citations marked, and the child's own form. */
-export function cardOf(question: Question, given: Given, verdict: Verdict): Card {
+export function cardOf(question: Question, given: Given, verdict: Verdict): CardContent {
   switch (question.type) {
     case 'mcq':
     case 'type':

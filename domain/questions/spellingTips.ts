@@ -1,4 +1,4 @@
-import type { Marked, Span } from '@/types/content';
+import type { Marked, TextRange } from '@/types/content';
 import { stripAccents } from '../common/text';
 import { differenceOf, type Difference } from './slips';
 
@@ -55,7 +55,11 @@ const TIPS: [fits: (difference: Difference) => boolean, tip: Marked][] = [
 const REREAD = 'Relis ton mot syllabe par syllabe : chaque son doit être à sa place.';
 
 /** A tip for a slip that lies outside a word's hard spot, to which the word's own reason would not speak. */
-export function tipOutside([from, to]: Span, given: string, expected: string): Marked | undefined {
+export function tipOutside(
+  [from, to]: TextRange,
+  given: string,
+  expected: string,
+): Marked | undefined {
   const difference = differenceOf(given, expected);
   const start = difference.lead.length;
   const end = start + difference.want.length;

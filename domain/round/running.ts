@@ -1,6 +1,6 @@
 import type { Given } from '@/types/content';
 import type { RoundRequest } from '@/types/play';
-import { countsTowardLimit, refusalOf } from '../family/access';
+import { countsTowardLimit, barrierOf } from '../family/access';
 import { isExampleDue, withExampleShown } from '../learner/openNotions';
 import type { Child } from '../saves';
 import { finishRound, type Outcome } from './outcome';
@@ -26,7 +26,7 @@ function ask(play: Play, { spent, countdown }: Clocks, around: Surroundings): St
 export function begin(request: RoundRequest, around: Surroundings): Step {
   const { child, terms, moment } = around;
   const waiting: Step = { session: { phase: 'startCard', request } };
-  if (refusalOf(request, child, terms, moment)) return waiting;
+  if (barrierOf(request, child, terms, moment)) return waiting;
 
   const round = openRound(
     child,

@@ -17,14 +17,14 @@ export function selectionAmong(files: string[]): (file: string) => boolean {
   return (file) => parts.length === 0 || parts.some((part) => file.includes(part));
 }
 
-export interface Selection {
+export interface SelectedSources {
   compiled: Compiled;
   isSelected: (file: string) => boolean;
   questions: Question[];
 }
 
 /** Compiles the sources, and picks the questions of the files that the command's arguments name. */
-export function compileSelection(): Selection {
+export function compileSelection(): SelectedSources {
   const texts = readSourceFiles();
   const isSelected = selectionAmong(Object.keys(texts));
   const compiled = compile(texts);
