@@ -99,6 +99,13 @@ function firstFlag(
   return isFleeting ? { wasWeak: false } : { wasWeak: true, firstWeakAt };
 }
 
+/** A spread would give V8 a new object shape for each sequence of ids, which halves the speed of a long simulation. */
+function withSeen(seen: Learner['seen'], questionId: string, day: number): Learner['seen'] {
+  const copy: Learner['seen'] = Object.assign(Object.create(null), seen);
+  copy[questionId] = day;
+  return copy;
+}
+
 function missedWordsAfter(
   { missedWords }: Learner,
   question: Question,
@@ -137,7 +144,7 @@ export function learnFrom(
     missRun: correct ? 0 : (learner.missRun ?? 0) + 1,
     answered,
     mastery: { ...learner.mastery, [question.notionId]: { ...after, ...firstFlag(before, after) } },
-    seen: { ...learner.seen, [question.id]: today },
+    seen: withSeen(learner.seen, question.id, today),
     schooling: anchored(learner.schooling, moment.date),
     missedWords: missedWordsAfter(learner, question, correct, today),
     levelDays: withLevelDay(learner, today),
