@@ -46,11 +46,26 @@ const TIPS: [fits: (difference: Difference) => boolean, tip: Marked][] = [
     ({ got, want }) => SAME_SOUNDS.some((sound) => sound.includes(got) && sound.includes(want)),
     'Ce son a plusieurs écritures : épelle le mot pour retenir la sienne.',
   ],
-  [
-    ({ got, want, rest }) => rest === '' && /^[edpstx]$/.test(got + want),
-    'L’oreille ne suffit pas : regarde bien la dernière lettre, puis épelle le mot.',
-  ],
 ];
+
+/** For one letter too few or too many at the very end. */
+function endingTip({ lead, got, want, rest }: Difference): Marked | undefined {
+  if (rest !== '' || (got !== '' && want !== '')) return undefined;
+
+  const afterVowel = isVowel(lead.at(-1));
+  if (want === 'e' && afterVowel)
+    return 'Après une voyelle, il est muet, comme dans « rue » ou « vie ».';
+  if (want === 'e') return 'Une consonne qu’on entend à la fin est souvent suivie d’un _e_ muet.';
+  if (got === 'e' && /[cflr]$/.test(lead))
+    return 'À la fin, _c_, _f_, _l_ et _r_ peuvent s’entendre sans _e_.';
+  if (got === 'e' && /[dpstx]$/.test(lead)) return 'Avec un _e_, on entendrait la lettre d’avant.';
+  if (got === 's') return 'On ajoute un _s_ pour marquer un pluriel : ici, il n’en faut pas.';
+  if (/^[dpstx]$/.test(want))
+    return 'Un mot de la même famille fait souvent entendre la lettre muette.';
+  return /^[edptx]$/.test(got)
+    ? 'Ce mot n’a pas cette lettre muette : épelle-le pour le retenir.'
+    : undefined;
+}
 
 const REREAD = 'Relis ton mot syllabe par syllabe : chaque son doit être à sa place.';
 
@@ -65,5 +80,5 @@ export function tipOutside(
   const end = start + difference.want.length;
   const isOnSpot = start === end ? from <= start && start <= to : start < to && from < end;
   if (isOnSpot) return undefined;
-  return TIPS.find(([fits]) => fits(difference))?.[1] ?? REREAD;
+  return TIPS.find(([fits]) => fits(difference))?.[1] ?? endingTip(difference) ?? REREAD;
 }
