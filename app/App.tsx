@@ -1,7 +1,4 @@
-import { Nunito_600SemiBold } from '@expo-google-fonts/nunito/600SemiBold';
-import { Nunito_800ExtraBold } from '@expo-google-fonts/nunito/800ExtraBold';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
@@ -10,8 +7,10 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ElsewhereScreen, NoStorageScreen, SaveFailure } from '@/components/shell/Mishaps';
 import { GUARDS_TAPS, SecondTapGuard } from '@/components/ui';
 import { useLanguage } from '@/hooks/useWording';
+import { afterPaint } from '@/lib/afterPaint';
+import { useFontsSettled } from '@/lib/fonts';
 import { navigation } from '@/lib/navigation';
-import { useTheme } from '@/lib/theme';
+import { ColorScheme, useSystemScheme, useTheme } from '@/lib/theme';
 import { useFamily } from '@/store/family';
 import { loadForPlay } from '@/store/library';
 import { watchForVoice } from '@/store/voice';
@@ -19,22 +18,14 @@ import { ADDRESSES } from './addresses';
 import { loadScreens, useScreens } from './deferred';
 import { RootStack } from './RootStack';
 
+function preload(): void {
+  void Promise.allSettled([loadScreens(), ...useFamily.getState().children.map(loadForPlay)]);
+}
+
 /** Fetches, after the first paint, all that play needs. A screen that finds something missing asks again and reports the failure. */
 function usePreload(ready: boolean): void {
   const pupils = useFamily(({ children }) => children.map(({ id, grade }) => id + grade).join());
-  useEffect(() => {
-    if (!ready) return undefined;
-    const frame = requestAnimationFrame(() =>
-      setTimeout(
-        () =>
-          void Promise.allSettled([
-            loadScreens(),
-            ...useFamily.getState().children.map(loadForPlay),
-          ]),
-      ),
-    );
-    return () => cancelAnimationFrame(frame);
-  }, [ready, pupils]);
+  useEffect(() => (ready ? afterPaint(preload) : undefined), [ready, pupils]);
 }
 
 function Shell(): ReactElement | null {
@@ -42,9 +33,7 @@ function Shell(): ReactElement | null {
   const language = useLanguage();
   const status = useFamily((family) => family.status);
   const screens = useScreens();
-  const [fontsLoaded, fontError] = useFonts({ Nunito_600SemiBold, Nunito_800ExtraBold });
-  // A browser swaps the font in when it arrives; a phone must have it first.
-  const ready = status !== 'loading' && (fontsLoaded || !!fontError || Platform.OS === 'web');
+  const ready = useFontsSettled() && status !== 'loading';
 
   usePreload(ready);
   useEffect(() => watchForVoice(), []);
@@ -81,7 +70,9 @@ function Shell(): ReactElement | null {
 export function App(): ReactElement {
   return (
     <SafeAreaProvider>
-      <Shell />
+      <ColorScheme value={useSystemScheme()}>
+        <Shell />
+      </ColorScheme>
     </SafeAreaProvider>
   );
 }

@@ -1,4 +1,8 @@
 /** What loads after the first paint. Import this file through `deferred` only. */
+// Run now, and not when a child opens their first round or makes their first mistake.
+import '@gorhom/bottom-sheet';
+import 'react-native-reanimated';
+
 export { AvatarShop } from '@/components/avatar/AvatarShop';
 export { ClassmatesScreen } from '@/components/duels/ClassmatesScreen';
 export { LessonList } from '@/components/lessons/LessonList';

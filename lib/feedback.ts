@@ -1,13 +1,14 @@
 import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import chime from '@/assets/right.wav';
+import { afterPaint } from './afterPaint';
 import { logError } from './log';
 
 let player: AudioPlayer | undefined;
 
 /** Runs after the frame being drawn, and never lets a failure interrupt play. */
 function quietly(where: string, act: () => Promise<unknown>): void {
-  requestAnimationFrame(() => setTimeout(() => act().catch((error) => logError(where, error))));
+  afterPaint(() => act().catch((error) => logError(where, error)));
 }
 
 /** Loads the chime. It mixes with the voice and with other apps, and obeys the silent switch. */

@@ -1,4 +1,8 @@
-import { createNavigationContainerRef, StackActions } from '@react-navigation/native';
+import {
+  CommonActions,
+  createNavigationContainerRef,
+  StackActions,
+} from '@react-navigation/native';
 import type { Mode } from '@/types/play';
 import type { BareRoute, ParentRoutes, Routes } from '@/types/routes';
 
@@ -28,6 +32,9 @@ export function goBackOr(fallback: () => void): void {
 export const goBack = (): void => goBackOr(backToHome);
 
 // The child's screens
+
+/** Builds Home out of sight, while the child looks for their name. */
+export const prepareHome = (): void => navigation.dispatch(CommonActions.preload('Tabs'));
 
 export const openAvatarShop = (): void => navigation.navigate('Avatar');
 export const openRoad = (): void => navigation.navigate('Road');

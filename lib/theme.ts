@@ -1,5 +1,8 @@
-import { useColorScheme } from 'react-native';
-import { create, type TailwindFn } from 'twrnc';
+import { createContext, useContext } from 'react';
+import { Platform, useColorScheme } from 'react-native';
+import type { TailwindFn } from 'twrnc';
+// The package's main file would first build a theme of its own.
+import { create } from 'twrnc/create';
 import { PALETTES, type Palette } from '@/constants/theme';
 
 export interface Theme {
@@ -9,17 +12,24 @@ export interface Theme {
   dark: boolean;
 }
 
-const themes: Partial<Record<keyof typeof PALETTES, Theme>> = {};
+type Scheme = keyof typeof PALETTES;
 
-function themeFor(scheme: keyof typeof PALETTES): Theme {
+const themes: Partial<Record<Scheme, Theme>> = {};
+
+function themeFor(scheme: Scheme): Theme {
   const colors = PALETTES[scheme];
+  const config = { theme: { colors: { ...colors, transparent: 'transparent' } } };
   themes[scheme] ??= {
     colors,
     dark: scheme === 'dark',
-    tw: create({ theme: { colors: { ...colors, transparent: 'transparent' } } }),
+    tw: create(config, Platform.OS, Platform.constants?.reactNativeVersion),
   };
   return themes[scheme];
 }
 
-/** Follows the system's light or dark setting. */
-export const useTheme = (): Theme => themeFor(useColorScheme() === 'dark' ? 'dark' : 'light');
+/** Set once, at the root, so that the app has one listener on the system and not one for each text. */
+export const ColorScheme = createContext<Scheme>('light');
+
+export const useSystemScheme = (): Scheme => (useColorScheme() === 'dark' ? 'dark' : 'light');
+
+export const useTheme = (): Theme => themeFor(useContext(ColorScheme));

@@ -9,7 +9,6 @@ import { currentStage, STAGES } from '@/domain/rewards/road';
 import { MODE_RULES } from '@/domain/round/modes';
 import { useChild, useDevice } from '@/hooks/useChild';
 import { useClock } from '@/hooks/useClock';
-import { useFirstFrame } from '@/hooks/useFirstFrame';
 import { useWording } from '@/hooks/useWording';
 import { openClassmates, openRoad, openRound } from '@/lib/navigation';
 import { useTheme } from '@/lib/theme';
@@ -20,7 +19,6 @@ import { GameSpeaker } from './GameSpeaker';
 import { LimitCard } from './LimitCard';
 
 const GAMES: Exclude<Mode, 'daily'>[] = ['road', 'timed', 'puzzle', 'sort', 'hunt', 'quiz', 'duel'];
-const GAMES_IN_VIEW = 4;
 
 /** A game that is about a stage or a duel opens on their list. */
 function openGame(mode: Mode): void {
@@ -35,7 +33,6 @@ export function HomeScreen(): ReactElement {
   const t = useWording();
   const child = useChild();
   const device = useDevice();
-  const firstFrame = useFirstFrame();
   const left = useClock((moment) => roundsLeft(child, device, moment));
   return (
     <Screen aboveTabs testID="home">
@@ -50,7 +47,7 @@ export function HomeScreen(): ReactElement {
           </View>
         )}
         {left === 0 && <LimitCard />}
-        {GAMES.slice(0, firstFrame ? GAMES_IN_VIEW : undefined).map((mode) => (
+        {GAMES.map((mode) => (
           <View key={mode} style={tw`flex-row items-center gap-2`}>
             <View style={tw`flex-1`}>
               <Row

@@ -6,6 +6,7 @@ import { useTheme } from '@/lib/theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
+/** One letter of the icons' font, which the app loads before its first screen. */
 export function Icon({
   name,
   color = 'ink',
@@ -15,7 +16,17 @@ export function Icon({
   color?: ColorName;
   size?: number;
 }): ReactElement {
-  return <Ionicons aria-hidden name={name} size={size} color={useTheme().colors[color]} />;
+  const { colors } = useTheme();
+  return (
+    <Text
+      aria-hidden
+      selectable={false}
+      allowFontScaling={false}
+      style={{ fontFamily: Ionicons.getFontFamily(), fontSize: size, color: colors[color] }}
+    >
+      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    </Text>
+  );
 }
 
 /** An icon on a coloured square. */

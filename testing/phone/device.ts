@@ -106,11 +106,9 @@ jest.mock('expo-speech/build/ExponentSpeech', () => ({
 }));
 
 jest.mock('expo-font', () => ({
-  useFonts: () => [true, null],
   isLoaded: () => true,
   loadAsync: async () => {},
 }));
-jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
 
 jest.mock('axios', () => ({
   isAxiosError: (error) => 'response' in error,

@@ -7,11 +7,38 @@ import { useTheme } from '@/lib/theme';
 import { ItemSpeaker } from '../SpeakerButton';
 import { Statement } from '../Statement';
 import { InputLayout } from './InputLayout';
-import { pickState, Tile } from './Tile';
+import { pickState, Tile, type TileState } from './Tile';
 import type { InputProps } from './types';
 
 /** Choices of this many letters or fewer sit side by side. */
 const SHORT = 3;
+
+interface ChoiceProps extends Omit<InputProps<'mcq'>, 'answer'> {
+  choice: string;
+  sideBySide: boolean;
+  state: TileState;
+}
+
+function Choice({ question, choice, sideBySide, state, onAnswer }: ChoiceProps): ReactElement {
+  const { tw } = useTheme();
+  const said = spokenChoice(question, choice);
+  return (
+    <View style={tw.style('items-center gap-2', sideBySide ? 'flex-1' : 'grow flex-row')}>
+      <Tile
+        testID="choice"
+        label={choice}
+        said={said}
+        aria-label={question.pictureNames?.[choice]}
+        kind={sideBySide ? 'letter' : 'tile'}
+        pictureSize={sideBySide ? (question.choices.length > 2 ? 68 : 88) : 36}
+        state={state}
+        onPress={() => onAnswer(choice)}
+        style={tw.style('self-stretch', sideBySide ? 'min-h-18 grow px-1' : 'flex-1')}
+      />
+      {said && isLearningToRead(question.grade) ? <ItemSpeaker text={said} /> : null}
+    </View>
+  );
+}
 
 function Choices({ question, answer, onAnswer }: InputProps<'mcq'>): ReactElement {
   const { tw } = useTheme();
@@ -29,28 +56,16 @@ function Choices({ question, answer, onAnswer }: InputProps<'mcq'>): ReactElemen
           : 'max-h-80',
       )}
     >
-      {question.choices.map((choice) => {
-        const said = spokenChoice(question, choice);
-        return (
-          <View
-            key={choice}
-            style={tw.style('items-center gap-2', sideBySide ? 'flex-1' : 'grow flex-row')}
-          >
-            <Tile
-              testID="choice"
-              label={choice}
-              said={said}
-              aria-label={question.pictureNames?.[choice]}
-              kind={sideBySide ? 'letter' : 'tile'}
-              pictureSize={sideBySide ? (question.choices.length > 2 ? 68 : 88) : 36}
-              state={pickState(choice, question.answer, answer?.given)}
-              onPress={() => onAnswer(choice)}
-              style={tw.style('self-stretch', sideBySide ? 'min-h-18 grow px-1' : 'flex-1')}
-            />
-            {said && isLearningToRead(question.grade) ? <ItemSpeaker text={said} /> : null}
-          </View>
-        );
-      })}
+      {question.choices.map((choice) => (
+        <Choice
+          key={choice}
+          question={question}
+          choice={choice}
+          sideBySide={sideBySide}
+          state={pickState(choice, question.answer, answer?.given)}
+          onAnswer={onAnswer}
+        />
+      ))}
     </View>
   );
 }

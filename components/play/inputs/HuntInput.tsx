@@ -5,10 +5,46 @@ import { tokenize } from '@/domain/common/text';
 import { useTheme } from '@/lib/theme';
 import { Statement } from '../Statement';
 import { InputLayout } from './InputLayout';
-import { pickState, Tile } from './Tile';
+import { pickState, Tile, type TileState } from './Tile';
 import type { InputProps } from './types';
 
-/** Punctuation stands beside its word, and cannot be tapped. Once answered, the faulty word gives way to its repair. */
+interface WordProps {
+  before: string;
+  word: string;
+  after: string;
+  label: string;
+  state: TileState;
+  onAnswer: (word: string) => void;
+}
+
+/** Punctuation stands beside its word, and cannot be tapped. */
+function Word({ before, word, after, label, state, onAnswer }: WordProps): ReactElement {
+  const { tw } = useTheme();
+  return (
+    <View style={tw`max-w-full flex-row items-center`}>
+      {before ? (
+        <Txt french kind="question">
+          {before}
+        </Txt>
+      ) : null}
+      <Tile
+        testID="word"
+        kind="question"
+        label={label}
+        state={state}
+        onPress={() => onAnswer(word)}
+        style={tw`shrink`}
+      />
+      {after ? (
+        <Txt french kind="question" style={tw`pl-0.5`}>
+          {after}
+        </Txt>
+      ) : null}
+    </View>
+  );
+}
+
+/** Once answered, the faulty word gives way to its repair. */
 export function HuntInput({ question, answer, onAnswer }: InputProps<'findError'>): ReactElement {
   const { tw } = useTheme();
   return (
@@ -19,27 +55,14 @@ export function HuntInput({ question, answer, onAnswer }: InputProps<'findError'
       <View
         style={tw`grow flex-row flex-wrap content-center items-center justify-center gap-2 rounded-2xl bg-muted p-2`}
       >
-        {tokenize(question.text).map(({ before, word, after }, i) => (
-          <View key={i} style={tw`max-w-full flex-row items-center`}>
-            {before ? (
-              <Txt french kind="question">
-                {before}
-              </Txt>
-            ) : null}
-            <Tile
-              testID="word"
-              kind="question"
-              label={answer && word === question.answer ? question.repair : word}
-              state={pickState(word, question.answer, answer?.given)}
-              onPress={() => onAnswer(word)}
-              style={tw`shrink`}
-            />
-            {after ? (
-              <Txt french kind="question" style={tw`pl-0.5`}>
-                {after}
-              </Txt>
-            ) : null}
-          </View>
+        {tokenize(question.text).map((token, i) => (
+          <Word
+            key={i}
+            {...token}
+            label={answer && token.word === question.answer ? question.repair : token.word}
+            state={pickState(token.word, question.answer, answer?.given)}
+            onAnswer={onAnswer}
+          />
         ))}
       </View>
     </InputLayout>
