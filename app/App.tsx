@@ -5,7 +5,7 @@ import { useEffect, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ElsewhereScreen, NoStorageScreen, SaveFailure } from '@/components/shell/Mishaps';
-import { GUARDS_TAPS, SecondTapGuard } from '@/components/ui';
+import { GUARDS_TAPS, InterfaceIsFrench, SecondTapGuard } from '@/components/ui';
 import { useLanguage } from '@/hooks/useWording';
 import { afterPaint } from '@/lib/afterPaint';
 import { useFontsSettled } from '@/lib/fonts';
@@ -59,7 +59,9 @@ function Shell(): ReactElement | null {
       <View {...GUARDS_TAPS} style={tw`flex-1 bg-page`}>
         <StatusBar style="auto" />
         <SaveFailure />
-        <RootStack />
+        <InterfaceIsFrench value={language === 'fr'}>
+          <RootStack />
+        </InterfaceIsFrench>
         {screens && <screens.Background />}
         <SecondTapGuard />
       </View>

@@ -1,8 +1,9 @@
 import { create } from 'zustand';
-import { isLearningToRead } from '@/domain/questions/reading';
+import { isLearningToRead, spokenLines } from '@/domain/questions/reading';
 import { step } from '@/domain/round/phases';
 import {
   CLOSED,
+  isRunning,
   type Effect,
   type Session,
   type SessionEvent,
@@ -89,6 +90,16 @@ onForegroundChange(() => dispatch({ type: 'viewChanged' }));
 export function setRoundCovered(covered: boolean): void {
   usePlay.setState({ covered });
   dispatch({ type: 'viewChanged' });
+}
+
+/**
+ * Opens a round that nobody sees and nothing keeps. The selector's indexes and the voice's patterns
+ * are built on their first use, which would otherwise hold up the child's first round.
+ */
+export function rehearseRound(): void {
+  const around = surroundings();
+  const opened = around && step(CLOSED, { type: 'open', request: { mode: 'quiz' } }, around);
+  if (opened && isRunning(opened.session)) spokenLines(opened.session.question);
 }
 
 /** Asks for a round. With `waits`, it stays on its start card until the child taps. */

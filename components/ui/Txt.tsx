@@ -10,6 +10,9 @@ import {
 } from '@/constants/theme';
 import { useTheme } from '@/lib/theme';
 
+/** A browser then knows from the page that all is French, which spares it a slow look-up for each text. */
+export const InterfaceIsFrench = createContext(false);
+
 export const EasyReading = createContext(false);
 
 /** French text is set in the beginners' typeface, with a picture beside each sound. */
@@ -99,9 +102,10 @@ export function Txt({
 }: TxtProps): ReactElement {
   const base = useTextStyle(kind, color, french);
   const space = useWordSpacing();
+  const lang = useContext(InterfaceIsFrench) ? undefined : 'fr';
   return (
     <Text
-      {...(french && { lang: 'fr', accessibilityLanguage: 'fr-FR' })}
+      {...(french && { lang, accessibilityLanguage: 'fr-FR' })}
       style={[base, MAY_SHRINK, centered && { textAlign: 'center' }, style]}
       {...rest}
     >

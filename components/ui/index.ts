@@ -15,6 +15,7 @@ export { Marked } from './Marked';
 export { GUARDS_TAPS, SecondTapGuard } from './SecondTapGuard';
 export {
   EasyReading,
+  InterfaceIsFrench,
   LearningToRead,
   MOST_SQUEEZE,
   Squeeze,
