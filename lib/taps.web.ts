@@ -11,8 +11,15 @@ const LOWEST_KEYBOARD = 150;
 export const TAPS_REPEAT = { dataSet: { tapsRepeat: '' } } as ViewProps;
 export const SWALLOWS_TAPS = { dataSet: { swallowsTaps: '' } } as ViewProps;
 
-/** Makes a finger that slides inside a control press it, as it does on a phone. */
-function forgiveSlides(): void {
+/** The browser's own click takes the focus from a field, and knows a tap from a pinch or the end of a scroll. */
+const needsBrowsersClick = ({ cancelable, touches }: TouchEvent): boolean =>
+  !cancelable || touches.length > 0 || !!document.activeElement?.matches('input, textarea');
+
+/**
+ * Presses a control as the finger lifts, as a phone does, even if it slid a little. A browser would
+ * first play the touch again as mouse events, and move the focus.
+ */
+function pressOnRelease(): void {
   let start: { at: Point; control: Element; box: DOMRect } | undefined;
 
   document.addEventListener(
@@ -30,9 +37,10 @@ function forgiveSlides(): void {
     (event) => {
       if (!start) return;
       const { at, control, box } = start;
+      start = undefined;
       const { clientX, clientY } = event.changedTouches[0];
       const slide = Math.hypot(clientX - at.x, clientY - at.y);
-      if (slide <= BROWSER_SLOP || slide > LONGEST_SLIDE) return;
+      if (slide > LONGEST_SLIDE || (slide <= BROWSER_SLOP && needsBrowsersClick(event))) return;
 
       // A control that has moved was scrolled or dragged.
       const { top, left } = control.getBoundingClientRect();
@@ -64,7 +72,7 @@ function watchKeyboard(onGone: TapWatcher['onKeyboardGone']): void {
 /** A browser presses by a click on whatever is there when the finger lifts, wherever the touch began. */
 export function watchTaps({ onTap, onKeyboardGone, isGuarded }: TapWatcher): ViewProps {
   let began = { guarded: false, swallowed: false };
-  forgiveSlides();
+  pressOnRelease();
   watchKeyboard(onKeyboardGone);
 
   document.addEventListener(

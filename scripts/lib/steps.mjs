@@ -51,6 +51,7 @@ export function buildWeb() {
   const settings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
   whenStale({ stamp: path.join(dist, '.stamp'), inputs: APP_INPUTS, settings }, () => {
     run('expo', ['export', '--platform', 'web', '--output-dir', dist], { NODE_ENV: 'production' });
+    run('tsx', ['scripts/web/addHints.ts', dist]);
     run('tsx', ['scripts/web/compress.ts', dist]);
   });
 }
