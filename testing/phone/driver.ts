@@ -125,14 +125,18 @@ export function canSwipeBack() {
   const stacks = screen().root.findAll((node) => node.type === 'RNSScreenStack');
   return stacks.some((stack) => {
     const screens = stack.findAll(
-      (node) => node.type === 'RNSScreen' && closestStack(node) === stack,
+      (node) => node.type === 'RNSScreen' && holderOf(node) === stack && !isPreloaded(node),
     );
     return screens.length > 1 && screens.at(-1).props.gestureEnabled !== false;
   });
 }
 
-const closestStack = ({ parent }) =>
-  parent.type === 'RNSScreenStack' ? parent : closestStack(parent);
+/** RNSScreenStack.mm leaves an inactive screen out of the stack. */
+const isPreloaded = ({ props }) => props.activityState === 0;
+
+/** A tab is a screen too, held by another screen. */
+const holderOf = ({ parent }) =>
+  ['RNSScreenStack', 'RNSScreen'].includes(parent.type) ? parent : holderOf(parent);
 
 // A person
 
