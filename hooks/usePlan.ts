@@ -3,7 +3,7 @@ import { formatISO } from 'date-fns/formatISO';
 import { tierOf, type Tier } from '@/domain/family/access';
 import { freeWeekOf } from '@/domain/family/freeWeek';
 import { pendingPlanOf } from '@/domain/family/plans';
-import { trialEndOf } from '@/domain/family/trial';
+import { isClockBehind, trialEndOf } from '@/domain/family/trial';
 import { spellDate, spellTime } from '@/lib/wording';
 import { useFamily } from '@/store/family';
 import type { PaidPlan } from '@/types/play';
@@ -25,6 +25,10 @@ function useTrialSummary(): string {
   const device = useDevice();
   const end = new Date(useClock(({ now }) => trialEndOf(device, now)));
   const count = useClock(({ now }) => differenceInCalendarDays(end, now));
+  const clockIsBehind = useClock(({ now }) => isClockBehind(device, now));
+  if (clockIsBehind)
+    return t('plans.status.wrongDate', { date: spellDate(end, language, { year: 'numeric' }) });
+
   const time = spellTime(end, language);
   return count === 0
     ? t('plans.status.trialLastDay', { time })

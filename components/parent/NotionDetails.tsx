@@ -1,14 +1,16 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button, Marked, Span, Txt } from '@/components/ui';
+import { FREE_ROUNDS_A_DAY, roundsLeft } from '@/domain/family/access';
 import { closureOf } from '@/domain/learner/openNotions';
 import { pastMistakes, type PastMistake } from '@/domain/learner/pastMistakes';
 import type { Bank } from '@/domain/questions/bank';
 import { plainText } from '@/domain/questions/markup';
 import type { Child, Mastery } from '@/domain/saves';
 import { isKeptByAGame } from '@/domain/selection/eligible';
+import { useDevice } from '@/hooks/useChild';
 import { useChildName } from '@/hooks/useChildName';
-import { useToday } from '@/hooks/useClock';
+import { useClock, useToday } from '@/hooks/useClock';
 import { useWording } from '@/hooks/useWording';
 import { handOverPractice } from '@/lib/navigation';
 import { useTheme } from '@/lib/theme';
@@ -16,16 +18,24 @@ import { chooseChild } from '@/store/family';
 import { bringBack, putAside } from '@/store/schoolYear';
 import type { Notion } from '@/types/content';
 
-/** Leaves the parent area for that child's practice round. */
+/** Leaves the parent area for that child's practice round, unless the daily limit would refuse it. */
 export function PracticeButton({ child, notion }: { child: Child; notion: Notion }): ReactElement {
   const t = useWording();
   const name = useChildName(child);
+  const device = useDevice();
+  const atLimit = useClock((moment) => roundsLeft(child, device, moment) === 0);
 
   function start(): void {
     chooseChild(child.id);
     handOverPractice(notion.id);
   }
 
+  if (atLimit)
+    return (
+      <Txt color="soft">
+        {t('year.report.practiseTomorrow', { name, count: FREE_ROUNDS_A_DAY })}
+      </Txt>
+    );
   return (
     <Button
       icon="barbell"

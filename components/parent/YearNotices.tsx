@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { GradeChange } from '@/components/setup/GradeChange';
 import { Button, Card, Txt } from '@/components/ui';
 import { levelNotice } from '@/domain/learner/advice';
 import { nextGradeToOffer } from '@/domain/learner/schoolYear';
@@ -21,7 +22,7 @@ export function NextGradeOffer({ child }: { child: Child }): ReactElement | null
       <Txt kind="heading" role="heading" color="info">
         {t('year.september.title', { name, grade })}
       </Txt>
-      <Txt>{t('year.form.gradeChange', { grade })}</Txt>
+      <GradeChange child={child} grade={grade} />
       <Txt>{t('year.september.ifStays', { grade: child.grade })}</Txt>
       <Button
         label={t('year.september.move', { grade })}

@@ -57,8 +57,11 @@ export function StartCard({ request }: { request: RoundRequest }): ReactElement 
   const t = useWording();
   const child = useChild();
   const device = useDevice();
-  const notion = useBank(child.grade)?.notionById.get(notionId ?? '');
-  const barrier = useClock((moment) => barrierOf(request, child, device, moment));
+  const bank = useBank(child.grade);
+  const notion = bank?.notionById.get(notionId ?? '');
+  const barrier = useClock((moment) =>
+    bank ? barrierOf(request, child, device, moment, bank) : null,
+  );
   if (barrier) return <BarrierCard barrier={barrier} />;
   if (notionId && !notion) return <BarrierCard barrier="noLesson" />;
 

@@ -3,7 +3,10 @@ import { View } from 'react-native';
 import { ReactingAvatar } from '@/components/avatar/ReactingAvatar';
 import { ScreenVoice } from '@/components/play/SpeakerButton';
 import { Notice, Pill, Screen, Stars, TapShield, Txt } from '@/components/ui';
+import { isAllCorrected } from '@/domain/round/correcting';
 import type { SessionIn } from '@/domain/round/session';
+import { useChild } from '@/hooks/useChild';
+import { useBank } from '@/hooks/useLoaded';
 import { useShortScreen } from '@/hooks/useShortScreen';
 import { useWording } from '@/hooks/useWording';
 import { useTheme } from '@/lib/theme';
@@ -21,12 +24,8 @@ const PRAISE = ['play.praise.0', 'play.praise.1', 'play.praise.2', 'play.praise.
 /** Results may come by itself, under a finger that was still answering. */
 const SETTLE_MS = 700;
 
-const isAllCorrected = ({ outcome, toCorrect }: Results): boolean =>
-  outcome.correct < outcome.total && toCorrect.length === 0;
-
 function spokenResults(session: Results, say: Translate): (string | undefined)[] {
   const { correct, total, stars, coins, newRank, isNewBest } = session.outcome;
-  if (isAllCorrected(session)) return [say('play.allCorrected')];
   return [
     say(PRAISE[stars]),
     correct ? say('play.saidScore', { count: correct, total }) : undefined,
@@ -46,7 +45,9 @@ export function ResultsScreen({ session }: { session: Results }): ReactElement {
   const { round, outcome } = session;
   const { correct, total, stars, coins, newStreak } = outcome;
   const hasNews = outcome.newRank !== undefined || outcome.isNewBest || outcome.acquired.length > 0;
-  const isFestive = stars >= 2 || hasNews || isAllCorrected(session);
+  const bank = useBank(useChild().grade);
+  const allCorrected = !!bank && isAllCorrected(session, bank);
+  const isFestive = stars >= 2 || hasNews || allCorrected;
 
   return (
     <>
@@ -56,7 +57,11 @@ export function ResultsScreen({ session }: { session: Results }): ReactElement {
           <Txt kind="title" role="heading" style={tw`flex-1`}>
             {t(PRAISE[stars])}
           </Txt>
-          <ScreenVoice lines={(say) => spokenResults(session, say)} />
+          <ScreenVoice
+            lines={(say) =>
+              allCorrected ? [say('play.allCorrected')] : spokenResults(session, say)
+            }
+          />
         </View>
         <View style={tw`items-center gap-2`}>
           <TallyArc correct={correct} total={total} size={short ? 150 : 220} />
@@ -70,7 +75,7 @@ export function ResultsScreen({ session }: { session: Results }): ReactElement {
             )}
           </View>
         </View>
-        {isAllCorrected(session) && <Notice tone="good">{t('play.allCorrected')}</Notice>}
+        {allCorrected && <Notice tone="good">{t('play.allCorrected')}</Notice>}
         <News round={round} outcome={outcome} />
         {isSettled && <NotionNews outcome={outcome} />}
         {isSettled && <Mistakes round={round} toCorrect={session.toCorrect} />}

@@ -1,15 +1,16 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { TopBar } from '@/components/shell/TopBar';
-import { Button, Dialog, Field, Notice, Options, Screen, Toggle, Txt } from '@/components/ui';
-import type { Profile } from '@/domain/family/child';
+import { Button, Card, Dialog, Field, Notice, Options, Screen, Toggle, Txt } from '@/components/ui';
+import { learnerFrom, type Profile } from '@/domain/family/child';
+import { isAwaitingSchool, mayAwaitSchool } from '@/domain/family/firstSeptember';
 import { NICKNAME_LIMIT, nicknameFault } from '@/domain/family/nickname';
-import { newLearner } from '@/domain/learner/learner';
-import { isSummer, withPlacement } from '@/domain/learner/schoolYear';
+import { isSummer } from '@/domain/learner/schoolYear';
 import type { Child } from '@/domain/saves';
 import { useToday } from '@/hooks/useClock';
 import { useGuardedBack } from '@/hooks/useGuardedBack';
 import { useWording } from '@/hooks/useWording';
 import { GRADES, type Grade, type Period } from '@/types/content';
+import { GradeChange } from './GradeChange';
 import { PeriodField } from './PeriodField';
 
 interface ProfileFormProps {
@@ -37,17 +38,21 @@ export function ProfileForm({
   const [nickname, setNickname] = useState(initial?.nickname ?? '');
   const [grade, setGrade] = useState(initial?.grade);
   const [period, setPeriod] = useState<Period>();
+  const wasAwaiting = !!initial && isAwaitingSchool(initial.learner, today);
+  const [startsCp, setStartsCp] = useState(wasAwaiting);
   const [crown, setCrown] = useState(initial?.crown);
   const [easyReading, setEasyReading] = useState(initial?.easyReading ?? false);
   const [tried, setTried] = useState(false);
   const [sent, setSent] = useState(false);
   const [leaving, setLeaving] = useState(false);
   const fault = nicknameFault(nickname);
-  const placement = { date: today, period };
+  const awaitsSchool = startsCp && mayAwaitSchool(grade, today);
+  const placement = { date: today, period: awaitsSchool ? undefined : period, awaitsSchool };
   const edited =
     nickname !== (initial?.nickname ?? '') ||
     grade !== initial?.grade ||
     period !== undefined ||
+    startsCp !== wasAwaiting ||
     crown !== initial?.crown ||
     easyReading !== !!initial?.easyReading;
   const askFirst = edited ? () => setLeaving(true) : undefined;
@@ -88,17 +93,27 @@ export function ProfileForm({
         }
       />
       <Options
-        label={t(isSummer(today) ? 'year.form.gradeFinished' : 'setup.grade')}
+        label={t(isSummer(today) && !awaitsSchool ? 'year.form.gradeFinished' : 'setup.grade')}
         options={GRADES.map((value) => ({ value, label: value }))}
         value={grade}
         onChange={chooseGrade}
         error={tried && !grade ? t('setup.gradeMissing') : undefined}
       />
-      {isSummer(today) && grade !== GRADES[GRADES.length - 1] && (
+      {mayAwaitSchool(grade, today) && (
+        <Toggle
+          label={t('year.form.startsCp')}
+          detail={t('year.form.startsCpBody')}
+          value={startsCp}
+          onChange={setStartsCp}
+        />
+      )}
+      {isSummer(today) && !awaitsSchool && grade !== GRADES[GRADES.length - 1] && (
         <Txt color="soft">{t('year.form.summer')}</Txt>
       )}
       {initial && grade && grade !== initial.grade && (
-        <Notice>{t('year.form.gradeChange', { grade })}</Notice>
+        <Card tone="info">
+          <GradeChange child={initial} grade={grade} />
+        </Card>
       )}
       <Options
         label={t('setup.crown')}
@@ -116,14 +131,10 @@ export function ProfileForm({
         value={easyReading}
         onChange={setEasyReading}
       />
-      {grade && (
+      {grade && !awaitsSchool && (
         <PeriodField
           grade={grade}
-          learner={
-            grade === initial?.grade
-              ? withPlacement(initial.learner, placement)
-              : newLearner(grade, placement)
-          }
+          learner={learnerFrom({ grade, placement }, initial)}
           today={today}
           onChange={setPeriod}
         />

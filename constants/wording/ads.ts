@@ -22,7 +22,7 @@ const en: typeof fr = {
   carryOn: 'Continue',
   minutesPractised: 'Your minutes of practice today',
   title: 'Ads shown',
-  about: 'These are the last ads shown on this device. Report any that doesn’t suit your child.',
+  about: 'These are the last ads shown on this device. Report any that don’t suit your child.',
   none: 'No ads so far',
   noneBody: 'The free version’s ads will be listed here, and you will be able to report them.',
   shownAt: '%{date} at %{time}',

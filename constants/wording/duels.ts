@@ -24,7 +24,7 @@ const fr = {
     unsent: 'Ton score : %{score} sur %{total}. Il sera envoyé dès que possible.',
     waiting: 'Ton score : %{score} sur %{total}. C’est à son tour de jouer.',
     unplayable:
-      'Ce duel est annulé : ton adversaire n’est pas du même niveau que toi, ou n’a pas la même version du jeu.',
+      'Ce duel est annulé : vous n’êtes pas du même niveau, ou une mise à jour a changé ses questions.',
     left: 'Ce duel est annulé : ton adversaire a quitté la classe.',
     expired: 'Le temps est écoulé : ce duel n’a pas été fini en trois jours.',
     won: 'Tu as gagné !',
@@ -88,7 +88,7 @@ const en: typeof fr = {
     unsent: 'Your score: %{score} out of %{total}. It will be sent as soon as possible.',
     waiting: 'Your score: %{score} out of %{total}. Now it’s their turn.',
     unplayable:
-      'This duel is cancelled: your rival is in another grade, or has another version of the game.',
+      'This duel is cancelled: you two are in different grades, or an update changed its questions.',
     left: 'This duel is cancelled: your rival has left the class.',
     expired: 'Time is up: this duel wasn’t finished in three days.',
     won: 'You won!',

@@ -14,6 +14,7 @@ const fr = {
       one: 'Encore %{count} jour, jusqu’au %{date} à %{time}',
       other: 'Encore %{count} jours, jusqu’au %{date} à %{time}',
     },
+    wrongDate: 'Jusqu’au %{date}. Vérifiez la date de l’appareil',
     until: 'Jusqu’au %{date}',
     forLife: 'Sans limite et sans publicité',
     week: 'Ces 7 derniers jours : %{ads}, %{limits}',
@@ -47,7 +48,7 @@ const fr = {
   },
   codeToBuy: 'Saisissez le code parent pour acheter.',
   buy: 'Acheter',
-  startsLater: 'Elle commencera le %{date} : vous ne perdez aucun jour.',
+  startsLater: 'Sa durée sera comptée à partir du %{date} : vous ne perdez aucun jour.',
   renews: 'Elle se renouvelle automatiquement, jusqu’à sa résiliation dans la boutique.',
   endSubscription: 'Pensez à résilier votre abonnement actuel dans la boutique.',
   restore: 'Restaurer mes achats',
@@ -64,9 +65,9 @@ const fr = {
   },
   reinstall: {
     store:
-      'Ils ne sont pas conservés ailleurs : désinstaller l’application les efface. Seuls les achats peuvent être restaurés.',
+      'Les progrès ne sont conservés nulle part ailleurs : désinstaller l’application les efface. Seuls les achats peuvent être restaurés.',
     local:
-      'Ils ne sont pas conservés ailleurs : désinstaller l’application les efface. Cette version n’étant connectée à aucune boutique, votre formule serait effacée aussi.',
+      'Les progrès ne sont conservés nulle part ailleurs : désinstaller l’application les efface. Cette version n’étant connectée à aucune boutique, votre formule serait effacée aussi.',
   },
 };
 
@@ -86,6 +87,7 @@ const en: typeof fr = {
       one: '%{count} day left, until %{date} at %{time}',
       other: '%{count} days left, until %{date} at %{time}',
     },
+    wrongDate: 'Until %{date}. Check the device’s date',
     until: 'Until %{date}',
     forLife: 'No limit and no ads',
     week: 'Last 7 days: %{ads}, %{limits}',
@@ -93,8 +95,8 @@ const en: typeof fr = {
     ads: { one: '%{count} ad', other: '%{count} ads' },
     noLimits: 'limit never reached',
     limits: {
-      one: 'limit reached %{count} time',
-      other: 'limit reached %{count} times',
+      one: 'limit reached on %{count} occasion',
+      other: 'limit reached on %{count} occasions',
     },
     pending: 'Purchase pending',
   },
@@ -119,7 +121,7 @@ const en: typeof fr = {
   },
   codeToBuy: 'Enter the parent code to buy.',
   buy: 'Buy',
-  startsLater: 'It will start on %{date}, so you lose no day.',
+  startsLater: 'Its length is counted from %{date}, so you lose no days.',
   renews: 'It renews automatically until you cancel it in the store.',
   endSubscription: 'Remember to cancel your current subscription in the store.',
   restore: 'Restore purchases',
@@ -136,9 +138,9 @@ const en: typeof fr = {
   },
   reinstall: {
     store:
-      'They are kept nowhere else: uninstalling the app erases them. Only purchases can be restored.',
+      'Progress is kept nowhere else: uninstalling the app erases it. Only purchases can be restored.',
     local:
-      'They are kept nowhere else: uninstalling the app erases them. As this version is connected to no store, your plan would be erased too.',
+      'Progress is kept nowhere else: uninstalling the app erases it. As this version is connected to no store, your plan would be erased too.',
   },
 };
 

@@ -1,3 +1,5 @@
+import { report } from './report';
+
 const fr = {
   states: {
     toDiscover: 'À découvrir',
@@ -22,7 +24,9 @@ const fr = {
   },
   form: {
     gradeFinished: 'Niveau que votre enfant vient de terminer',
-    summer: 'Le niveau suivant vous sera proposé le 1er septembre.',
+    summer: 'Le niveau suivant vous sera proposé le 1er\u00a0septembre.',
+    startsCp: 'Mon enfant entre au CP à la rentrée',
+    startsCpBody: 'Les jeux commencent alors par le programme de septembre.',
     period: 'Où en est sa classe ?',
     periods: {
       1: 'Septembre et octobre',
@@ -45,7 +49,11 @@ const fr = {
     thisPeriod: 'Les notions de cette période',
     soon: '%{notion} (bientôt)',
     gradeChange:
-      'En %{grade}, la maîtrise, les points faibles et la difficulté repartent du début, avec les notions de ce niveau. Un défi ou un duel commencé est abandonné. Les pièces, les étoiles, le rang, la série, la route et le temps de jeu sont conservés.',
+      'En %{grade}, la maîtrise, les points faibles et la difficulté repartent du début, avec les notions de ce niveau.',
+    gradeReturn:
+      'En %{grade}, votre enfant retrouve la maîtrise et les points faibles qui étaient les siens à ce niveau. La difficulté repart du début.',
+    gradeKeeps:
+      'Un défi ou un duel commencé est abandonné. Les pièces, les étoiles, le rang, la série, la route et le temps de jeu sont conservés.',
   },
   september: {
     title: '%{name} entre en %{grade} ?',
@@ -71,52 +79,7 @@ const fr = {
     },
     openProfile: 'Ouvrir son profil',
   },
-  report: {
-    advice: {
-      review:
-        'Relisez avec %{name} la leçon « %{notion} », puis lancez un entraînement sur cette notion.',
-      tooFew:
-        'Il y a encore trop peu de réponses pour juger. Un entraînement sur « %{notion} » en dira plus.',
-      strengthen: 'Un entraînement aidera %{name} à consolider « %{notion} ».',
-      discover:
-        '%{name} réussit les notions travaillées. La prochaine à découvrir, par un entraînement : « %{notion} ».',
-      start: 'Proposez à %{name} de commencer par le défi du jour.',
-      keepUp:
-        '%{name} réussit toutes les notions ouvertes. Le défi du jour suffit à les entretenir.',
-    },
-    tooFew:
-      'Trop peu de réponses pour le moment : il en faut au moins trois sur une notion pour savoir si elle est fragile.',
-    someUnjudged: {
-      one: 'Aucun point faible parmi les notions assez travaillées. Il y a trop peu de réponses pour juger %{count} autre notion.',
-      other:
-        'Aucun point faible parmi les notions assez travaillées. Il y a trop peu de réponses pour juger %{count} autres notions.',
-    },
-    noWeak: 'Aucune notion n’est fragile pour le moment.',
-    right: {
-      one: '%{count} bonne réponse sur %{total}',
-      other: '%{count} bonnes réponses sur %{total}',
-    },
-    uncounted: {
-      one: '%{count} réponse donnée avant la mise à jour, dont le détail n’a pas été gardé.',
-      other: '%{count} réponses données avant la mise à jour, dont le détail n’a pas été gardé.',
-    },
-    mistakes: { one: 'Sa dernière erreur', other: 'Ses %{count} dernières erreurs' },
-    given: 'Sa réponse :',
-    expected: 'Il fallait :',
-    practise: 'Lancer un entraînement',
-    practiseOn: 'Lancer un entraînement pour %{name} : %{notion}',
-    readLesson: 'Lire la leçon',
-    mastery: 'Maîtrise : %{percent}\u00a0%',
-    closed: {
-      putAside: 'Mise de côté jusqu’à la prochaine période, ou jusqu’à un entraînement.',
-      later: 'Les jeux ne l’abordent pas encore. Un entraînement l’ouvre tout de suite.',
-    },
-    keptByGame: 'Un jeu qui n’a aucune autre notion à proposer la garde.',
-    bringBack: 'Remettre dans les jeux',
-    notions: 'Notions du %{grade}',
-    showAll: 'Voir les %{count} notions',
-    hideAll: 'Masquer la liste',
-  },
+  report: report.fr,
 };
 
 const en: typeof fr = {
@@ -144,6 +107,8 @@ const en: typeof fr = {
   form: {
     gradeFinished: 'Grade that your child has just finished',
     summer: 'You will be offered the next grade on 1 September.',
+    startsCp: 'My child starts CP in September',
+    startsCpBody: 'Games then begin with September’s work.',
     period: 'How far has their class got?',
     periods: {
       1: 'September and October',
@@ -166,7 +131,11 @@ const en: typeof fr = {
     thisPeriod: 'This period’s notions',
     soon: '%{notion} (soon)',
     gradeChange:
-      'In %{grade}, mastery, weak points and difficulty start again, with that grade’s notions. An unfinished challenge or duel is dropped. Coins, stars, rank, streak, the road and time played are kept.',
+      'In %{grade}, mastery, weak points and difficulty start again, with that grade’s notions.',
+    gradeReturn:
+      'In %{grade}, your child gets back the mastery and weak points that they had in that grade. Difficulty starts again.',
+    gradeKeeps:
+      'An unfinished challenge or duel is dropped. Coins, stars, rank, streak, the road and time played are kept.',
   },
   september: {
     title: 'Is %{name} starting %{grade}?',
@@ -191,50 +160,7 @@ const en: typeof fr = {
     },
     openProfile: 'Open their profile',
   },
-  report: {
-    advice: {
-      review: 'Read the lesson “%{notion}” again with %{name}, then start a practice round on it.',
-      tooFew:
-        'There are too few answers to judge yet. A practice round on “%{notion}” will say more.',
-      strengthen: 'A practice round will help %{name} strengthen “%{notion}”.',
-      discover:
-        '%{name} does well on the notions practised. The next to discover, with a practice round: “%{notion}”.',
-      start: 'Suggest that %{name} starts with the daily challenge.',
-      keepUp:
-        '%{name} does well on every open notion. The daily challenge is enough to keep them up.',
-    },
-    tooFew: 'Too few answers so far: it takes three on a notion to know whether it is weak.',
-    someUnjudged: {
-      one: 'No weak point among the notions practised enough. There are too few answers to judge %{count} other notion.',
-      other:
-        'No weak point among the notions practised enough. There are too few answers to judge %{count} other notions.',
-    },
-    noWeak: 'No notion is weak at the moment.',
-    right: {
-      one: '%{count} right answer out of %{total}',
-      other: '%{count} right answers out of %{total}',
-    },
-    uncounted: {
-      one: '%{count} answer given before the update, whose detail was not kept.',
-      other: '%{count} answers given before the update, whose detail was not kept.',
-    },
-    mistakes: { one: 'Their last mistake', other: 'Their last %{count} mistakes' },
-    given: 'Their answer:',
-    expected: 'Right answer:',
-    practise: 'Start a practice round',
-    practiseOn: 'Start a practice round for %{name}: %{notion}',
-    readLesson: 'Read the lesson',
-    mastery: 'Mastery: %{percent}%',
-    closed: {
-      putAside: 'Put aside until the next period, or until a practice round.',
-      later: 'Games don’t ask it yet. A practice round opens it at once.',
-    },
-    keptByGame: 'A game that has no other notion to offer still asks it.',
-    bringBack: 'Put back in the games',
-    notions: '%{grade} notions',
-    showAll: 'See the %{count} notions',
-    hideAll: 'Hide the list',
-  },
+  report: report.en,
 };
 
 export const year = { fr, en };

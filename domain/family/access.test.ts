@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { aChild, at } from '@/testing/fixtures';
+import { aChild, at, madeUpBank } from '@/testing/fixtures';
 import { MODES } from '@/types/play';
 import { barrierOf, roundsLeft, tierOf } from './access';
 import { withProfile } from './child';
@@ -7,6 +7,7 @@ import { afterTry, foldSecret, lockSecondsLeft, spellRecoveryKey } from './gate'
 import { cleanNickname, nicknameFault } from './nickname';
 import { trialEnd } from './trial';
 
+const bank = madeUpBank();
 const moment = at('2027-03-10');
 const terms = (entitlement = { plan: 'none' }) => ({
   trialEndsAt: '2027-03-08T10:00:00.000Z',
@@ -41,13 +42,23 @@ test('at the limit, only the challenge and duels start', () => {
   });
   expect(
     MODES.filter(
-      (mode) => barrierOf({ mode, stage: 1, duelId: 'd' }, child, terms(), moment) === null,
+      (mode) => barrierOf({ mode, stage: 1, duelId: 'd' }, child, terms(), moment, bank) === null,
     ),
   ).toEqual(['daily', 'duel']);
   expect([
     roundsLeft(child, terms(), at('2027-03-11')),
     roundsLeft(child, terms({ plan: 'family' }), moment),
   ]).toEqual([10, Infinity]);
+});
+
+test('a saved duel that names a removed or a typed question does not start', () => {
+  const idOf = (type) => bank.questions.find((question) => question.type === type).id;
+  const refusals = [idOf('mcq'), idOf('type'), 'gone'].map((id) => {
+    const duel = { id: 'd', questionIds: [id] };
+    const child = aChild({ unfinished: [{ mode: 'duel', date: moment.date, attempts: [], duel }] });
+    return barrierOf({ mode: 'duel', duelId: 'd' }, child, terms(), moment, bank);
+  });
+  expect(refusals).toEqual([null, 'noDuel', 'noDuel']);
 });
 
 test('the gate locks on exactly the third wrong try in a row, for 60 seconds', () => {

@@ -1,4 +1,6 @@
 import type { Mode, Moment, PaidPlan, RoundRequest } from '@/types/play';
+import { canAskAll } from '../duels/duelQuestions';
+import type { Bank } from '../questions/bank';
 import { MODE_RULES } from '../round/modes';
 import { isStageOpen } from '../rewards/road';
 import { findUnfinished } from '../round/round';
@@ -44,10 +46,15 @@ export function barrierOf(
   child: Child,
   terms: Terms,
   moment: Moment,
+  bank: Bank,
 ): Barrier | null {
   const { keepsStreak, about } = MODE_RULES[request.mode];
   if (keepsStreak && isChallengeDone(child, moment.date)) return 'challengeDone';
-  if (about === 'duel' && !findUnfinished(child, request, moment.date)) return 'noDuel';
+  if (about === 'duel') {
+    // An update may have removed a question of a duel that was under way.
+    const duel = findUnfinished(child, request, moment.date)?.duel;
+    if (!duel || !canAskAll(bank, duel.questionIds)) return 'noDuel';
+  }
   if (about === 'stage' && !isStageOpen(child.roadStars, request.stage ?? 0)) return 'stageLocked';
   if (countsTowardLimit(request.mode, terms, moment.now) && roundsLeft(child, terms, moment) === 0)
     return 'limit';

@@ -25,6 +25,10 @@ export function trialEndOf(trial: Trial, now: number): string {
     : trial.trialEndsAt;
 }
 
+/** More than a whole trial is left: the clock has been reset. */
+export const isClockBehind = (trial: Trial, now: number): boolean =>
+  Date.parse(trialEndOf(trial, now)) - TRIAL_MS > now + millisecondsInDay;
+
 /** Whether the trial began under a wrong clock, and its seven days should run from `now`. */
 export function needsTrialRestart(trial: Trial, now: number): boolean {
   const start = Date.parse(trialEndOf(trial, now)) - TRIAL_MS;

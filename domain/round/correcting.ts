@@ -1,9 +1,20 @@
 import type { Given } from '@/types/content';
+import type { Bank } from '../questions/bank';
 import { mark } from '../questions/marking';
 import { reshuffled } from '../questions/reshuffle';
+import type { Round } from '../saves';
 import type { FinishedSession, SessionIn, Step, Surroundings } from './session';
 
 // Correcting happens inside Results: no step here touches the child's save.
+
+/** The ids of the round's missed questions. One that an update has removed cannot be asked again. */
+export const correctable = ({ attempts }: Round, bank: Bank): string[] =>
+  attempts.flatMap(({ questionId, correct }) =>
+    !correct && bank.questionById.has(questionId) ? questionId : [],
+  );
+
+export const isAllCorrected = ({ round, toCorrect }: FinishedSession, bank: Bank): boolean =>
+  toCorrect.length === 0 && correctable(round, bank).length > 0;
 
 export function backToResults({ childId, round, outcome, toCorrect }: FinishedSession): Step {
   return { session: { phase: 'results', childId, round, outcome, toCorrect } };

@@ -3,6 +3,7 @@ import type { RoundRequest } from '@/types/play';
 import { countsTowardLimit, barrierOf } from '../family/access';
 import { isExampleDue, withExampleShown } from '../learner/openNotions';
 import type { Child } from '../saves';
+import { correctable } from './correcting';
 import { finishRound, type Outcome } from './outcome';
 import { addTimeSpent, answerQuestion, askNext, isComplete, openRound, type Play } from './round';
 import type { RunningSession, SessionIn, Step, Surroundings } from './session';
@@ -24,9 +25,9 @@ function ask(play: Play, { spent, countdown }: Clocks, around: Surroundings): St
 
 /** The only way into a round. A refused one stays on its start card, which says why. */
 export function begin(request: RoundRequest, around: Surroundings): Step {
-  const { child, terms, moment } = around;
+  const { child, terms, moment, bank } = around;
   const waiting: Step = { session: { phase: 'startCard', request } };
-  if (barrierOf(request, child, terms, moment)) return waiting;
+  if (barrierOf(request, child, terms, moment, bank)) return waiting;
 
   const round = openRound(
     child,
@@ -50,9 +51,7 @@ export function toResults(session: RunningSession, around: Surroundings): Step {
     ? { child: around.child, outcome: given }
     : finishRound({ child: around.child, round });
 
-  const toCorrect = round.attempts.flatMap(({ questionId, correct }) =>
-    !correct && around.bank.questionById.has(questionId) ? questionId : [],
-  );
+  const toCorrect = correctable(round, around.bank);
   return {
     child: withTimeSpent(child, session, around.tick),
     session: { phase: 'results', childId, round, outcome, toCorrect },
