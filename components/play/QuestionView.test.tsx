@@ -83,6 +83,6 @@ test('French counts zero as singular, and a nickname stays text', () => {
     '2 pièces',
   ]);
   expect(
-    TRANSLATORS.en('parent.advice.review', { name: '%{notion}$&', notion: '%{name}' }),
+    TRANSLATORS.en('year.report.advice.review', { name: '%{notion}$&', notion: '%{name}' }),
   ).toContain('“%{name}” again with %{notion}$&,');
 });

@@ -3,11 +3,16 @@
 const TASK = [process.execPath, 'scripts/task.mjs'];
 /** A browser test whose title holds this word runs in `npm test`, and any other in the sweeps. */
 const ACCEPTANCE = 'acceptance';
+const FREE_TIER_SWEEP = 'store/freeTier.test.ts';
+const JEST_TALLY = /(?<=Tests: +)\d.*/;
 
 /** `npm test`. The longest steps come first, so that the cores finish together. @type {Suite} */
 export const TESTS = {
   acceptance: { command: [...TASK, 'e2e', '--grep', ACCEPTANCE], tally: /\d+ passed/ },
-  unit: { command: ['jest', '--maxWorkers=50%'], tally: /(?<=Tests: +)\d.*/ },
+  unit: {
+    command: ['jest', '--maxWorkers=50%', `--testPathIgnorePatterns=${FREE_TIER_SWEEP}`],
+    tally: JEST_TALLY,
+  },
   phones: { command: [...TASK, 'phoneBundles'] },
   lint: { command: ['npm', 'run', '-s', 'lint'] },
   api: { command: ['tsx', 'server/testing/run.ts', 'pglite'], tally: /pass \d+/ },
@@ -19,6 +24,7 @@ export const TESTS = {
 /** `npm run test:sweeps`: whatever is slow, or needs more than Node. @type {Suite} */
 export const SWEEPS = {
   browser: { command: [...TASK, 'e2e', '--grep-invert', ACCEPTANCE], live: true },
+  freeTier: { command: ['jest', FREE_TIER_SWEEP], tally: JEST_TALLY },
   postgres: { command: ['tsx', 'server/testing/run.ts', 'postgres'], tally: /pass \d+/ },
   voice: { command: ['tsx', 'scripts/content/voice.ts'], tally: /\d+ spoken options/ },
 };
