@@ -50,6 +50,6 @@ test('practice takes its notion from the address, and leads nowhere without one'
   expect((await questionOn(page)).notionId).toBe(NOTION);
   for (const path of ['/play/practice', '/play/chess', '/parent/nowhere']) {
     await page.goto(path);
-    await expect(text(page, '🧭')).toBeVisible();
+    await expect(text(page, 'Cette page n’existe pas')).toBeVisible();
   }
 });

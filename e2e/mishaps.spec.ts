@@ -142,6 +142,7 @@ test.describe('saves', () => {
     await expect(text(page, 'La sauvegarde a échoué')).toBeVisible();
 
     await page.goBack();
+    await button(page, 'J’arrête').tap();
     await page.getByLabel('Profils').tap();
     await button(page, 'Parents').tap();
     await enterCode(page);
