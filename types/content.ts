@@ -125,7 +125,7 @@ interface Puzzle extends Replies {
   separator: string;
   /** The spare tiles, and the tile whose wrong forms they are. */
   spare?: { tiles: string[]; rightTile: string };
-  /** The rule of word order, for a child who left the spare tiles out and misplaced another. */
+  /** The rule of word order, for a child who has the right tiles and misplaced one. */
   orderReason?: Marked;
 }
 

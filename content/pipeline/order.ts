@@ -73,7 +73,7 @@ export function readOrder(body: string, context: Context): QuestionBody {
     answer,
     otherOrders,
     separator,
-    orderReason: right && context.wording.misordered && render(context.wording.misordered, values),
+    orderReason: context.wording.misordered && render(context.wording.misordered, values),
     spare: right && { tiles: spareTiles, rightTile: asTile(right.text) },
   };
   return voiced(question, values, context);

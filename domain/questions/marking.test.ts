@@ -227,7 +227,10 @@ test.each([
   ['sa<l>on', 'sallon', 'Il faut un seul « l ». Explication.'],
   ['sal<on>', 'sallon', 'Il faut un seul « l ». Simple ou double'],
   ['<en>core', 'encor', 'Il manque un « e » à la fin. Une consonne qu’on entend'],
-  ['<ch>oisir', 'choisire', 'peuvent s’entendre sans « e »'],
+  ['<ch>oisir', 'choisire', 'comme « finir »'],
+  ['<j>ournal', 'journale', 'peuvent s’entendre sans « e »'],
+  ['vi<s>age', 'visaje', 'comme dans « nuage »'],
+  ['ra<p>idement', 'rapidemant', 'comme dans « lentement »'],
   ['<g>rand', 'gran', 'de la même famille'],
   ['n<u>it', 'nuite', 'on entendrait la lettre d’avant'],
   ['cham<p>', 'chanp', 'Devant « m », « b » ou « p »'],
@@ -246,7 +249,7 @@ test('the word before the blank may be written too, and a slip is still found af
 });
 
 test.each([
-  ['Je pas ne suis malade.', 'Après « Je » vient « ne ». Ils entourent le verbe.'],
+  ['Je pas ne suis malade.', 'Après « Je », pose l’étiquette « ne ». Ils entourent le verbe.'],
   ['Je ne suis malade. pas', 'Le point ferme la phrase : l’étiquette « malade » vient en dernier.'],
 ])('the right tiles in the order %s are told what is out of place', (built, reason) => {
   const question = questionFrom(
@@ -254,4 +257,15 @@ test.each([
     'misordered: Ils entourent le verbe.\nJe [ne|n’] suis pas malade.',
   );
   expect(plain(mark(question, built.split(' ')).explanation)).toBe(reason);
+});
+
+test('in CP, a misplaced article is told to stay before its noun', () => {
+  const question = questionFrom(
+    'order 1',
+    'misordered: Règle.\nLéo a un vélo rouge.',
+    'cp.grammar.essai',
+  );
+  expect(plain(mark(question, ['Léo', 'a', 'vélo', 'un', 'rouge.']).explanation)).toBe(
+    'Le petit mot « un » annonce « vélo » : il se place juste devant.',
+  );
 });

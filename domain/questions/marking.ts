@@ -141,9 +141,10 @@ function markOrder(question: QuestionOf<'order'>, given: string[]): Verdict {
   const built = given.join(question.separator);
   if (spare) return wrong(replyTo(question, spare), built, expected);
   // The explanation of a puzzle with a spare tile is about that tile.
-  const reason = question.spare
-    ? orderHelp(question, nearest, given, tilesInPlace(nearest))
-    : question.explanation;
+  const reason =
+    (question.spare ?? question.orderReason)
+      ? orderHelp(question, nearest, given, tilesInPlace(nearest))
+      : question.explanation;
   return wrong(reason, built, expected);
 }
 

@@ -1,19 +1,22 @@
 import type { Marked, QuestionOf } from '@/types/content';
 import { quote } from '../common/text';
 import { citeLetters } from './markup';
+import { isLearningToRead } from './reading';
 
 const END_MARK = /\s?[.?!]$/;
+
+const ARTICLE = /^(?:le|la|les|une?|des|[mts](?:on|a|es))$/i;
 
 const citeTile = (tile: string): Marked => quote(tile.replace(END_MARK, '').replace(/,$/, ''));
 
 const hasCapital = (tile = ''): boolean => tile[0] !== tile[0]?.toLowerCase();
 
 /**
- * The reason for a puzzle whose spare tiles were rightly left out, and whose order is wrong.
+ * The reason for the right tiles in a wrong order.
  * `at` is the first place where `given` leaves `order`.
  */
 export function orderHelp(
-  { separator, orderReason }: QuestionOf<'order'>,
+  { grade, separator, orderReason }: QuestionOf<'order'>,
   order: string[],
   given: string[],
   at: number,
@@ -32,9 +35,16 @@ export function orderHelp(
       return `Le point ferme la phrase : l’étiquette ${citeTile(last)} vient en dernier.`;
   }
 
+  // In later grades, « le » may be a pronoun.
+  const article = [at, at - 1].find(
+    (place) => ARTICLE.test(order[place] ?? '') && order[place + 1],
+  );
+  if (isLearningToRead(grade) && article !== undefined)
+    return `Le petit mot ${citeTile(order[article])} annonce ${citeTile(order[article + 1])} : il se place juste devant.`;
+
   const place =
     at === 0
       ? `Commence par ${citeTile(tile)}.`
-      : `Après ${citeTile(order[at - 1])} vient ${citeTile(tile)}.`;
+      : `Après ${citeTile(order[at - 1])}, pose l’étiquette ${citeTile(tile)}.`;
   return `${place} ${orderReason ?? 'Relis à voix basse : on doit pouvoir le dire ainsi.'}`;
 }

@@ -23,6 +23,14 @@ const isVowel = (letter = ''): boolean => /[aeiouy]/.test(stripAccents(letter));
 /** The first that fits is given. */
 const TIPS: [fits: (difference: Difference) => boolean, tip: Marked][] = [
   [
+    ({ lead, want, rest }) => lead.length > 3 && `${lead.at(-1)}${want}${rest}` === 'ment',
+    'Cette fin s’écrit presque toujours -ment, comme dans « lentement ».',
+  ],
+  [
+    ({ lead, want, rest }) => `${lead.at(-1)}${want}${rest}` === 'age',
+    'Cette fin s’écrit -age, comme dans « nuage » et « village ».',
+  ],
+  [
     ({ got, want, rest }) => want === got.replace(/n$/, 'm') && /^[mbp]/.test(rest),
     'Devant _m_, _b_ ou _p_, le _n_ devient _m_.',
   ],
@@ -56,6 +64,8 @@ function endingTip({ lead, got, want, rest }: Difference): Marked | undefined {
   if (want === 'e' && afterVowel)
     return 'Après une voyelle, il est muet, comme dans « rue » ou « vie ».';
   if (want === 'e') return 'Une consonne qu’on entend à la fin est souvent suivie d’un _e_ muet.';
+  if (got === 'e' && /[^aou]ir$/.test(lead))
+    return 'Ce mot finit par -ir, sans _e_, comme « finir » et « plaisir ».';
   if (got === 'e' && /[cflr]$/.test(lead))
     return 'À la fin, _c_, _f_, _l_ et _r_ peuvent s’entendre sans _e_.';
   if (got === 'e' && /[dpstx]$/.test(lead)) return 'Avec un _e_, on entendrait la lettre d’avant.';
