@@ -141,11 +141,7 @@ test.describe('saves', () => {
     await answerAndGoOn(page, true);
     await expect(text(page, 'La sauvegarde a échoué')).toBeVisible();
 
-<<<<<<< Updated upstream
     await page.goBack();
-=======
-    await button(page, 'Quitter la partie').tap();
->>>>>>> Stashed changes
     await button(page, 'J’arrête').tap();
     await page.getByLabel('Profils').tap();
     await button(page, 'Parents').tap();
