@@ -134,6 +134,7 @@ test('only the child’s grade is fetched, compressed and cached, and every mode
     if (mode === 'timed') await byId(page, 'start').tap();
     await answerAndGoOn(page, false);
     await page.goBack();
+    await button(page, 'J’arrête').tap();
   }
   await byId(page, 'mode-road').tap();
   await byId(page, 'stage-1').tap();
