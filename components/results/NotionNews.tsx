@@ -11,6 +11,9 @@ import { openLesson, openPractice } from '@/lib/navigation';
 import { useTheme } from '@/lib/theme';
 import { Medallion } from './Medallion';
 
+/** Of each kind, those that gained most. More would bury the mistakes. */
+const MOST_MEDALS = 2;
+
 /** The notions whose state the round really changed, and the one that most needs practice. */
 export function NotionNews({
   outcome: { acquired, recovered, toReview },
@@ -24,7 +27,7 @@ export function NotionNews({
 
   return (
     <>
-      {acquired.map((id) => (
+      {acquired.slice(0, MOST_MEDALS).map((id) => (
         <Medallion
           key={id}
           testID="acquired"
@@ -33,7 +36,7 @@ export function NotionNews({
           body={titleOf(id)}
         />
       ))}
-      {recovered.map((id) => (
+      {recovered.slice(0, MOST_MEDALS).map((id) => (
         <Medallion
           key={id}
           testID="improved"

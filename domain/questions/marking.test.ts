@@ -266,6 +266,12 @@ test('in CP, a misplaced article is told to stay before its noun', () => {
     'cp.grammar.essai',
   );
   expect(plain(mark(question, ['Léo', 'a', 'vélo', 'un', 'rouge.']).explanation)).toBe(
-    'Le petit mot « un » annonce « vélo » : il se place juste devant.',
+    'Le petit mot « un » annonce ce dont on parle : pose-le devant « vélo ».',
+  );
+});
+
+test('swapped syllables are pointed out', () => {
+  expect(plain(mark(questionFrom('order 1', 'a+vo+cat'), ['a', 'cat', 'vo']).explanation)).toBe(
+    'Dis lentement « a·vo·cat » : après « a », tu entends « vo ».',
   );
 });

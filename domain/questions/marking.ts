@@ -140,11 +140,11 @@ function markOrder(question: QuestionOf<'order'>, given: string[]): Verdict {
   const spare = question.spare?.tiles.find((tile) => placed.includes(foldTyping(tile)));
   const built = given.join(question.separator);
   if (spare) return wrong(replyTo(question, spare), built, expected);
-  // The explanation of a puzzle with a spare tile is about that tile.
-  const reason =
-    (question.spare ?? question.orderReason)
-      ? orderHelp(question, nearest, given, tilesInPlace(nearest))
-      : question.explanation;
+  // The usual explanation speaks of the spare tile if there is one, and never of the place where the child went astray.
+  const namesThePlace = question.spare || question.orderReason || !question.separator;
+  const reason = namesThePlace
+    ? orderHelp(question, nearest, given, tilesInPlace(nearest))
+    : question.explanation;
   return wrong(reason, built, expected);
 }
 

@@ -26,7 +26,7 @@ export function orderHelp(
 
   if (!separator) {
     const place = at === 0 ? 'au début' : `après ${citeLetters(order[at - 1])}`;
-    return `Dis le mot lentement : ${place}, tu entends ${citeLetters(tile)}.`;
+    return `Dis lentement ${order.join('·')} : ${place}, tu entends ${citeLetters(tile)}.`;
   }
   if (hasCapital(order[0]) && END_MARK.test(last)) {
     if (!hasCapital(given[0]))
@@ -40,7 +40,7 @@ export function orderHelp(
     (place) => ARTICLE.test(order[place] ?? '') && order[place + 1],
   );
   if (isLearningToRead(grade) && article !== undefined)
-    return `Le petit mot ${citeTile(order[article])} annonce ${citeTile(order[article + 1])} : il se place juste devant.`;
+    return `Le petit mot ${citeTile(order[article])} annonce ce dont on parle : pose-le devant ${citeTile(order[article + 1])}.`;
 
   const place =
     at === 0
