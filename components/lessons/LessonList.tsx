@@ -13,6 +13,7 @@ import { isLearningToRead } from '@/domain/questions/reading';
 import { spoken } from '@/domain/questions/spoken';
 import { useChild } from '@/hooks/useChild';
 import { useToday } from '@/hooks/useClock';
+import { useFirstFrame } from '@/hooks/useFirstFrame';
 import { useBank } from '@/hooks/useLoaded';
 import { useWording } from '@/hooks/useWording';
 import { openLesson, openPractice } from '@/lib/navigation';
@@ -23,6 +24,8 @@ import { NotionStatus } from './NotionBadge';
 import { NotionCard } from './NotionCard';
 import { PractiseButton } from './PractiseButton';
 
+const SUBJECTS_IN_VIEW = 1;
+
 function BySubject({
   bank,
   show,
@@ -32,9 +35,10 @@ function BySubject({
 }): ReactNode {
   const { tw } = useTheme();
   const t = useWording();
+  const firstFrame = useFirstFrame();
   const subjects = SUBJECTS.filter((subject) =>
     bank.notions.some((notion) => notion.subject === subject),
-  );
+  ).slice(0, firstFrame ? SUBJECTS_IN_VIEW : undefined);
   return subjects.map((subject) => (
     <View key={subject} style={tw`gap-2 pt-2`}>
       <View style={tw`flex-row items-center gap-3`}>

@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, COLUMN, KEYBOARD_SCROLLS, Squeeze, useAnnouncement } from '@/components/ui';
@@ -7,6 +7,7 @@ import { plainText } from '@/domain/questions/markup';
 import { needsReadingAloud } from '@/domain/questions/reading';
 import type { Answer } from '@/domain/round/session';
 import { useChild } from '@/hooks/useChild';
+import { useFirstFrame } from '@/hooks/useFirstFrame';
 import { usePaging } from '@/hooks/usePaging';
 import { useShortScreen } from '@/hooks/useShortScreen';
 import { useWording } from '@/hooks/useWording';
@@ -24,6 +25,15 @@ interface SheetProps {
   question: Question;
   answer: Answer;
   onNext: () => void;
+}
+
+/** Fades the question, so that its sentence is not read twice, or half hidden by the card. */
+function Veil(): ReactElement {
+  const { tw } = useTheme();
+  const top = useSafeAreaInsets().top + ROOM_FOR_VERDICT;
+  return (
+    <View style={[tw`absolute inset-x-0 bottom-0 bg-page/80`, { top, pointerEvents: 'none' }]} />
+  );
 }
 
 function Sheet({ question, answer, onNext }: SheetProps): ReactElement {
@@ -90,5 +100,11 @@ function Sheet({ question, answer, onNext }: SheetProps): ReactElement {
 
 /** Waits for the child: only its button closes it, once its end has been in view. It is drawn just after the verdict, so as not to delay it. */
 export function ExplanationSheet(props: SheetProps): ReactElement | null {
-  return useDeferredValue(true, false) ? <Sheet {...props} /> : null;
+  if (useFirstFrame()) return null;
+  return (
+    <>
+      <Veil />
+      <Sheet {...props} />
+    </>
+  );
 }

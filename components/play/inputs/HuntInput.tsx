@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Txt } from '@/components/ui';
+import type { TextKind } from '@/constants/theme';
 import { tokenize } from '@/domain/common/text';
+import { isLearningToRead } from '@/domain/questions/reading';
 import { useTheme } from '@/lib/theme';
 import { Statement } from '../Statement';
 import { InputLayout } from './InputLayout';
@@ -13,30 +15,31 @@ interface WordProps {
   word: string;
   after: string;
   label: string;
+  kind: TextKind;
   state: TileState;
   onAnswer: (word: string) => void;
 }
 
 /** Punctuation stands beside its word, and cannot be tapped. */
-function Word({ before, word, after, label, state, onAnswer }: WordProps): ReactElement {
+function Word({ before, word, after, label, kind, state, onAnswer }: WordProps): ReactElement {
   const { tw } = useTheme();
   return (
     <View style={tw`max-w-full flex-row items-center`}>
       {before ? (
-        <Txt french kind="question">
+        <Txt french kind={kind}>
           {before}
         </Txt>
       ) : null}
       <Tile
         testID="word"
-        kind="question"
+        kind={kind}
         label={label}
         state={state}
         onPress={() => onAnswer(word)}
         style={tw`shrink`}
       />
       {after ? (
-        <Txt french kind="question" style={tw`pl-0.5`}>
+        <Txt french kind={kind} style={tw`pl-0.5`}>
           {after}
         </Txt>
       ) : null}
@@ -59,6 +62,7 @@ export function HuntInput({ question, answer, onAnswer }: InputProps<'findError'
           <Word
             key={i}
             {...token}
+            kind={isLearningToRead(question.grade) ? 'letter' : 'question'}
             label={answer && token.word === question.answer ? question.repair : token.word}
             state={pickState(token.word, question.answer, answer?.given)}
             onAnswer={onAnswer}
