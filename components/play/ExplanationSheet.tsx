@@ -54,6 +54,7 @@ function Sheet({ question, answer, onNext }: SheetProps): ReactElement {
       backgroundComponent={null}
       enableContentPanningGesture={false}
       enableOverDrag={false}
+      animateOnMount={false}
       animationConfigs={{ duration: 120 }}
     >
       <BottomSheetView>
