@@ -78,6 +78,7 @@ async function fingerOn(page, gap) {
   /** Gives the controls that were pressed. */
   async function tapTwice(control, { over, holdMs }) {
     await control.tap({ trial: true, position: CLEAR_OF_CONTENT });
+    await control.evaluate((element) => element.scrollIntoView({ block: 'nearest' }));
     if (over) await scrollLevelWith(control, over);
     await pauseClock(page);
     const box = await control.boundingBox();
