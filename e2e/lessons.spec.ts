@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { plainText } from '@/domain/questions/markup';
+import { withoutPictures } from '@/domain/questions/pictures';
 import { GRADES } from '@/types/content';
 import { expectNothingClipped } from './layout';
 import { notionsOfPeriod, NOW, pupil, throughPeriodOne, TODAY } from './progress';
@@ -18,7 +19,8 @@ import {
 const [first, second, third, fourth] = notionsOfPeriod(1);
 const imparfait = banks.CE2.notionById.get('ce2.conjugation.imparfait');
 const row = (page, { id }) => byId(page, `notion-${id}`);
-const squeezed = (text) => text.replace(/\s|\u2060/g, '');
+/** In CP a sound is followed by its key word's picture. */
+const squeezed = (text) => withoutPictures(text).replace(/\s|\u2060/g, '');
 const inLessons = (page, child) => launch(page, { now: NOW, path: '/lessons', children: [child] });
 
 test('each notion shows its state, and « À revoir » starts a practice round', async ({ page }) => {
