@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { mistakesOf } from '@/content/checks/mistakes';
-import { keyOf, mark } from '@/domain/questions/marking';
+import { rightAnswerOf, mark } from '@/domain/questions/marking';
 import { QUESTION_TYPES } from '@/types/content';
 import { doubleText, expectAccessible, expectLargeTargets, expectNothingClipped } from './layout';
 import {
@@ -73,7 +73,7 @@ async function dragByTouch(page, from, to) {
 async function playLongest(page, type, options, prepare = async () => {}) {
   for (const [i, question] of longest(type).entries()) {
     const right = i === 1;
-    const given = right ? keyOf(question) : mistakesOf(question)[0];
+    const given = right ? rightAnswerOf(question) : mistakesOf(question)[0];
     await openQuestion(page, question, options);
     await prepare();
     await expectNothingClipped(page);

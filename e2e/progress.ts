@@ -1,7 +1,7 @@
 import { mistakesOf } from '@/content/checks/mistakes';
 import { dateOfDay, dayNumber } from '@/domain/common/calendar';
 import { learnFrom, newLearner } from '@/domain/learner/learner';
-import { keyOf } from '@/domain/questions/marking';
+import { rightAnswerOf } from '@/domain/questions/marking';
 import { banks, child } from './support';
 
 export const TODAY = '2026-10-12';
@@ -20,7 +20,7 @@ export function pupil(answers = {}, { grade = 'CE2', ...rest } = {}) {
       for (const mark of marks) {
         const question = questions[(learner.answered * 23) % questions.length];
         const correct = mark === 'R';
-        const given = correct ? keyOf(question) : mistakesOf(question)[0];
+        const given = correct ? rightAnswerOf(question) : mistakesOf(question)[0];
         learner = learnFrom(learner, question, { correct, given }, { date, now: Date.parse(date) });
       }
     });

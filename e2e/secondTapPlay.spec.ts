@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { mistakesOf } from '@/content/checks/mistakes';
-import { keyOf } from '@/domain/questions/marking';
+import { rightAnswerOf } from '@/domain/questions/marking';
 import { drawn, pauseClock } from './clock';
 import { atEachGap, test } from './secondTapSupport';
 import {
@@ -71,7 +71,7 @@ atEachGap(() => {
     await launch(page);
     await finger.doubleTap(byId(page, 'mode-timed'));
     await finger.doubleTap(byId(page, 'start'));
-    await finger.doubleTap(labelled(page, 'choice', keyOf(await questionOn(page))));
+    await finger.doubleTap(labelled(page, 'choice', rightAnswerOf(await questionOn(page))));
     await expect(byId(page, /^flash-/)).toHaveCount(0);
     await expectAnswered(page, 1);
 
@@ -174,7 +174,7 @@ atEachGap(() => {
     await reachResults(page, [false]);
     await finger.doubleTap(byId(page, 'correct'));
     await expect(byId(page, 'correcting')).toBeVisible();
-    await finger.doubleTap(labelled(page, 'choice', keyOf(await questionOn(page))));
+    await finger.doubleTap(labelled(page, 'choice', rightAnswerOf(await questionOn(page))));
     await finger.doubleTap(byId(page, 'again'));
     await expect(byId(page, 'start-card')).toBeVisible();
     await finger.doubleTap(button(page, 'Retour'));

@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import { mistakesOf } from '@/content/checks/mistakes';
 import { seededRandom } from '@/domain/common/random';
 import { openBank } from '@/domain/questions/bank';
-import { keyOf } from '@/domain/questions/marking';
+import { rightAnswerOf } from '@/domain/questions/marking';
 import { GRADES } from '@/types/content';
 import { child, CODE, device, storageOf } from './saves';
 
@@ -109,12 +109,22 @@ export async function typeOnKeys(page, word) {
   }
 }
 
+/** On a cramped screen the next tile may slide under the last tap, whose spot is guarded for a moment. */
+async function placeTiles(page, tiles) {
+  for (const [placed, tile] of tiles.entries()) {
+    await expect(async () => {
+      if ((await byId(page, 'placed').count()) === placed) await labelled(page, 'tile', tile).tap();
+      await expect(byId(page, 'placed')).toHaveCount(placed + 1, { timeout: 1500 });
+    }).toPass({ timeout: 20_000 });
+  }
+}
+
 /** Gives an answer by touch, without submitting one that needs it. */
 export async function enter(page, question, given) {
   if (question.type === 'mcq') await labelled(page, 'choice', given).tap();
   if (question.type === 'findError') await labelled(page, 'word', given).tap();
   if (question.type === 'type') await byId(page, 'typed').fill(given);
-  if (question.type === 'order') for (const tile of given) await labelled(page, 'tile', tile).tap();
+  if (question.type === 'order') await placeTiles(page, given);
   if (question.type !== 'sort') return;
   for (const [i, word] of question.choices.entries()) {
     await labelled(page, 'card', word).tap();
@@ -125,7 +135,7 @@ export async function enter(page, question, given) {
 /** Answers the question on screen, and gives it back. */
 export async function answer(page, right) {
   const question = await questionOn(page);
-  await enter(page, question, right ? keyOf(question) : mistakesOf(question)[0]);
+  await enter(page, question, right ? rightAnswerOf(question) : mistakesOf(question)[0]);
   if (!['mcq', 'findError'].includes(question.type)) await byId(page, 'submit').tap();
   return question;
 }
@@ -165,7 +175,7 @@ export function challengeAt(question, date, done = 0) {
     questionId: past.id,
     notionId: past.notionId,
     correct: true,
-    given: keyOf(past),
+    given: rightAnswerOf(past),
     scoreBefore: 0.5,
   }));
   return {

@@ -2,7 +2,7 @@ import { compile } from '@/content/pipeline/compile';
 import { stampIds } from '@/content/pipeline/ids';
 import { openBank } from '@/domain/questions/bank';
 import { newChild } from '@/domain/family/child';
-import { keyOf } from '@/domain/questions/marking';
+import { rightAnswerOf } from '@/domain/questions/marking';
 import { LEVELS, QUESTION_TYPES } from '@/types/content';
 
 export const at = (date, time = '10:00') => ({ now: Date.parse(`${date}T${time}:00Z`), date });
@@ -87,4 +87,4 @@ export function madeUpBankFile({
 
 export const madeUpBank = (options) => openBank(madeUpBankFile(options));
 
-export const answerTo = (question, right) => (right ? keyOf(question) : 'faux');
+export const answerTo = (question, right) => (right ? rightAnswerOf(question) : 'faux');

@@ -1,5 +1,5 @@
 import { isTypable, TYPED_LIMIT } from '@/domain/questions/keyboard';
-import { keyOf, mark } from '@/domain/questions/marking';
+import { rightAnswerOf, mark } from '@/domain/questions/marking';
 import { wordAround } from '@/domain/common/text';
 import type { Question, Subject } from '@/types/content';
 import { acceptedSpellings } from '../pipeline/spellings';
@@ -28,7 +28,7 @@ function* checkDoublets(question: Question): Generator<string> {
 
 /** The key passes and can be given, and every mistake fails. */
 export function* checkAnswers(question: Question): Generator<string> {
-  if (!mark(question, keyOf(question)).correct) yield 'the key is marked wrong';
+  if (!mark(question, rightAnswerOf(question)).correct) yield 'the key is marked wrong';
   const verdicts = mistakesOf(question).map((given) => mark(question, given));
   if (verdicts.some((verdict) => verdict.correct)) yield 'a wrong answer is marked right';
   if (question.type === 'order' && !question.spare && NEEDS_A_SPARE.includes(question.subject))

@@ -187,5 +187,5 @@ export function mark(question: Question, given: Given): Verdict {
 export const canSubmitTyped = (typed: string): boolean => typed.trim() !== '';
 
 /** An answer that `mark` accepts. */
-export const keyOf = (question: Question): Given =>
+export const rightAnswerOf = (question: Question): Given =>
   question.type === 'type' ? question.answer[0] : question.answer;

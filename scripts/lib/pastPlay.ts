@@ -1,7 +1,7 @@
 import type { Bank } from '@/domain/questions/bank';
 import { dateOfDay } from '@/domain/common/calendar';
 import { emptyHistory, fold, needsFold } from '@/domain/learner/history';
-import { keyOf } from '@/domain/questions/marking';
+import { rightAnswerOf } from '@/domain/questions/marking';
 import { finishRound } from '@/domain/round/outcome';
 import { seededRandom } from '@/domain/common/random';
 import { currentStage } from '@/domain/rewards/road';
@@ -36,7 +36,7 @@ function playRound(child: Child, mode: Mode, world: World): Child {
     play = answerQuestion(
       next,
       next.question,
-      world.random() < RIGHT_SHARE ? keyOf(next.question) : '',
+      world.random() < RIGHT_SHARE ? rightAnswerOf(next.question) : '',
       ANSWER_MS,
       world.moment,
     );

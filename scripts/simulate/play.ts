@@ -4,7 +4,7 @@ import { dateOfDay, dayNumber } from '@/domain/common/calendar';
 import { newChild } from '@/domain/family/child';
 import { emptyHistory, fold, needsFold } from '@/domain/learner/history';
 import type { Placement } from '@/domain/learner/schoolYear';
-import { keyOf } from '@/domain/questions/marking';
+import { rightAnswerOf } from '@/domain/questions/marking';
 import { finishRound } from '@/domain/round/outcome';
 import { seededRandom } from '@/domain/common/random';
 import { clearedStages, STAGES } from '@/domain/rewards/road';
@@ -79,7 +79,7 @@ function playRound(child: Child, slot: Slot, pupil: Pupil, world: World): Play {
     play = answerQuestion(
       next,
       question,
-      right ? keyOf(question) : wrongAnswer(question),
+      right ? rightAnswerOf(question) : wrongAnswer(question),
       ANSWER_MS,
       world.moment,
     );

@@ -1,7 +1,7 @@
 /** Drives the whole app, from its entry file, as a person and a phone's system would. */
 import { device, networkState, OS, resetDevice, resetProcess } from './device';
 import { openBank } from '@/domain/questions/bank';
-import { keyOf } from '@/domain/questions/marking';
+import { rightAnswerOf } from '@/domain/questions/marking';
 import { child, CODE, device as deviceSave, storageOf } from '@/e2e/saves';
 import { TRANSLATORS } from '@/lib/wording';
 
@@ -165,7 +165,7 @@ export function chooseRight() {
   const question = bank.questionById.get(testID.slice('question-'.length));
   const choice = screen()
     .getAllByTestId('choice')
-    .find((tile) => testing.within(tile).queryByText(keyOf(question)));
+    .find((tile) => testing.within(tile).queryByText(rightAnswerOf(question)));
   return testing.act(async () => testing.fireEvent.press(choice));
 }
 
