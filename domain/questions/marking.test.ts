@@ -231,6 +231,7 @@ test.each([
   ['<j>ournal', 'journale', 'peuvent s’entendre sans « e »'],
   ['vi<s>age', 'visaje', 'comme dans « nuage »'],
   ['ra<p>idement', 'rapidemant', 'comme dans « lentement »'],
+  ['<b>rique', 'briqu', 'Une consonne qu’on entend'],
   ['<g>rand', 'gran', 'de la même famille'],
   ['n<u>it', 'nuite', 'on entendrait la lettre d’avant'],
   ['cham<p>', 'chanp', 'Devant « m », « b » ou « p »'],

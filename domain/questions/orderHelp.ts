@@ -2,6 +2,7 @@ import type { Marked, QuestionOf } from '@/types/content';
 import { quote } from '../common/text';
 import { citeLetters } from './markup';
 import { isLearningToRead } from './reading';
+import { spellingsOf } from './slips';
 
 const END_MARK = /\s?[.?!]$/;
 
@@ -26,7 +27,8 @@ export function orderHelp(
 
   if (!separator) {
     const place = at === 0 ? 'au début' : `après ${citeLetters(order[at - 1])}`;
-    return `Dis lentement ${order.join('·')} : ${place}, tu entends ${citeLetters(tile)}.`;
+    const isInLetters = order.every((piece) => spellingsOf(piece).length === 1);
+    return `Dis lentement ${quote(order.join(isInLetters ? '' : '·'))} : ${place}, tu entends ${citeLetters(tile)}.`;
   }
   if (hasCapital(order[0]) && END_MARK.test(last)) {
     if (!hasCapital(given[0]))

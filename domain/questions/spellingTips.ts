@@ -60,7 +60,7 @@ const TIPS: [fits: (difference: Difference) => boolean, tip: Marked][] = [
 function endingTip({ lead, got, want, rest }: Difference): Marked | undefined {
   if (rest !== '' || (got !== '' && want !== '')) return undefined;
 
-  const afterVowel = isVowel(lead.at(-1));
+  const afterVowel = isVowel(lead.at(-1)) && !/[gq]u$/.test(lead);
   if (want === 'e' && afterVowel)
     return 'Après une voyelle, il est muet, comme dans « rue » ou « vie ».';
   if (want === 'e') return 'Une consonne qu’on entend à la fin est souvent suivie d’un _e_ muet.';
