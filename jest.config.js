@@ -11,7 +11,7 @@ const reactNative = {
     '<rootDir>/testing/nativeMocks.ts',
   ],
   transformIgnorePatterns: [
-    'node_modules/(?!(jest-)?react-native|@react-native|expo|@expo|@react-navigation|twrnc|i18n-js|make-plural|toastify|@gorhom)',
+    'node_modules/(?!(jest-)?react-native|@react-native|expo|@expo|@react-navigation|twrnc|i18n-js|make-plural|toastify)',
   ],
 };
 

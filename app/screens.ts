@@ -1,6 +1,5 @@
 /** What loads after the first paint. Import this file through `deferred` only. */
-// Run now, and not when a child opens their first round or makes their first mistake.
-import '@gorhom/bottom-sheet';
+// Run now, and not when a child opens their first round.
 import 'react-native-reanimated';
 
 export { AvatarShop } from '@/components/avatar/AvatarShop';

@@ -1,4 +1,3 @@
-import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import type { ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,8 +17,6 @@ import { Explanation } from './Explanation';
 const ROOM_FOR_VERDICT = 58;
 /** On a small phone, a card of more characters than this is set a step smaller. */
 const LONG_CARD = 120;
-/** The sheet has no handle, so it must not be announced as a slider. */
-const NOT_A_SLIDER = { accessible: false, accessibilityRole: null, accessibilityLabel: null };
 
 interface SheetProps {
   question: Question;
@@ -48,54 +45,42 @@ function Sheet({ question, answer, onNext }: SheetProps): ReactElement {
   useAnnouncement(plainText(answer.verdict.explanation));
 
   return (
-    <BottomSheet
-      {...NOT_A_SLIDER}
-      handleComponent={null}
-      backgroundComponent={null}
-      enableContentPanningGesture={false}
-      enableOverDrag={false}
-      animateOnMount={false}
-      animationConfigs={{ duration: 120 }}
+    <View
+      testID="explanation-card"
+      style={[
+        tw`absolute inset-x-0 bottom-0 rounded-t-3xl border-2 border-b-0 border-bad bg-badtint`,
+        { maxHeight, paddingBottom: bottom + 12, paddingLeft: left, paddingRight: right },
+      ]}
     >
-      <BottomSheetView>
-        <View
-          testID="explanation-card"
-          style={[
-            tw`rounded-t-3xl border-2 border-b-0 border-bad bg-badtint`,
-            { maxHeight, paddingBottom: bottom + 12, paddingLeft: left, paddingRight: right },
-          ]}
-        >
-          <ScrollView
-            {...scrollProps}
-            {...KEYBOARD_SCROLLS}
-            style={tw`mt-4`}
-            contentContainerStyle={[COLUMN, tw`px-4 pb-1`]}
-          >
-            <Squeeze value={squeeze}>
-              <Explanation question={question} answer={answer} aloud={aloud} />
-            </Squeeze>
-          </ScrollView>
-          <View style={[COLUMN, tw`px-4`]}>
-            {readOn ? (
-              <Button
-                testID="read-on"
-                look="outlined"
-                icon="arrow-down"
-                label={t('play.readOn')}
-                onPress={readOn}
-              />
-            ) : (
-              <Button
-                testID="continue"
-                icon="arrow-forward"
-                label={t('common.next')}
-                onPress={onNext}
-              />
-            )}
-          </View>
-        </View>
-      </BottomSheetView>
-    </BottomSheet>
+      <ScrollView
+        {...scrollProps}
+        {...KEYBOARD_SCROLLS}
+        style={tw`mt-4`}
+        contentContainerStyle={[COLUMN, tw`px-4 pb-1`]}
+      >
+        <Squeeze value={squeeze}>
+          <Explanation question={question} answer={answer} aloud={aloud} />
+        </Squeeze>
+      </ScrollView>
+      <View style={[COLUMN, tw`px-4`]}>
+        {readOn ? (
+          <Button
+            testID="read-on"
+            look="outlined"
+            icon="arrow-down"
+            label={t('play.readOn')}
+            onPress={readOn}
+          />
+        ) : (
+          <Button
+            testID="continue"
+            icon="arrow-forward"
+            label={t('common.next')}
+            onPress={onNext}
+          />
+        )}
+      </View>
+    </View>
   );
 }
 
