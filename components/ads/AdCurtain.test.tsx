@@ -5,7 +5,6 @@ import { useAdBreak } from '@/store/adBreak';
 import { usePlay } from '@/store/play';
 import { AdCurtain } from './AdCurtain';
 
-jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
 
 const carryOn = () => screen.queryByRole('button', { name: 'Continuer' });
 

@@ -7,7 +7,6 @@ import { questionFrom } from '@/testing/fixtures';
 import { QuestionView } from './QuestionView';
 
 jest.mock('./SpeakerButton', () => ({ SpeakerButton: () => null, ItemSpeaker: () => null }));
-jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
 
 function show(question, { answer = undefined, easy = false } = {}) {
   const onAnswer = jest.fn();
