@@ -111,7 +111,8 @@ export async function typeOnKeys(page, word) {
 
 /** On a cramped screen the next tile may slide under the last tap, whose spot is guarded for a moment. */
 async function placeTiles(page, tiles) {
-  for (const [placed, tile] of tiles.entries()) {
+  for (const tile of tiles) {
+    const placed = await byId(page, 'placed').count();
     await expect(async () => {
       if ((await byId(page, 'placed').count()) === placed) await labelled(page, 'tile', tile).tap();
       await expect(byId(page, 'placed')).toHaveCount(placed + 1, { timeout: 1500 });
