@@ -5,7 +5,6 @@ import { useAdBreak } from '@/store/adBreak';
 import { usePlay } from '@/store/play';
 import { AdCurtain } from './AdCurtain';
 
-
 const carryOn = () => screen.queryByRole('button', { name: 'Continuer' });
 
 beforeEach(() => {
