@@ -15,19 +15,27 @@ export const SWALLOWS_TAPS = { dataSet: { swallowsTaps: '' } } as ViewProps;
 const needsBrowsersClick = ({ cancelable, touches }: TouchEvent): boolean =>
   !cancelable || touches.length > 0 || !!document.activeElement?.matches('input, textarea');
 
+/** A control keeps its middle as it sinks under the finger, and not its corners. */
+function middleOf(control: Element): Point {
+  const { left, top, width, height } = control.getBoundingClientRect();
+  return { x: left + width / 2, y: top + height / 2 };
+}
+
+const distance = (from: Point, to: Point): number => Math.hypot(to.x - from.x, to.y - from.y);
+
 /**
  * Presses a control as the finger lifts, as a phone does, even if it slid a little. A browser would
  * first play the touch again as mouse events, and move the focus.
  */
 function pressOnRelease(): void {
-  let start: { at: Point; control: Element; box: DOMRect } | undefined;
+  let start: { at: Point; control: Element; middle: Point } | undefined;
 
   document.addEventListener(
     'touchstart',
     ({ target, touches: [touch] }) => {
       const control = (target as Element).closest(CONTROL);
       const at = { x: touch.clientX, y: touch.clientY };
-      start = control ? { at, control, box: control.getBoundingClientRect() } : undefined;
+      start = control ? { at, control, middle: middleOf(control) } : undefined;
     },
     { capture: true, passive: true },
   );
@@ -36,15 +44,14 @@ function pressOnRelease(): void {
     'touchend',
     (event) => {
       if (!start) return;
-      const { at, control, box } = start;
+      const { at, control, middle } = start;
       start = undefined;
       const { clientX, clientY } = event.changedTouches[0];
-      const slide = Math.hypot(clientX - at.x, clientY - at.y);
+      const slide = distance(at, { x: clientX, y: clientY });
       if (slide > LONGEST_SLIDE || (slide <= BROWSER_SLOP && needsBrowsersClick(event))) return;
 
       // A control that has moved was scrolled or dragged.
-      const { top, left } = control.getBoundingClientRect();
-      const hasMoved = Math.hypot(top - box.top, left - box.left) > BROWSER_SLOP / 2;
+      const hasMoved = distance(middle, middleOf(control)) > BROWSER_SLOP / 2;
       if (hasMoved || !control.contains(document.elementFromPoint(clientX, clientY))) return;
 
       if (event.cancelable) event.preventDefault();
