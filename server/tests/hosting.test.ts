@@ -3,6 +3,7 @@ import { mkdirSync, readdirSync, readFileSync, utimesSync, writeFileSync } from 
 import { join } from 'node:path';
 import { describe, it } from 'node:test';
 import { PGlite } from '@electric-sql/pglite';
+import { Client } from 'pg';
 import { buildServer } from '../app';
 import { openEmbedded, openPostgres } from '../database';
 import { lockFolder } from '../folderLock';
@@ -127,6 +128,24 @@ describe('hosting', () => {
         'select pg_terminate_backend(pid, 5000) from pg_stat_activity where datname = current_database() and pid <> pg_backend_pid()',
       );
       await accepted(parent.call('POST', '/classes'));
+    },
+  );
+
+  it(
+    'outlives more connections dying at the start of a transaction than its pool holds',
+    { skip: !CLUSTER_URL },
+    async (test) => {
+      const { send } = await serverWith(test, await lastingStorage());
+      const parent = await signUp(send);
+      const { query } = Client.prototype;
+      const dying = test.mock.method(Client.prototype, 'query', function (config, ...rest) {
+        const fatal = { text: 'select pg_terminate_backend(pg_backend_pid())' };
+        return query.call(this, config.text === 'begin' ? fatal : config, ...rest);
+      });
+      for (let lost = 0; lost < 12; lost++)
+        await refused(parent.call('DELETE', '/auth/account'), 'serverError');
+      dying.mock.restore();
+      await accepted(parent.call('DELETE', '/auth/account'));
     },
   );
 
