@@ -12,6 +12,9 @@ export interface Running {
   stop: (signal: NodeJS.Signals) => Promise<void>;
 }
 
+/** A line of the server's log at the level `error` or `fatal`. */
+const LOGGED_ERROR = /^\{"level":[56]0,/;
+
 function overHttp(origin: string): Send {
   return async (method, url, { token, body } = {}) => {
     const headers = {
@@ -48,10 +51,10 @@ export async function startProcess(settings: Record<string, string>): Promise<Ru
   let complaints = '';
   child.stderr.on('data', (chunk) => (complaints += chunk));
   const url = await new Promise<string>((resolve, reject) => {
-    createInterface(child.stdout).on(
-      'line',
-      (line) => line.includes('listening at') && resolve(line.match(/http:[^"]+/)![0]),
-    );
+    createInterface(child.stdout).on('line', (line) => {
+      if (line.includes('listening at')) resolve(line.match(/http:[^"]+/)![0]);
+      if (LOGGED_ERROR.test(line)) console.error(line);
+    });
     void closed.then(() => reject(new Error(complaints)));
   });
   return {

@@ -149,6 +149,19 @@ describe('hosting', () => {
     },
   );
 
+  it('shows a test the errors that a server’s process logs, and no other line', async (test) => {
+    const shown = test.mock.method(console, 'error', () => undefined);
+    const { send, stop } = await startProcess({ STAND_IN: '1' });
+    test.after(() => stop('SIGKILL'));
+    await accepted(send('PUT', '/stand-in/failure', { body: { failing: true } }));
+    await refused(send('POST', '/classes'), 'serverError');
+    await stop('SIGTERM');
+    assert.deepEqual(
+      shown.mock.calls.map((call) => JSON.parse(call.arguments[0]).msg),
+      ['request failed'],
+    );
+  });
+
   it('loses no acknowledged score when it is killed', async () => {
     const { acknowledged, cutOff, lost } = await killMidRush(await lastingStorage(), 10, 0.4);
     assert.ok(acknowledged >= 36 && cutOff > 0);
