@@ -36,13 +36,15 @@ export interface Doors {
 export const passwordDoors: Doors = {
   async signUp(records, { email, password }) {
     const passwordHash = await hash(password, ARGON2);
-    const [user] = await records.db
-      .insert(users)
-      .values({ email, passwordHash, createdAt: records.now() })
-      .onConflictDoNothing()
-      .returning({ id: users.id });
-    if (!user) throw new ApiError('emailTaken', { field: 'email' });
-    return openSession(records, user.id);
+    return transact(records.db, async (db) => {
+      const [user] = await db
+        .insert(users)
+        .values({ email, passwordHash, createdAt: records.now() })
+        .onConflictDoNothing()
+        .returning({ id: users.id });
+      if (!user) throw new ApiError('emailTaken', { field: 'email' });
+      return openSession({ ...records, db }, user.id);
+    });
   },
 
   async logIn(records, { email, password }) {

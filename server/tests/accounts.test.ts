@@ -20,6 +20,15 @@ describe('accounts', () => {
     await refused(enter('signup', 'MARIE.CURIE@example.org'), 'emailTaken');
   });
 
+  it('leaves the email free when a sign-up fails halfway', async () => {
+    await bed.database.db.execute(
+      sql`alter table sessions add constraint broken check (false) not valid`,
+    );
+    await refused(enter('signup', 'halfway@example.org'), 'serverError');
+    await bed.database.db.execute(sql`alter table sessions drop constraint broken`);
+    await accepted(enter('signup', 'halfway@example.org'));
+  });
+
   it('makes one account of simultaneous sign-ups', async () => {
     assert.deepEqual(tally(await atOnce(5, () => enter('signup', 'twin@example.org'))), {
       200: 1,
