@@ -79,3 +79,57 @@ test('a trip to a wrong date and back gives no second challenge on the true one'
   const strayed = afterChallenge(onStreak(30, '2027-03-10'), '2031-01-01', 8);
   expect(isChallengeDone(strayed, '2027-03-10')).toBe(true);
 });
+
+/** Passes the challenge on each of `count` days, where it must be open once and only once. */
+function passDaily(child, first, count) {
+  for (let day = dayNumber(first); day < dayNumber(first) + count; day++) {
+    const date = dateOfDay(day);
+    expect([date, isChallengeDone(child, date)]).toEqual([date, false]);
+    child = afterChallenge(child, date, 8);
+    expect([date, isChallengeDone(child, date)]).toEqual([date, true]);
+  }
+  return child;
+}
+
+describe('when the true date reaches a challenge played under a wrong one', () => {
+  test.each([8, 2])(
+    'streak 30 on 1 March and %i right on a false 3 March: 33 on the 4th',
+    (score) => {
+      const strayed = afterChallenge(onStreak(30, '2027-03-01'), '2027-03-03', score);
+      expect(streakOn(passDaily(strayed, '2027-03-02', 3), '2027-03-04')).toBe(33);
+    },
+  );
+
+  test.each([
+    ['2027-03-03', 31],
+    ['2027-03-30', 4],
+  ])('passes on a false 31 March and 1 April, then daily from %s: %i on 2 April', (first, days) => {
+    const strayed = passDaily(aChild(), '2027-03-31', 2);
+    expect(streakOn(passDaily(strayed, first, days), '2027-04-02')).toBe(days);
+  });
+
+  test('a miss still uses the day’s attempt', () => {
+    const strayed = afterChallenge(onStreak(30, '2027-03-01'), '2027-03-03', 8);
+    expect(isChallengeDone(afterChallenge(strayed, '2027-03-02', 4), '2027-03-02')).toBe(true);
+  });
+
+  test('a child who passes every day is never refused, and loses no day', () => {
+    const strayTries = fc.array(fc.tuple(fc.integer({ min: 2, max: 9 }), fc.nat(8)), {
+      maxLength: 4,
+    });
+    fc.assert(
+      fc.property(fc.array(strayTries, { maxLength: 20 }), (days) => {
+        let child = onStreak(30, '2027-03-01');
+        days.forEach((tries, i) => {
+          const today = dayNumber('2027-03-01') + i;
+          for (const [ahead, score] of tries) {
+            const date = dateOfDay(today + ahead);
+            if (!isChallengeDone(child, date)) child = afterChallenge(child, date, score);
+          }
+          child = passDaily(child, dateOfDay(today + 1), 1);
+          expect(streakOn(child, dateOfDay(today + 1))).toBe(31 + i);
+        });
+      }),
+    );
+  });
+});

@@ -16,6 +16,9 @@ function streaksOf({ streak, lastChallengeDate, earlierStreaks = [] }: Child): S
     : earlierStreaks;
 }
 
+const longestOf = (streaks: Streak[]): Streak | undefined =>
+  [...streaks].sort((a, b) => b.days - a.days)[0];
+
 /**
  * The streak that `today` belongs to or can extend. The date alone never erases one, so a streak
  * that a wrong clock seemed to break is found again once the clock is right.
@@ -25,10 +28,16 @@ function liveStreak(streaks: Streak[], today: string): Streak | undefined {
     const since = daysBetween(lastDate, today);
     return since >= -FURTHEST_AHEAD && since <= 1;
   };
-  return streaks.filter(isLive).sort((a, b) => b.days - a.days)[0];
+  return longestOf(streaks.filter(isLive));
 }
 
+const streakToExtend = (streaks: Streak[], today: string): Streak | undefined =>
+  longestOf(streaks.filter(({ lastDate }) => daysBetween(lastDate, today) === 1));
+
 export function isChallengeDone(child: Child, today: string): boolean {
+  // A streak that ended yesterday needs today's challenge, whatever a wrong clock dated after it.
+  if (streakToExtend(streaksOf(child), today)) return child.lastChallengeTry === today;
+
   const tries = [child.lastChallengeTry, ...streaksOf(child).map(({ lastDate }) => lastDate)];
   return tries.some((date) => {
     const ahead = date ? daysBetween(today, date) : -1;
@@ -45,8 +54,7 @@ export function afterChallenge(child: Child, date: string, correct: number): Chi
   if (correct < PASS_MARK) return tried;
 
   const streaks = streaksOf(child);
-  const live = liveStreak(streaks, date);
-  const extended = live && daysBetween(live.lastDate, date) === 1 ? live : undefined;
+  const extended = streakToExtend(streaks, date);
   return {
     ...tried,
     streak: (extended?.days ?? 0) + 1,
