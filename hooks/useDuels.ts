@@ -7,6 +7,7 @@ import type { Child } from '@/domain/saves';
 import { failureOf, type Failure } from '@/lib/http';
 import { logError } from '@/lib/log';
 import { openDuel } from '@/lib/navigation';
+import { UNCERTAIN } from '@/store/accountClasses';
 import { actOnNews, challenge, fetchClassNews, takeUp } from '@/store/accountDuels';
 import { sendScores } from '@/store/outbox';
 import type { ClassMember, Duel } from '@/types/api';
@@ -83,8 +84,8 @@ export function useDuels(
   const failure = news.error ? failureOf(news.error) : undefined;
   return {
     lobby: news.data && bank && lobbyOf(news.data, child, bank),
-    // One refresh that does not get through leaves a loaded lobby in place.
-    failure: failure === 'unreachable' && news.data ? undefined : failure,
+    // Only a refusal takes a loaded lobby away: the next refresh may get through.
+    failure: failure && news.data && UNCERTAIN.includes(failure) ? undefined : failure,
     refreshing: news.isFetching,
     refresh: () => void news.refetch(),
     start,

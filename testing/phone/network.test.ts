@@ -1,4 +1,5 @@
 import {
+  bank,
   child,
   device,
   launch,
@@ -13,6 +14,7 @@ import {
   t,
   tap,
   type,
+  wait,
 } from './driver';
 
 const TOKEN = 'a-session-token';
@@ -57,6 +59,55 @@ describe('the network', () => {
     await setOnline(true);
     await tap('leave');
     expect(shows('ad')).toBe(true);
+  });
+});
+
+describe('a child with a duel to play', () => {
+  const [lea] = IN_CLASS.children;
+  const member = (memberId, nickname) => ({
+    classCode: lea.classCode,
+    memberId,
+    nickname,
+    avatarEquipped: lea.equipped,
+  });
+
+  beforeEach(async () => {
+    const choices = bank.questions.filter((question) => question.type === 'mcq');
+    device.answers['GET /classes/ABCDEF/members'] = [
+      member(lea.id, lea.nickname),
+      member('tom', 'Tom'),
+    ];
+    device.answers['POST /classes/ABCDEF/join'] = member(lea.id, lea.nickname);
+    device.answers['GET /duels'] = [
+      {
+        id: 'duel',
+        classCode: lea.classCode,
+        fromMemberId: 'tom',
+        toMemberId: lea.id,
+        questionIds: choices.slice(0, 8).map(({ id }) => id),
+        fromScore: 5,
+        toScore: null,
+        status: 'pending',
+        createdAt: new Date().toISOString(),
+      },
+    ];
+    await signUp();
+    await start();
+    await tap('profile');
+  });
+
+  test('keeps the lobby through a refresh that the server fails, but not one that it refuses', async () => {
+    await tap('mode-duel');
+    expect(shows('classmate')).toBe(true);
+    const duels = device.answers['GET /duels'];
+    delete device.answers['GET /duels'];
+    device.calls = [];
+    await wait(21_000);
+    expect([device.calls[0].call, shows('classmate')]).toEqual(['GET /duels', true]);
+
+    Object.assign(device.answers, { 'GET /duels': duels, 'GET /classes/ABCDEF/members': [] });
+    await wait(21_000);
+    expect(shows('classmate')).toBe(false);
   });
 });
 
