@@ -276,3 +276,45 @@ test('swapped syllables are pointed out', () => {
     'Dis lentement « a·vo·cat » : après « a », tu entends « vo ».',
   );
 });
+
+describe('whatever a keyboard sends', () => {
+  test.each([
+    ['lit', 'lit\u0301'],
+    ['école', 'é\u0301cole'],
+    ['lit', 'l\u0130t'],
+  ])('%s written %j has an accent too many', (word, given) =>
+    expect(plain(mark(typed(word), given).explanation)).toBe(
+      'Il y a un accent en trop. Explication.',
+    ),
+  );
+
+  test('gets a verdict and a card', () => {
+    const questions = [
+      ...['lit', 'éc<o>le', 'garçon', 'sœur', 'j’ai', 'ont mangé', 'arc-en-ciel'].map(typed),
+      questionFrom('type 1', 'Un [b]allon.'),
+      questionFrom('type 1 capitals', 'Voici [Paris].'),
+    ];
+    const combining = fc
+      .integer({ min: 0x300, max: 0x36f })
+      .map((code) => String.fromCharCode(code));
+    const stray = fc.oneof(
+      combining,
+      fc.constantFrom(...'_/*«»·-’ İß\ud83d'),
+      fc.string({ unit: 'binary', maxLength: 4 }),
+    );
+    const edits = fc.array(fc.tuple(fc.nat(12), fc.nat(2), stray), { minLength: 1, maxLength: 3 });
+    fc.assert(
+      fc.property(fc.constantFrom(...questions), edits, (question, changes) => {
+        const given = changes.reduce(
+          (text, [at, cut, added]) => text.slice(0, at) + added + text.slice(at + cut),
+          question.answer[0],
+        );
+        const verdict = mark(question, given);
+        expect(plain(verdict.explanation)).not.toContain('undefined');
+        const { solution } = cardOf(question, given, verdict);
+        expect(solution.map(({ text }) => text).join('')).toBe(question.solution);
+      }),
+      { numRuns: 2000 },
+    );
+  });
+});

@@ -39,6 +39,10 @@ const some = (letters: string): Marked =>
   `${letters.length > 1 ? 'les lettres' : 'un'} ${citeLetters(letters)}`;
 
 function accentSlip(given: string, expected: string): Slip {
+  // An accent that its letter cannot carry stays a character of its own.
+  if (given.length !== expected.length)
+    return { kind: 'letters', remark: 'Il y a un accent en trop.' };
+
   const wrong = [...expected].flatMap((want, i) =>
     want === given[i] ? [] : { want, got: given[i] },
   );
