@@ -4,7 +4,9 @@ import { onReconnect } from '@/lib/network';
 import { aChild } from '@/testing/fixtures';
 import { asParent, signIn, signOut, useAccountDeleted, useToken } from './account';
 import { deleteAccount, joinClass, leaveClass, publishCard } from './accountClasses';
+import { actOnNews } from './accountDuels';
 import { keepCatchingUp } from './catchUp';
+import { useDuelCounts } from './duelCounts';
 import { deleteChild } from './erasure';
 import { findChild, updateChild, useFamily, writer } from './family';
 import { sendRemovals, sendScores, useStuckRemovals } from './outbox';
@@ -70,6 +72,29 @@ describe('the token', () => {
     await signOut();
     expect([await keychain(), device().signedInUserId]).toEqual([null, undefined]);
   });
+});
+
+describe('the count of duels to play', () => {
+  const refusedCall = () => (
+    failOnce('signedOut'),
+    asParent((backend) => backend.account()).catch(() => {})
+  );
+
+  it.each([
+    ['signing out', signOut],
+    ['a 401', refusedCall],
+    ['deleting the account', deleteAccount],
+  ])(
+    'is forgotten after %s, and news that was on its way does not bring it back',
+    async (_, end) => {
+      await launch([lea]);
+      useDuelCounts.setState({ [lea.id]: 2 });
+      await end();
+      expect(useDuelCounts.getState()).toEqual({});
+      await actOnNews({ asked: lea, members: [], duels: [] });
+      expect(useDuelCounts.getState()).toEqual({});
+    },
+  );
 });
 
 describe('deleting the account', () => {

@@ -5,6 +5,7 @@ import { logError } from '@/lib/log';
 import { readToken, writeToken } from '@/lib/token';
 import { backendFor, checkAccount, enter, type Backend, type Door } from '@/services/backend';
 import type { Credentials } from '@/types/api';
+import { useDuelCounts } from './duelCounts';
 import { findChild, updateChild, updateDevice, useFamily } from './family';
 import { queueRemoval } from './removalQueue';
 
@@ -19,6 +20,7 @@ const rememberedUserId = (): string | undefined => useFamily.getState().device?.
 /** A secure storage that refuses costs a new sign-in at the next launch, and nothing more. */
 async function holdToken(token: string | null): Promise<void> {
   useToken.setState(token, true);
+  if (!token) useDuelCounts.setState({}, true);
   await writeToken(token).catch((error) => logError('token.write', error));
 }
 

@@ -12,7 +12,7 @@ import { currentMoment } from '@/lib/clock';
 import { CallError } from '@/lib/http';
 import { logError } from '@/lib/log';
 import type { ClassMember, Duel } from '@/types/api';
-import { asParent, loadToken } from './account';
+import { asParent, loadToken, useToken } from './account';
 import { publishCard } from './accountClasses';
 import { useDuelCounts } from './duelCounts';
 import { findChild, updateChild } from './family';
@@ -45,7 +45,7 @@ export async function actOnNews(news: FetchedNews): Promise<boolean> {
   updateChild(id, (child) => withoutEndedRounds(child, news.asked, news.duels));
   await loadBank(grade);
   const child = findChild(id);
-  if (child?.grade !== grade) return false;
+  if (child?.grade !== grade || !useToken.getState()) return false;
 
   const lobby = lobbyOf(news, child, useLibrary.getState().banks[grade]!);
   useDuelCounts.setState({ [id]: lobby.toPlay.length });
