@@ -130,7 +130,7 @@ export async function loadFamily(): Promise<void> {
     });
     noteLeftAside(leftAside);
 
-    // Saving the device also makes its copy, which saves of format 1 lack.
+    // Saving the device also makes its copy, which the first release's saves lack.
     const usable = device.value ?? mendedDevice(deviceRemains, children, Date.now());
     if (usable && (!device.value || !keys.includes(KEYS.deviceCopy))) saveDevice(usable);
     restartTrialIfMisdated();

@@ -39,7 +39,7 @@ async function removeFromServer({ classCode, memberId }: Removal): Promise<void>
   try {
     await leave(classCode, memberId, await leaveTokenOf(memberId));
   } catch (error) {
-    // A member enrolled by format 1 may have no leave token yet.
+    // A member enrolled by the first release may have no leave token yet.
     if (failureOf(error) !== 'notYours') throw error;
     await asParent((backend) => backend.removeMember(classCode, memberId));
   }

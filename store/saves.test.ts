@@ -119,7 +119,7 @@ test('an unreadable history is left untouched, and a new one is kept beside it',
   expect(useLibrary.getState().histories[child().id].value.seen).toMatchObject(seen);
 });
 
-test('a save of format 1 opens whole', async () => {
+test('a save of the first release opens whole', async () => {
   jest.setSystemTime(Date.parse('2026-03-01T10:00:00Z'));
   const fixture = JSON.parse(readFileSync('testing/saves/format-1.json', 'utf8'));
   await restart(

@@ -54,7 +54,7 @@ describe('what the parent reads of a notion', () => {
     expect(mistakes.map(({ given }) => given)).toEqual(['faute 2', 'faute 3', 'faute 5']);
   });
 
-  test('counts nothing that format 1 did not', () => {
+  test('counts nothing that the first release did not', () => {
     const old = {
       score: 0.3,
       attempts: 9,

@@ -11,7 +11,7 @@ const clip = (text: string): string => [...text].slice(0, LONGEST_TEXT).join('')
 const bounded = (given: Given): Given =>
   typeof given === 'string' ? clip(given) : given.slice(0, MOST_TILES).map(clip);
 
-/** Format 1 kept only the instant of the last answer. */
+/** The first release's saves kept only the instant of the last answer. */
 function daysOf(mastery: Mastery): NonNullable<Mastery['days']> {
   return mastery.days ?? { count: 1, last: dayNumber(mastery.lastSeen.slice(0, 10)) };
 }

@@ -187,7 +187,7 @@ test('the date alone opens no question that waits for a later period', () => {
   expect(['2026-09-01', '2026-11-01', '2027-01-01'].map(count)).toEqual([40, 80, 100]);
 });
 
-test('a child saved in format 1 keeps every score, gets the date’s period, and keeps the year from there', () => {
+test('a child saved by the first release keeps every score, gets the date’s period, and keeps the year from there', () => {
   const mastery = {
     [ids[9]]: { score: 0.2, attempts: 7, lastSeen: '2026-06-01T10:00:00.000Z', run: 0, askedAt: 7 },
   };

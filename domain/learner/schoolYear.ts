@@ -77,7 +77,7 @@ export const startSchooling = ({ date, period }: Placement): Schooling => ({
   chosen: period && { period, on: date },
 });
 
-/** Gives a school year to a child who has none, as in format 1, or one that only a wrong clock explains. */
+/** Gives a school year to a child who has none, as in the first release's saves, or one that only a wrong clock explains. */
 export function anchored(schooling: Schooling | undefined, date: string): Schooling {
   return schooling && isBelievable(schooling.year, date)
     ? schooling

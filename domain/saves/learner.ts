@@ -20,7 +20,7 @@ const mastery = z.object({
   wasWeak: z.optional(z.boolean()),
   /** The child's `answered` count when `wasWeak` became true. */
   firstWeakAt: z.optional(count),
-  /** Right answers among the last `of` attempts. Format 1 did not count them, so `of` may be under `attempts`. */
+  /** Right answers among the last `of` attempts. The first release's saves did not count them, so `of` may be under `attempts`. */
   counted: z.optional(z.object({ right: count, of: count })),
   /** The last few, oldest first. */
   mistakes: z.optional(z.array(mistake)),
