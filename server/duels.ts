@@ -1,5 +1,5 @@
 import { and, desc, eq, gte, inArray, or } from 'drizzle-orm';
-import { duelAt, isOpen, type Move } from '../domain/duels/duel';
+import { duelAt, isOpen, OPEN_STATUSES, type Move } from '../domain/duels/duel';
 import type { Challenge, Duel } from '../types/api';
 import { transact } from './database';
 import { actAs, holdMembers } from './members';
@@ -10,7 +10,7 @@ import { duels } from './schema';
 /** More than the 39 that can be open at once, which are listed first. */
 export const DUELS_LISTED = 60;
 
-const storedOpen = inArray(duels.status, ['pending', 'accepted']);
+const storedOpen = inArray(duels.status, OPEN_STATUSES);
 
 const shownAt = ({ reason, createdAt, ...row }: typeof duels.$inferSelect, now: Date): Duel =>
   duelAt({ ...row, ...(reason && { reason }), createdAt: createdAt.toISOString() }, now.getTime());

@@ -2,7 +2,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { subHours } from 'date-fns/subHours';
 import { and, eq, gt, inArray, notInArray, or, type SQL } from 'drizzle-orm';
 import { CLASS_SIZE, MEMBERS_PER_ACCOUNT } from '../domain/duels/classCode';
-import { DUEL_HOURS } from '../domain/duels/duel';
+import { DUEL_HOURS, OPEN_STATUSES } from '../domain/duels/duel';
 import type { ClassMember, MemberCard } from '../types/api';
 import { transact, type Db } from './database';
 import { digest } from './digest';
@@ -68,7 +68,7 @@ export async function dismissMembers({ db, now }: Records, condition: Condition)
       or(eq(duels.fromMemberId, memberId), eq(duels.toMemberId, memberId)),
     );
     const open = and(
-      inArray(duels.status, ['pending', 'accepted']),
+      inArray(duels.status, OPEN_STATUSES),
       gt(duels.createdAt, subHours(now(), DUEL_HOURS)),
     );
     const closed = await db

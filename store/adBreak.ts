@@ -7,7 +7,7 @@ import { isOnline } from '@/lib/network';
 import { ads } from '@/services/ads';
 import { runAdBreak } from '@/services/ads/adBreak';
 import { noteShownAd } from './adLog';
-import { updateDevice, useFamily } from './family';
+import { currentDevice, updateDevice } from './family';
 import { refreshPlanIfLapsed } from './plans';
 
 interface AdBreakState {
@@ -28,7 +28,7 @@ async function askForAd(): Promise<void> {
 /** Runs as a round starts, so that the break after it finds the plan up to date and an ad ready. */
 export function prepareAd(): void {
   refreshPlanIfLapsed();
-  if (tierOf(useFamily.getState().device!, Date.now()) === 'free') void askForAd();
+  if (tierOf(currentDevice(), Date.now()) === 'free') void askForAd();
 }
 
 function recordAd(ad: AdIdentity): void {
@@ -39,7 +39,7 @@ function recordAd(ad: AdIdentity): void {
 /** Runs the gap that follows Results. Never rejects, and says whether the child was held up. */
 export async function showAdIfDue(): Promise<boolean> {
   const leftAt = Date.now();
-  const terms = useFamily.getState().device!;
+  const terms = currentDevice();
   const heldUp = await runAdBreak({
     service: ads,
     isDue: async () =>

@@ -48,6 +48,9 @@ export const activeChildOf = ({ children, device }: Family): Child | undefined =
 export const findChild = (id: string): Child | undefined =>
   useFamily.getState().children.find((child) => child.id === id);
 
+/** For code that runs only after the first launch. */
+export const currentDevice = (): Device => useFamily.getState().device!;
+
 export function saveDevice(device: Device): void {
   useFamily.setState({ device });
   writer.put(useFamily.getState().deviceStorageKey, device);

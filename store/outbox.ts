@@ -4,7 +4,7 @@ import { logError } from '@/lib/log';
 import { hashSecret } from '@/lib/secrets';
 import { leave } from '@/services/backend';
 import { asParent, loadToken } from './account';
-import { findChild, updateChild, useFamily } from './family';
+import { currentDevice, findChild, updateChild, useFamily } from './family';
 import { dropRemoval, queuedRemovals, type Removal } from './removalQueue';
 
 /** A queued removal that was tried and did not go through. */
@@ -33,7 +33,7 @@ export function inTurn<T>(change: () => Promise<T>): Promise<T> {
  * It comes from the device's random salt, so it outlives the child's record and needs no storing.
  */
 export const leaveTokenOf = (memberId: string): Promise<string> =>
-  hashSecret(useFamily.getState().device!.salt, `leave ${memberId}`);
+  hashSecret(currentDevice().salt, `leave ${memberId}`);
 
 async function removeFromServer({ classCode, memberId }: Removal): Promise<void> {
   try {

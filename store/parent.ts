@@ -4,11 +4,16 @@ import { afterTry, lockSecondsLeft } from '@/domain/family/gate';
 import type { Device } from '@/domain/saves';
 import { tick } from '@/lib/clock';
 import { hashSecret } from '@/lib/secrets';
-import { confirmDevice, saveDevice, updateDevice, useFamily, writer } from './family';
+import {
+  confirmDevice,
+  currentDevice,
+  saveDevice,
+  updateDevice,
+  useFamily,
+  writer,
+} from './family';
 
 export type SecretName = 'parentCodeHash' | 'recoveryKeyHash';
-
-const currentDevice = (): Device => useFamily.getState().device!;
 
 /** Ends the first launch, and starts the trial. */
 export async function installDevice(

@@ -1,16 +1,14 @@
 import { lastsUntil, longerOf } from '@/domain/family/access';
 import { startOfNextPlan, withEntitlement } from '@/domain/family/plans';
-import type { Device, Entitlement } from '@/domain/saves';
+import type { Entitlement } from '@/domain/saves';
 import { onForegroundChange } from '@/lib/foreground';
 import { logError } from '@/lib/log';
 import { billing } from '@/services/billing';
 import type { PaidPlan } from '@/types/play';
-import { confirmDevice, updateDevice, useFamily } from './family';
+import { confirmDevice, currentDevice, updateDevice, useFamily } from './family';
 
 export type BillingResult =
   'bought' | 'pending' | 'restored' | 'cancelled' | 'nothingToRestore' | 'failed';
-
-const currentDevice = (): Device => useFamily.getState().device!;
 
 // Questions to the store are numbered, so that a slow answer never undoes a newer one.
 let lastAsked = 0;

@@ -1,11 +1,13 @@
 import { addHours } from 'date-fns/addHours';
-import type { Duel } from '../../types/api';
+import type { Duel, DuelStatus } from '../../types/api';
 import { MODE_RULES } from '../round/modes';
 
 export const DUEL_LENGTH = MODE_RULES.duel.length;
 export const DUEL_HOURS = 72;
 
-export const isOpen = ({ status }: Duel): boolean => status === 'pending' || status === 'accepted';
+export const OPEN_STATUSES: DuelStatus[] = ['pending', 'accepted'];
+
+export const isOpen = ({ status }: Duel): boolean => OPEN_STATUSES.includes(status);
 
 /** The duel as it stands at `now`: one still open after 72 hours has expired. */
 export const duelAt = (duel: Duel, now: number): Duel =>

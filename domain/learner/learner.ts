@@ -1,7 +1,7 @@
 import type { Given, Grade, Notion, Question } from '@/types/content';
 import type { Moment } from '@/types/play';
 import { abilityOf, reviseAbility } from './ability';
-import { dayNumber } from '../common/calendar';
+import { dayNumber, FURTHEST_AHEAD } from '../common/calendar';
 import type { Learner, Mastery } from '../saves';
 import { withLevelDay } from './levelWeek';
 import { recordAfter } from './record';
@@ -59,9 +59,9 @@ export const wouldFallOnMiss = ({ score }: Mastery): boolean =>
 
 export const isStuck = (learner: Learner): boolean => (learner.missRun ?? 0) >= MISSES_WHEN_STUCK;
 
-/** Travel can put a day one ahead. Anything later was recorded on a wrong clock, and counts as long ago. */
+/** A day that a wrong clock put in the future counts as long ago. */
 export const daysSince = (day: number, today: number): number =>
-  day > today + 1 ? Infinity : today - day;
+  day > today + FURTHEST_AHEAD ? Infinity : today - day;
 
 /** A right answer just after the explanation proves little, so a missed notion is checked again days later. Gives 0 until then, and 1 on the first day. */
 export const daysDue = (mastery: Mastery | undefined, today: number): number =>

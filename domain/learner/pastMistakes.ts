@@ -1,6 +1,6 @@
 import type { Given, Question } from '@/types/content';
 import type { Bank } from '../questions/bank';
-import { misplacedCards } from '../questions/marking';
+import { cardsInBins, misplacedCards } from '../questions/marking';
 import type { Learner } from '../saves';
 
 /** A mistake as the parent reads it. */
@@ -36,8 +36,7 @@ function inWords(question: Question, answer: Given): Omit<PastMistake, 'question
       };
     case 'sort': {
       const misplaced = misplacedCards(question, parts);
-      const placed = (bins: string[]): string =>
-        misplaced.map((card) => `${question.choices[card]} → ${bins[card]}`).join(', ');
+      const placed = (bins: string[]): string => cardsInBins(question, misplaced, bins).join(', ');
       return { shown, given: placed(parts), expected: placed(question.answer) };
     }
   }

@@ -152,6 +152,13 @@ function markOrder(question: QuestionOf<'order'>, given: string[]): Verdict {
 export const misplacedCards = (question: QuestionOf<'sort'>, bins: string[]): number[] =>
   question.answer.flatMap((bin, i) => (bin === bins[i] ? [] : i));
 
+/** Some of a sort's cards, each beside its bin: « chat → nom ». */
+export const cardsInBins = (
+  question: QuestionOf<'sort'>,
+  cards: number[],
+  bins: string[],
+): string[] => cards.map((card) => `${question.choices[card]} → ${bins[card] ?? '?'}`);
+
 function markSort(question: QuestionOf<'sort'>, given: string[]): Verdict {
   const astray = misplacedCards(question, given);
   if (astray.length === 0)
@@ -160,8 +167,7 @@ function markSort(question: QuestionOf<'sort'>, given: string[]): Verdict {
       correct: given.length === question.answer.length,
     };
 
-  const placed = (bins: string[]): string =>
-    astray.map((i) => `${question.choices[i]} → ${bins[i] ?? '?'}`).join('\n');
+  const placed = (bins: string[]): string => cardsInBins(question, astray, bins).join('\n');
   const reasons = astray.map((i) => question.reasons[i]);
   return wrong(sentences(...reasons), placed(given), placed(question.answer));
 }

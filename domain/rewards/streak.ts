@@ -1,9 +1,7 @@
-import { daysBetween } from '../common/calendar';
+import { daysBetween, FURTHEST_AHEAD } from '../common/calendar';
 import type { Child } from '../saves';
 
 export const PASS_MARK = 5;
-/** Travel can put the date back by a day. A date further ahead came from a clock set wrong. */
-const FURTHEST_AHEAD = 1;
 const EARLIER_STREAKS_KEPT = 3;
 
 /** Challenges passed on consecutive days. */
