@@ -8,7 +8,7 @@ interface Named {
 const folded = ({ nickname }: Named): string => stripAccents(foldTyping(nickname)).toLowerCase();
 
 /** Those who would be read as the same name, in the order given. */
-export const namesakesOf = <T extends Named>(one: Named, all: T[]): T[] =>
+const namesakesOf = <T extends Named>(one: Named, all: T[]): T[] =>
   all.filter((other) => folded(other) === folded(one));
 
 /** The nickname, with its place among namesakes if it has any: « Léa (2) ». `one` is in `all`. */

@@ -37,7 +37,7 @@ const MARK_NAMES: Record<string, string | undefined> = {
 const NOT_A_WORD = /^(?:[^\P{L}aày]|[bcçdfghjklmnpqrstvwxz]+|(?:qu|\p{L})’)$/iu;
 
 /** Says letters by their names. */
-export function spelled(letters: string): string {
+function spelled(letters: string): string {
   const bare = letters.toLowerCase().replace(/^-(?=.)|(?<=.)-$/g, '');
   return [...bare].map((letter) => LETTER_NAMES[letter] ?? letter).join(', ');
 }

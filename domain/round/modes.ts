@@ -29,7 +29,7 @@ const ofType =
   (question: Question): boolean =>
     question.type === type;
 
-export const TIMED_MS = 60_000;
+const TIMED_MS = 60_000;
 
 const ORDINARY = {
   accepts: anyQuestion,

@@ -3,7 +3,7 @@ import type { Bank } from '../questions/bank';
 import type { History } from '../saves';
 import type { Situation } from './situation';
 
-export const NEVER = -Infinity;
+const NEVER = -Infinity;
 export const IN_THIS_ROUND = Infinity;
 
 interface Ledger {
