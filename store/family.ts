@@ -48,6 +48,9 @@ export const activeChildOf = ({ children, device }: Family): Child | undefined =
 export const findChild = (id: string): Child | undefined =>
   useFamily.getState().children.find((child) => child.id === id);
 
+/** For code that runs only after the first launch. */
+export const currentDevice = (): Device => useFamily.getState().device!;
+
 export function saveDevice(device: Device): void {
   useFamily.setState({ device });
   writer.put(useFamily.getState().deviceStorageKey, device);
@@ -130,7 +133,7 @@ export async function loadFamily(): Promise<void> {
     });
     noteLeftAside(leftAside);
 
-    // Saving the device also makes its copy, which saves of format 1 lack.
+    // Saving the device also makes its copy, which the first release's saves lack.
     const usable = device.value ?? mendedDevice(deviceRemains, children, Date.now());
     if (usable && (!device.value || !keys.includes(KEYS.deviceCopy))) saveDevice(usable);
     restartTrialIfMisdated();

@@ -1,9 +1,7 @@
-import { daysBetween } from '../common/calendar';
+import { daysBetween, FURTHEST_AHEAD } from '../common/calendar';
 import type { Child } from '../saves';
 
 export const PASS_MARK = 5;
-/** Travel can put the date back by a day. A date further ahead came from a clock set wrong. */
-const FURTHEST_AHEAD = 1;
 const EARLIER_STREAKS_KEPT = 3;
 
 /** Challenges passed on consecutive days. */
@@ -16,6 +14,9 @@ function streaksOf({ streak, lastChallengeDate, earlierStreaks = [] }: Child): S
     : earlierStreaks;
 }
 
+const longestOf = (streaks: Streak[]): Streak | undefined =>
+  [...streaks].sort((a, b) => b.days - a.days)[0];
+
 /**
  * The streak that `today` belongs to or can extend. The date alone never erases one, so a streak
  * that a wrong clock seemed to break is found again once the clock is right.
@@ -25,10 +26,16 @@ function liveStreak(streaks: Streak[], today: string): Streak | undefined {
     const since = daysBetween(lastDate, today);
     return since >= -FURTHEST_AHEAD && since <= 1;
   };
-  return streaks.filter(isLive).sort((a, b) => b.days - a.days)[0];
+  return longestOf(streaks.filter(isLive));
 }
 
+const streakToExtend = (streaks: Streak[], today: string): Streak | undefined =>
+  longestOf(streaks.filter(({ lastDate }) => daysBetween(lastDate, today) === 1));
+
 export function isChallengeDone(child: Child, today: string): boolean {
+  // A streak that ended yesterday needs today's challenge, whatever a wrong clock dated after it.
+  if (streakToExtend(streaksOf(child), today)) return child.lastChallengeTry === today;
+
   const tries = [child.lastChallengeTry, ...streaksOf(child).map(({ lastDate }) => lastDate)];
   return tries.some((date) => {
     const ahead = date ? daysBetween(today, date) : -1;
@@ -45,8 +52,7 @@ export function afterChallenge(child: Child, date: string, correct: number): Chi
   if (correct < PASS_MARK) return tried;
 
   const streaks = streaksOf(child);
-  const live = liveStreak(streaks, date);
-  const extended = live && daysBetween(live.lastDate, date) === 1 ? live : undefined;
+  const extended = streakToExtend(streaks, date);
   return {
     ...tried,
     streak: (extended?.days ?? 0) + 1,

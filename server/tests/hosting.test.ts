@@ -3,6 +3,7 @@ import { mkdirSync, readdirSync, readFileSync, utimesSync, writeFileSync } from 
 import { join } from 'node:path';
 import { describe, it } from 'node:test';
 import { PGlite } from '@electric-sql/pglite';
+import { Client } from 'pg';
 import { buildServer } from '../app';
 import { openEmbedded, openPostgres } from '../database';
 import { lockFolder } from '../folderLock';
@@ -129,6 +130,37 @@ describe('hosting', () => {
       await accepted(parent.call('POST', '/classes'));
     },
   );
+
+  it(
+    'outlives more connections dying at the start of a transaction than its pool holds',
+    { skip: !CLUSTER_URL },
+    async (test) => {
+      const { send } = await serverWith(test, await lastingStorage());
+      const parent = await signUp(send);
+      const { query } = Client.prototype;
+      const dying = test.mock.method(Client.prototype, 'query', function (config, ...rest) {
+        const fatal = { text: 'select pg_terminate_backend(pg_backend_pid())' };
+        return query.call(this, config.text === 'begin' ? fatal : config, ...rest);
+      });
+      for (let lost = 0; lost < 12; lost++)
+        await refused(parent.call('DELETE', '/auth/account'), 'serverError');
+      dying.mock.restore();
+      await accepted(parent.call('DELETE', '/auth/account'));
+    },
+  );
+
+  it('shows a test the errors that a server’s process logs, and no other line', async (test) => {
+    const shown = test.mock.method(console, 'error', () => undefined);
+    const { send, stop } = await startProcess({ STAND_IN: '1' });
+    test.after(() => stop('SIGKILL'));
+    await accepted(send('PUT', '/stand-in/failure', { body: { failing: true } }));
+    await refused(send('POST', '/classes'), 'serverError');
+    await stop('SIGTERM');
+    assert.deepEqual(
+      shown.mock.calls.map((call) => JSON.parse(call.arguments[0]).msg),
+      ['request failed'],
+    );
+  });
 
   it('loses no acknowledged score when it is killed', async () => {
     const { acknowledged, cutOff, lost } = await killMidRush(await lastingStorage(), 10, 0.4);
