@@ -36,6 +36,9 @@ export const goBack = (): void => goBackOr(backToHome);
 /** Builds Home out of sight, while the child looks for their name. */
 export const prepareHome = (): void => navigation.dispatch(CommonActions.preload('Tabs'));
 
+/** Naming no tab spares the Home that was built ahead a second drawing. */
+export const openHome = (): void => returnTo('Tabs');
+
 export const openAvatarShop = (): void => navigation.navigate('Avatar');
 export const openRoad = (): void => navigation.navigate('Road');
 export const openClassmates = (): void => navigation.navigate('Classmates');

@@ -1,13 +1,10 @@
 import { createContext, useContext } from 'react';
-import { Platform, useColorScheme } from 'react-native';
-import type { TailwindFn } from 'twrnc';
-// The package's main file would first build a theme of its own.
-import { create } from 'twrnc/create';
+import { useColorScheme } from 'react-native';
 import { PALETTES, type Palette } from '@/constants/theme';
+import { tailwindFor, type Tailwind } from './styles';
 
 export interface Theme {
-  /** Tailwind classes, with the palette's names as colours: `bg-card`, `border-line`. */
-  tw: TailwindFn;
+  tw: Tailwind;
   colors: Palette;
   dark: boolean;
 }
@@ -18,12 +15,7 @@ const themes: Partial<Record<Scheme, Theme>> = {};
 
 function themeFor(scheme: Scheme): Theme {
   const colors = PALETTES[scheme];
-  const config = { theme: { colors: { ...colors, transparent: 'transparent' } } };
-  themes[scheme] ??= {
-    colors,
-    dark: scheme === 'dark',
-    tw: create(config, Platform.OS, Platform.constants?.reactNativeVersion),
-  };
+  themes[scheme] ??= { colors, dark: scheme === 'dark', tw: tailwindFor(colors) };
   return themes[scheme];
 }
 

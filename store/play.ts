@@ -14,7 +14,7 @@ import { currentMoment, tick } from '@/lib/clock';
 import { prepareSounds, signalVerdict } from '@/lib/feedback';
 import { isInForeground, onForegroundChange } from '@/lib/foreground';
 import type { Given } from '@/types/content';
-import type { RoundRequest } from '@/types/play';
+import type { Mode, RoundRequest } from '@/types/play';
 import { prepareAd, showAdIfDue } from './adBreak';
 import { activeChildOf, findChild, updateChild, updateDevice, useFamily } from './family';
 import { foldHistory, useLibrary } from './library';
@@ -92,14 +92,20 @@ export function setRoundCovered(covered: boolean): void {
   dispatch({ type: 'viewChanged' });
 }
 
+/** The modes that one tap on Home opens. */
+const REHEARSED: Mode[] = ['daily', 'puzzle', 'sort', 'hunt', 'quiz'];
+
 /**
- * Opens a round that nobody sees and nothing keeps. The selector's indexes and the voice's patterns
- * are built on their first use, which would otherwise hold up the child's first round.
+ * Opens rounds that nobody sees and nothing keeps. The selector's indexes and the voice's patterns
+ * are built on their first use, which would otherwise hold up the child's first round of each mode.
  */
 export function rehearseRound(): void {
   const around = surroundings();
-  const opened = around && step(CLOSED, { type: 'open', request: { mode: 'quiz' } }, around);
-  if (opened && isRunning(opened.session)) spokenLines(opened.session.question);
+  if (!around) return;
+  for (const mode of REHEARSED) {
+    const { session } = step(CLOSED, { type: 'open', request: { mode } }, around);
+    if (isRunning(session)) spokenLines(session.question);
+  }
 }
 
 /** Asks for a round. With `waits`, it stays on its start card until the child taps. */

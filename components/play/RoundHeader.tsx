@@ -1,10 +1,12 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { ReactingAvatar } from '@/components/avatar/ReactingAvatar';
+import type { Mood } from '@/components/avatar/mouths';
 import { COLUMN, Meter, RoundButton, Txt } from '@/components/ui';
 import { MODE_RULES } from '@/domain/round/modes';
 import { answerIn, holdsBack, type RunningSession, type SessionIn } from '@/domain/round/session';
 import { msLeft } from '@/domain/round/timing';
+import { useFirstFrame } from '@/hooks/useFirstFrame';
 import { useWording } from '@/hooks/useWording';
 import { tick } from '@/lib/clock';
 import { goBack } from '@/lib/navigation';
@@ -16,6 +18,7 @@ import { VerdictBanner } from './VerdictFlash';
 
 const HURRY_SECONDS = 10;
 const CLOCK_REFRESH_MS = 100;
+const AVATAR_SIZE = 44;
 
 type GaugeProps = { title: string; reading: string } & Parameters<typeof Meter>[0];
 
@@ -77,7 +80,7 @@ function RoundGauge({ session }: { session: RunningSession }): ReactElement {
     <Gauge
       title={title}
       reading={`${index + 1} / ${length}`}
-      value={round.attempts.length / length}
+      value={index / length}
       label={t('play.progress')}
     />
   );
@@ -114,6 +117,13 @@ function MuteButton(): ReactElement {
   );
 }
 
+/** The avatar follows the question and its verdict by a frame, so as to delay neither. */
+function Onlooker({ mood }: { mood?: Mood }): ReactElement {
+  const shownMood = useDeferredValue(mood);
+  if (useFirstFrame()) return <View style={{ width: AVATAR_SIZE }} />;
+  return <ReactingAvatar size={AVATAR_SIZE} mood={shownMood} />;
+}
+
 function close(): void {
   if (holdsBack(usePlay.getState().session)) stepBack();
   else goBack();
@@ -139,10 +149,7 @@ export function RoundHeader({ session }: { session: QuestionSession }): ReactEle
           <VerdictBanner answer={answer} round={isCorrecting ? undefined : session.round} />
         )}
       </View>
-      <ReactingAvatar
-        size={44}
-        mood={answer && (answer.verdict.correct ? 'delighted' : 'thoughtful')}
-      />
+      <Onlooker mood={answer && (answer.verdict.correct ? 'delighted' : 'thoughtful')} />
     </View>
   );
 }

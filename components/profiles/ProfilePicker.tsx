@@ -9,13 +9,13 @@ import { nextGradeToOffer } from '@/domain/learner/schoolYear';
 import { useToday } from '@/hooks/useClock';
 import { useWording } from '@/hooks/useWording';
 import { APP_TITLE } from '@/lib/identity';
-import { backToHome, openParentArea } from '@/lib/navigation';
+import { openHome, openParentArea } from '@/lib/navigation';
 import { useTheme } from '@/lib/theme';
 import { chooseChild, useFamily } from '@/store/family';
 
 function enter(childId: string): void {
   chooseChild(childId);
-  backToHome();
+  openHome();
 }
 
 export function ProfilePicker(): ReactElement {

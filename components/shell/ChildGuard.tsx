@@ -23,7 +23,7 @@ export function ChildGuard({ children }: { children: ReactNode }): ReactElement 
   if (focused && !live) return <Redirect to={backToProfiles} />;
   if (!child) return null;
   return (
-    <ActiveChild key={child.id} value={child}>
+    <ActiveChild value={child}>
       <EasyReading value={child.easyReading}>
         <LearningToRead value={hasBeginnerFont}>{children}</LearningToRead>
       </EasyReading>

@@ -2,6 +2,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
 import type { ColorName } from '@/constants/theme';
+import { sharedStyle } from '@/lib/styles';
 import { useTheme } from '@/lib/theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
@@ -22,7 +23,11 @@ export function Icon({
       aria-hidden
       selectable={false}
       allowFontScaling={false}
-      style={{ fontFamily: Ionicons.getFontFamily(), fontSize: size, color: colors[color] }}
+      style={sharedStyle({
+        fontFamily: Ionicons.getFontFamily(),
+        fontSize: size,
+        color: colors[color],
+      })}
     >
       {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
     </Text>

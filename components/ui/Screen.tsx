@@ -9,12 +9,17 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH } from '@/constants/theme';
+import { sharedStyle } from '@/lib/styles';
 import { useTheme } from '@/lib/theme';
 import { Emoji } from './Icon';
 import { spokenLabel } from './spokenLabel';
 import { Txt } from './Txt';
 
-export const COLUMN: ViewStyle = { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' };
+export const COLUMN = sharedStyle<ViewStyle>({
+  width: '100%',
+  maxWidth: COLUMN_WIDTH,
+  alignSelf: 'center',
+});
 
 /** Lets a browser's keyboard reach a scroll view. */
 export const KEYBOARD_SCROLLS = Platform.OS === 'web' ? ({ tabIndex: 0 } as const) : {};

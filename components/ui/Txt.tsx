@@ -8,6 +8,7 @@ import {
   type ColorName,
   type TextKind,
 } from '@/constants/theme';
+import { sharedStyle } from '@/lib/styles';
 import { useTheme } from '@/lib/theme';
 
 /** A browser then knows from the page that all is French, which spares it a slow look-up for each text. */
@@ -58,7 +59,7 @@ export function useTextStyle(kind: TextKind, color: ColorName, french: boolean):
   const spacedOut = letter
     ? { letterSpacing: size * letter, ...(Platform.OS === 'web' && { wordSpacing: size * word }) }
     : {};
-  return {
+  return sharedStyle<TextStyle>({
     fontFamily: bold ? fonts.bold : fonts.regular,
     fontSize: size,
     lineHeight: Math.round(size * (squeeze > 1 ? SPACING.normal.line : line)),
@@ -66,11 +67,12 @@ export function useTextStyle(kind: TextKind, color: ColorName, french: boolean):
     // A child who is spelling must see f and i as two letters.
     ...(french && { fontVariant: ['no-common-ligatures'] }),
     ...spacedOut,
-  };
+  });
 }
 
 /** In a browser, a very long word would otherwise widen its row instead of breaking. */
-const MAY_SHRINK: TextStyle = { minWidth: 0, maxWidth: '100%' };
+const MAY_SHRINK = sharedStyle({ minWidth: 0, maxWidth: '100%' });
+const CENTERED = sharedStyle({ textAlign: 'center' });
 const ENDING = /((?<!\p{L})-\p{L}+)/u;
 const UNBROKEN = { whiteSpace: 'nowrap' } as TextStyle;
 
@@ -106,7 +108,7 @@ export function Txt({
   return (
     <Text
       {...(french && { lang, accessibilityLanguage: 'fr-FR' })}
-      style={[base, MAY_SHRINK, centered && { textAlign: 'center' }, style]}
+      style={[base, MAY_SHRINK, centered && CENTERED, style]}
       {...rest}
     >
       {Children.map(children, (child) =>
@@ -139,5 +141,5 @@ export function Span({
     ...(underlined && { textDecorationLine: 'underline' }),
   };
   const space = useWordSpacing();
-  return <Text style={style}>{keepEndingsWhole(space(children))}</Text>;
+  return <Text style={sharedStyle(style)}>{keepEndingsWhole(space(children))}</Text>;
 }
