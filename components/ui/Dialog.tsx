@@ -9,8 +9,8 @@ import {
 import { KeyboardAvoidingView, Modal, Platform, ScrollView, View } from 'react-native';
 import { useTheme } from '@/lib/theme';
 import { IsConcealed } from './Concealable';
+import { Headline } from './Headline';
 import { SecondTapGuard } from './SecondTapGuard';
-import { Txt } from './Txt';
 
 /** False inside a dialog whose window is not up yet. On Android, a field focused that early gets no keyboard. */
 export const CanTakeFocus = createContext(true);
@@ -42,14 +42,7 @@ function DialogWindow({ title, body, onDismiss, children }: DialogProps): ReactE
           contentContainerStyle={tw`grow items-center justify-center p-4`}
         >
           <View style={tw`w-full max-w-sm gap-3 rounded-3xl border border-edge bg-card p-6`}>
-            <Txt kind="title" role="heading" centered>
-              {title}
-            </Txt>
-            {body ? (
-              <Txt kind="reading" color="soft" centered>
-                {body}
-              </Txt>
-            ) : null}
+            <Headline title={title} body={body} />
             <CanTakeFocus value={shown}>{children}</CanTakeFocus>
           </View>
         </ScrollView>

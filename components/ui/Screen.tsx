@@ -11,9 +11,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH } from '@/constants/theme';
 import { sharedStyle } from '@/lib/styles';
 import { useTheme } from '@/lib/theme';
+import { Headline } from './Headline';
 import { Emoji } from './Icon';
 import { spokenLabel } from './spokenLabel';
-import { Txt } from './Txt';
 
 export const COLUMN = sharedStyle<ViewStyle>({
   width: '100%',
@@ -87,14 +87,7 @@ export function Message({
   return (
     <View style={tw`grow items-center justify-center gap-3 px-2`}>
       {typeof picture === 'string' ? <Emoji size={64}>{picture}</Emoji> : picture}
-      <Txt kind="title" role="heading" centered>
-        {title}
-      </Txt>
-      {body ? (
-        <Txt kind="reading" color="soft" centered>
-          {body}
-        </Txt>
-      ) : null}
+      <Headline title={title} body={body} />
       {children}
     </View>
   );
