@@ -10,6 +10,7 @@ import {
   byId,
   enter,
   labelled,
+  launch,
   openQuestion,
   playRound,
   readCard,
@@ -220,20 +221,33 @@ test('a puzzle is given with its spare tile left out', async ({ page }) => {
   await expect(byId(page, 'flash-right')).toBeVisible();
 });
 
-test('a finger that slides 20 points inside a choice still answers, once', async ({ page }) => {
-  await openQuestion(page, banks.CE2.questionById.get('0x88p'));
-  const tile = labelled(page, 'choice', 'à');
-  await tile.tap({ trial: true });
-  const { x, y } = await centre(tile);
-  const touch = await page.context().newCDPSession(page);
+/** Rests a finger on the control until it has sunk, slides it, and lifts it. */
+async function slideOn(control, { dx = 0, dy = 0 }) {
+  await control.tap({ trial: true });
+  const { x, y } = await centre(control);
+  const touch = await control.page().context().newCDPSession(control.page());
   await touch.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x, y }] });
-  for (const slide of [10, 20])
+  await expect(control).toHaveCSS('opacity', '0.8');
+  for (const share of [0.5, 1])
     await touch.send('Input.dispatchTouchEvent', {
       type: 'touchMove',
-      touchPoints: [{ x, y: y + slide }],
+      touchPoints: [{ x: x + dx * share, y: y + dy * share }],
     });
   await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
+test('a finger that slides 20 points inside a choice still answers, once', async ({ page }) => {
+  await openQuestion(page, banks.CE2.questionById.get('0x88p'));
+  await slideOn(labelled(page, 'choice', 'à'), { dy: 20 });
   await expect(byId(page, 'explanation-card')).toBeVisible();
+});
+
+test('a finger that slides along a button as wide as the screen still presses it', async ({
+  page,
+}) => {
+  await launch(page);
+  await slideOn(byId(page, 'mode-road'), { dx: 20 });
+  await expect(page).toHaveURL(/road/);
 });
 
 test('a beginner types on a few large letters, in a typeface made for learning', async ({

@@ -10,6 +10,7 @@ import {
   enterCode,
   launch,
   openParent,
+  questionOn,
   setVisible,
   stored,
   storedChild,
@@ -207,7 +208,7 @@ test.describe('saves', () => {
     await expect(byId(page, 'parent-home')).toBeVisible();
   });
 
-  test('the saves of format 1 open whole, and both children play on', async ({ page }) => {
+  test('the first release’s saves open whole, and both children play on', async ({ page }) => {
     const saves = JSON.parse(readFileSync('testing/saves/format-1.json', 'utf8'));
     const storage = Object.fromEntries(
       Object.entries(saves).map(([key, record]) => [key, JSON.stringify(record)]),
@@ -228,6 +229,22 @@ test.describe('saves', () => {
     await openParent(page);
     await expect(text(page, /illisible|plus récente/)).toHaveCount(0);
   });
+});
+
+test('a child who did not play last gets their own Home, and their own round', async ({ page }) => {
+  const lea = child({ coins: 185, roadStars: [3, 2] });
+  const tom = child({ n: 2, nickname: 'Tom', grade: 'CP', coins: 12 });
+  await launch(page, { children: [lea, tom], activeChildId: lea.id, path: '/' });
+  // Léa's Home is built ahead, out of sight.
+  await expect(page.getByTestId('coins')).toContainText('185');
+
+  await byId(page, 'profile').filter({ hasText: 'Tom' }).tap();
+
+  await expect(byId(page, 'home')).toContainText('Bonjour, Tom');
+  await expect(byId(page, 'coins')).toContainText('12');
+  await expect(byId(page, 'mode-road')).toContainText('Étape 1 sur');
+  await byId(page, 'mode-daily').tap();
+  expect((await questionOn(page)).grade).toBe('CP');
 });
 
 test('two children of one name are told apart everywhere', async ({ page }) => {

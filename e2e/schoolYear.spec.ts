@@ -126,7 +126,9 @@ test('« Pas encore vu en classe » keeps a weak notion listed, and out of round
   await expect(byId(page, `notion-${id}`)).not.toContainText('Pas encore vu en classe');
 });
 
-test('a child saved in format 1 keeps every score and gets the date’s period', async ({ page }) => {
+test('a child saved by the first release keeps every score and gets the date’s period', async ({
+  page,
+}) => {
   const saves = JSON.parse(readFileSync('testing/saves/format-1.json', 'utf8'));
   const before = saves[`royaume.child.${childId(1)}`];
   const storage = Object.fromEntries(

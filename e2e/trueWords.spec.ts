@@ -26,7 +26,10 @@ test('a child added in August who enters CP is not offered CE1 a week later', as
   await page.getByLabel('Prénom ou surnom').fill('Noé');
   await radio(page, 'CP').tap();
   await radio(page, 'Roi des Mots').tap();
-  await page.getByRole('switch', { name: 'Mon enfant entre au CP à la rentrée' }).tap();
+  await page.getByText('Mon enfant entre au CP à la rentrée').tap();
+  await expect(
+    page.getByRole('switch', { name: 'Mon enfant entre au CP à la rentrée' }),
+  ).toBeChecked();
   await expect(text(page, 'Le niveau suivant vous sera proposé')).toHaveCount(0);
   await button(page, 'Enregistrer').tap();
   await expect(byId(page, 'advice')).toBeVisible();

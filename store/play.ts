@@ -1,20 +1,23 @@
 import { create } from 'zustand';
-import { isLearningToRead, spokenLines } from '@/domain/questions/reading';
+import { seededRandom } from '@/domain/common/random';
+import { isLearningToRead } from '@/domain/questions/reading';
 import { step } from '@/domain/round/phases';
+import { rehearsalFor } from '@/domain/round/rehearsal';
 import {
   CLOSED,
-  isRunning,
   type Effect,
+  type RunningSession,
   type Session,
   type SessionEvent,
   type Surroundings,
 } from '@/domain/round/session';
 import { msUntilAdvance } from '@/domain/round/timing';
+import type { Child } from '@/domain/saves';
 import { currentMoment, tick } from '@/lib/clock';
 import { prepareSounds, signalVerdict } from '@/lib/feedback';
 import { isInForeground, onForegroundChange } from '@/lib/foreground';
 import type { Given } from '@/types/content';
-import type { Mode, RoundRequest } from '@/types/play';
+import type { RoundRequest } from '@/types/play';
 import { prepareAd, showAdIfDue } from './adBreak';
 import { activeChildOf, findChild, updateChild, updateDevice, useFamily } from './family';
 import { foldHistory, useLibrary } from './library';
@@ -92,20 +95,17 @@ export function setRoundCovered(covered: boolean): void {
   dispatch({ type: 'viewChanged' });
 }
 
-/** The modes that one tap on Home opens. */
-const REHEARSED: Mode[] = ['daily', 'puzzle', 'sort', 'hunt', 'quiz'];
+export interface Scene {
+  child: Child;
+  session: RunningSession;
+}
 
-/**
- * Opens rounds that nobody sees and nothing keeps. The selector's indexes and the voice's patterns
- * are built on their first use, which would otherwise hold up the child's first round of each mode.
- */
-export function rehearseRound(): void {
+/** Gives none while a real round is open. */
+export function scenesToRehearse(): Scene[] {
   const around = surroundings();
-  if (!around) return;
-  for (const mode of REHEARSED) {
-    const { session } = step(CLOSED, { type: 'open', request: { mode } }, around);
-    if (isRunning(session)) spokenLines(session.question);
-  }
+  if (!around || usePlay.getState().session.phase !== 'closed') return [];
+  const sessions = rehearsalFor({ ...around, random: seededRandom(1) });
+  return sessions.map((session) => ({ child: around.child, session }));
 }
 
 /** Asks for a round. With `waits`, it stays on its start card until the child taps. */

@@ -25,7 +25,7 @@ type GaugeProps = { title: string; reading: string } & Parameters<typeof Meter>[
 function Gauge({ title, reading, ...meter }: GaugeProps): ReactElement {
   const { tw } = useTheme();
   return (
-    <View style={tw`flex-1 gap-1.5`}>
+    <View style={tw`flex-1 gap-1.5 pl-1`}>
       <View style={tw`flex-row items-center justify-between gap-1`}>
         <Txt kind="small" numberOfLines={1} maxFontSizeMultiplier={1.3} style={tw`shrink`}>
           {title}

@@ -2,8 +2,14 @@ import { Component, type ReactNode } from 'react';
 import { logError } from '@/lib/log';
 import { CrashScreen } from './Mishaps';
 
+interface CrashBoundaryProps {
+  /** Its content is never on screen, so a crash is only logged. */
+  unseen?: boolean;
+  children: ReactNode;
+}
+
 /** Replaces a screen that threw with a way out. */
-export class CrashBoundary extends Component<{ children: ReactNode }, { crashed: boolean }> {
+export class CrashBoundary extends Component<CrashBoundaryProps, { crashed: boolean }> {
   state = { crashed: false };
 
   static getDerivedStateFromError(): { crashed: boolean } {
@@ -16,6 +22,7 @@ export class CrashBoundary extends Component<{ children: ReactNode }, { crashed:
 
   render(): ReactNode {
     if (!this.state.crashed) return this.props.children;
+    if (this.props.unseen) return null;
     return <CrashScreen retry={() => this.setState({ crashed: false })} />;
   }
 }

@@ -27,4 +27,5 @@ export {
   useTextStyle,
   useWordSpacing,
 } from './Txt';
+export { Undrawn } from './Undrawn';
 export { useAnnouncement } from './useAnnouncement';

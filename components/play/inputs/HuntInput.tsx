@@ -23,6 +23,18 @@ interface WordProps {
 /** Punctuation stands beside its word, and cannot be tapped. */
 function Word({ before, word, after, label, kind, state, onAnswer }: WordProps): ReactElement {
   const { tw } = useTheme();
+  const tile = (
+    <Tile
+      testID="word"
+      kind={kind}
+      label={label}
+      state={state}
+      onPress={() => onAnswer(word)}
+      style={tw`shrink`}
+    />
+  );
+  if (!before && !after) return tile;
+
   return (
     <View style={tw`max-w-full flex-row items-center`}>
       {before ? (
@@ -30,14 +42,7 @@ function Word({ before, word, after, label, kind, state, onAnswer }: WordProps):
           {before}
         </Txt>
       ) : null}
-      <Tile
-        testID="word"
-        kind={kind}
-        label={label}
-        state={state}
-        onPress={() => onAnswer(word)}
-        style={tw`shrink`}
-      />
+      {tile}
       {after ? (
         <Txt french kind={kind} style={tw`pl-0.5`}>
           {after}
