@@ -1,6 +1,7 @@
 /** What loads after the first paint. Import this file through `deferred` only. */
-// Run now, and not when a child opens their first round.
+// Run now, and not when a child opens their first round or lesson.
 import 'react-native-reanimated';
+import '@/components/lessons/LessonText';
 
 export { AvatarShop } from '@/components/avatar/AvatarShop';
 export { ClassmatesScreen } from '@/components/duels/ClassmatesScreen';

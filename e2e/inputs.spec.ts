@@ -250,6 +250,18 @@ test('a finger that slides along a button as wide as the screen still presses it
   await expect(page).toHaveURL(/road/);
 });
 
+test('a tab opens its screen without loading the page again', async ({ page }) => {
+  await launch(page);
+  await expect(byId(page, 'home')).toBeVisible();
+  const loadId = () => page.evaluate(() => (window.loadId ??= crypto.randomUUID()));
+  const before = await loadId();
+
+  await page.getByRole('tab', { name: 'Leçons' }).tap();
+
+  await expect(page.getByRole('tab', { name: 'Leçons', selected: true })).toBeVisible();
+  expect(await loadId()).toBe(before);
+});
+
 test('a beginner types on a few large letters, in a typeface made for learning', async ({
   page,
 }) => {

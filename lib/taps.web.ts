@@ -4,7 +4,7 @@ import type { Point, TapWatcher } from './taps';
 /** A browser takes a touch that moved further than this for a swipe, and sends no click. */
 const BROWSER_SLOP = 8;
 const LONGEST_SLIDE = 48;
-const CONTROL = '[role=button], [role=radio], [role=link]';
+const CONTROL = '[role=button], [role=radio], [role=link], [role=tab]';
 /** A browser's own bars are lower than this. */
 const LOWEST_KEYBOARD = 150;
 
@@ -55,8 +55,9 @@ function pressOnRelease(): void {
       if (hasMoved || !control.contains(document.elementFromPoint(clientX, clientY))) return;
 
       if (event.cancelable) event.preventDefault();
+      // A tab is an anchor, which loads its address anew unless its click can be cancelled.
       control.dispatchEvent(
-        new MouseEvent('click', { bubbles: true, clientX, clientY, detail: 1 }),
+        new MouseEvent('click', { bubbles: true, cancelable: true, clientX, clientY, detail: 1 }),
       );
     },
     { capture: true },
