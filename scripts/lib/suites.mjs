@@ -4,13 +4,18 @@ const TASK = [process.execPath, 'scripts/task.mjs'];
 /** A browser test whose title holds this word runs in `npm test`, and any other in the sweeps. */
 const ACCEPTANCE = 'acceptance';
 const FREE_TIER_SWEEP = 'store/freeTier.test.ts';
+const PHONE_STAND_INS = 'testing/phone/';
 const JEST_TALLY = /(?<=Tests: +)\d.*/;
 
 /** `npm test`. The longest steps come first, so that the cores finish together. @type {Suite} */
 export const TESTS = {
   acceptance: { command: [...TASK, 'e2e', '--grep', ACCEPTANCE], tally: /\d+ passed/ },
   unit: {
-    command: ['jest', '--maxWorkers=50%', `--testPathIgnorePatterns=${FREE_TIER_SWEEP}`],
+    command: [
+      'jest',
+      '--maxWorkers=50%',
+      `--testPathIgnorePatterns=${FREE_TIER_SWEEP}|${PHONE_STAND_INS}`,
+    ],
     tally: JEST_TALLY,
   },
   phones: { command: [...TASK, 'phoneBundles'] },
@@ -25,6 +30,7 @@ export const TESTS = {
 export const SWEEPS = {
   browser: { command: [...TASK, 'e2e', '--grep-invert', ACCEPTANCE], live: true },
   freeTier: { command: ['jest', FREE_TIER_SWEEP], tally: JEST_TALLY },
+  standIns: { command: ['jest', '--maxWorkers=1', PHONE_STAND_INS], tally: JEST_TALLY },
   postgres: { command: ['tsx', 'server/testing/run.ts', 'postgres'], tally: /pass \d+/ },
   voice: { command: ['tsx', 'scripts/content/voice.ts'], tally: /\d+ spoken options/ },
 };
