@@ -30,7 +30,8 @@ export const TESTS = {
 export const SWEEPS = {
   browser: { command: [...TASK, 'e2e', '--grep-invert', ACCEPTANCE], live: true },
   freeTier: { command: ['jest', FREE_TIER_SWEEP], tally: JEST_TALLY },
-  standIns: { command: ['jest', '--maxWorkers=1', PHONE_STAND_INS], tally: JEST_TALLY },
+  // With one worker, Jest runs the app in its own process, which a timer left running keeps alive.
+  standIns: { command: ['jest', '--maxWorkers=2', PHONE_STAND_INS], tally: JEST_TALLY },
   postgres: { command: ['tsx', 'server/testing/run.ts', 'postgres'], tally: /pass \d+/ },
   voice: { command: ['tsx', 'scripts/content/voice.ts'], tally: /\d+ spoken options/ },
 };
